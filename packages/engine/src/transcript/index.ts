@@ -1,0 +1,30 @@
+export { createMessage } from './create-message';
+export { transcriptEventSchema, type TranscriptEvent } from './events';
+export { applyEvent } from './fold';
+export { outputText, RESULT_LIMIT } from './output-text';
+export {
+  attachmentSchema,
+  faultSchema,
+  messageSchema,
+  modelRefSchema,
+  noteSnapshotSchema,
+  usageSchema,
+} from './records';
+export type {
+  Attachment,
+  EndReason,
+  Message,
+  ModelRef,
+  NoteSnapshot,
+  OutputPart,
+  ProviderState,
+  Round,
+  Shortening,
+  Step,
+  StepFailure,
+  Thread,
+  ThreadStatus,
+  Usage,
+} from './records';
+export { answerOf, isCall, segmentsOf, type Segment } from './segments';
+export { addUsage } from './usage';
