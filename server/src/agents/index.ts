@@ -1,0 +1,1 @@
+export type { AgentDirectory, HostedAgent, ModelWish, RemoteAgent } from './directory';

@@ -1,0 +1,2 @@
+export { databaseAnswers, openDatabase, type Database } from './connection';
+export { isDatabaseOutage, isRefusedValue } from './errors';

@@ -1,0 +1,33 @@
+import { redact } from '@consort/engine/net';
+import { DrizzleQueryError } from 'drizzle-orm';
+import { pino, type Logger } from 'pino';
+
+import type { Settings } from './settings';
+
+export type { Logger };
+
+const SECRET_SETTING = /_(KEY|TOKEN)$/;
+
+/** Only an error's kind, words and place: its other fields can hold a query's values or a body. */
+function describeError(error: unknown, secrets: (string | undefined)[]): object {
+  if (error instanceof DrizzleQueryError) return describeError(error.cause, secrets);
+  if (!(error instanceof Error)) return { type: typeof error };
+  return {
+    type: error.name,
+    code: 'code' in error ? error.code : undefined,
+    message: redact(error.message, secrets),
+    stack: error.stack?.match(/(?<=^ +at ).+/gm),
+  };
+}
+
+export function createLogger({ logLevel, env }: Settings): Logger {
+  const secrets = Object.keys(env)
+    .filter((name) => SECRET_SETTING.test(name))
+    .map((name) => env[name]);
+  return pino({
+    level: logLevel,
+    formatters: { level: (level) => ({ level }) },
+    timestamp: pino.stdTimeFunctions.isoTime,
+    serializers: { err: (error) => describeError(error, secrets) },
+  });
+}
