@@ -12,3 +12,11 @@ export const jsonObjectSchema: z.ZodType<JsonObject> = z.record(z.string(), json
 export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
+
+const NESTING_LIMIT = 100;
+
+/** JSON.parse accepts depths that would overflow the stack when checked, saved or drawn. */
+export function nestsTooDeep(value: unknown, levels = NESTING_LIMIT): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return levels === 0 || Object.values(value).some((inner) => nestsTooDeep(inner, levels - 1));
+}

@@ -4,3 +4,4 @@ export type { Fetch } from './fetch';
 export { guardedFetch } from './guarded-fetch';
 export { redact } from './redact';
 export { cleanSecret, type SecretProblem } from './secret-text';
+export { untilAborted } from './until-aborted';

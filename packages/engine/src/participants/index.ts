@@ -1,3 +1,4 @@
+export { eventsFromMetadata, eventsToMetadata } from './event-metadata';
 export type {
   AgentContext,
   AgentReply,
@@ -5,6 +6,7 @@ export type {
   DelegationContext,
   Target,
   ToolCallContext,
+  ToolResult,
   ToolTarget,
 } from './target';
 export { toolDefinitionSchema, toolNeedsApproval, type ToolDefinition } from './tool-definition';

@@ -13,7 +13,14 @@ interface TargetBase {
 
 export interface ToolCallContext {
   signal: AbortSignal;
+  /** Its time limit counts from here, if it had to connect first. */
+  onConnected?(): void;
   onProgress(progress: { text?: string; fraction?: number }): void;
+}
+
+export interface ToolResult {
+  output: OutputPart[];
+  isError: boolean;
 }
 
 export interface ToolTarget extends TargetBase {
@@ -23,11 +30,11 @@ export interface ToolTarget extends TargetBase {
   inputSchema: JsonObject;
   /** 60 s when absent. */
   timeLimitMs?: number;
-  /** A tool's own error is a result. Failing to reach it throws a Fault. */
+  /** A tool's own error is a result. Losing it throws a Fault: `dropped` if it may have run. */
   call(
     args: JsonObject,
     context: ToolCallContext,
-  ): Promise<{ output: OutputPart[]; isError: boolean }>;
+  ): Promise<ToolResult>;
 }
 
 /** Where a chat stands with one agent. `taskId` is set while the agent waits for an answer. */

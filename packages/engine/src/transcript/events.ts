@@ -21,6 +21,7 @@ const ownEventSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('round-start'),
     round: z.number().int(),
+    final: z.boolean().optional(),
     model: modelRefSchema.optional(),
     shortening: shorteningSchema.optional(),
   }),
@@ -32,6 +33,7 @@ const ownEventSchema = z.discriminatedUnion('type', [
     state: providerStateSchema.optional(),
     usage: usageSchema.optional(),
   }),
+  /** A step that starts again replaces its first try. */
   z.object({ type: z.literal('step-start'), step: stepSchema }),
   z.object({ type: z.literal('step-approved'), stepId, at }),
   z.object({
@@ -46,6 +48,7 @@ const ownEventSchema = z.discriminatedUnion('type', [
     stepId,
     output: z.array(outputPartSchema).optional(),
     failure: stepFailureSchema.optional(),
+    fault: faultSchema.optional(),
     at,
   }),
   z.object({ type: z.literal('thread-status'), stepId, status: threadStatusSchema }),

@@ -16,6 +16,14 @@ const STATUS_AFTER: Record<EndReason, Message['status']> = {
   error: 'error',
 };
 
+const UNDER_WAY = {
+  status: 'streaming',
+  endReason: undefined,
+  fault: undefined,
+  refusal: undefined,
+  endedAt: undefined,
+} as const;
+
 const PARAGRAPH_BREAK = '\n\n';
 
 /** Folds one event into a reply. It is pure, and whatever did not change keeps its identity. */
@@ -40,7 +48,7 @@ export function applyEvent(message: Message, event: TranscriptEvent): Message {
         usage: addUsage(message.usage, event.usage),
       };
     case 'step-start':
-      return { ...message, steps: [...message.steps, { ...event.step, ownerId: message.id }] };
+      return startStep(message, { ...event.step, ownerId: message.id });
     case 'step-approved':
       return changeStep(message, event.stepId, (step) => ({
         ...step,
@@ -54,7 +62,7 @@ export function applyEvent(message: Message, event: TranscriptEvent): Message {
       }));
     case 'step-end':
       return changeStep(message, event.stepId, (step) =>
-        endStep({ ...step, output: event.output ?? step.output }, event.failure, event.at),
+        endStep({ ...step, output: event.output ?? step.output, fault: event.fault }, event.failure, event.at),
       );
     case 'thread-status':
       return changeThread(message, event.stepId, (thread) => ({
@@ -92,7 +100,7 @@ export function applyEvent(message: Message, event: TranscriptEvent): Message {
 
 function startRound(
   message: Message,
-  { round, model, shortening }: EventOf<'round-start'>,
+  { round, final, model, shortening }: EventOf<'round-start'>,
 ): Message {
   const kept = closeRound(message).slice(0, round);
   const content =
@@ -102,28 +110,32 @@ function startRound(
   return {
     ...message,
     content,
-    rounds: [...kept, { textStart: content.length, textEnd: null }],
+    rounds: [...kept, { textStart: content.length, textEnd: null, ...(final && { final }) }],
     steps: message.steps.filter((step) => step.round < round),
     usage: kept.map(({ usage }) => usage).reduce(addUsage, undefined),
     model: model ?? message.model,
     shortening: shortening ?? message.shortening,
-    status: 'streaming',
-    endReason: undefined,
-    fault: undefined,
-    refusal: undefined,
-    endedAt: undefined,
+    ...UNDER_WAY,
   };
 }
 
-/** Text that follows calls starts a paragraph. Text that continues a cut reply does not. */
+function startStep(message: Message, step: Step): Message {
+  const { steps } = message.steps.some(({ id }) => id === step.id)
+    ? changeStep(message, step.id, () => step)
+    : { steps: [...message.steps, step] };
+  return { ...message, steps, ...UNDER_WAY };
+}
+
+/** Text after calls or a final round starts a paragraph. Text that continues a cut reply does not. */
 function appendText(message: Message, text: string): Message {
   const { content, rounds, steps } = message;
   const open = rounds.at(-1);
-  const followsCalls =
+  const startsParagraph =
     content !== '' &&
     open?.textStart === content.length &&
-    steps.some((step) => isCall(step) && rounds[step.round]?.textEnd === content.length);
-  if (!followsCalls || !text) return { ...message, content: content + text };
+    (steps.some((step) => isCall(step) && rounds[step.round]?.textEnd === content.length) ||
+      rounds.some((round) => round.final && round.textEnd === content.length));
+  if (!startsParagraph || !text) return { ...message, content: content + text };
   return {
     ...message,
     content: content + PARAGRAPH_BREAK + text,

@@ -1,6 +1,7 @@
 export { createMessage } from './create-message';
 export { transcriptEventSchema, type TranscriptEvent } from './events';
 export { applyEvent } from './fold';
+export { mergeEvents, pushMerged } from './merge-events';
 export { outputText, RESULT_LIMIT } from './output-text';
 export {
   attachmentSchema,

@@ -115,6 +115,8 @@ const stepFields = z.object({
   output: z.array(outputPartSchema).nullable(),
   status: z.enum(['running', 'ok', 'failed']),
   failure: stepFailureSchema.optional(),
+  /** Why the call's server or agent could not be reached. A tool that is only slow has none. */
+  fault: faultSchema.optional(),
   /** Running, but not started: the user has yet to allow it. */
   awaitingApproval: z.boolean().optional(),
   progress: z.object({ text: z.string().optional(), fraction: z.number().optional() }).optional(),
@@ -127,6 +129,8 @@ const roundSchema = z.object({
   textStart: z.number().int(),
   /** Null while the round is open. */
   textEnd: z.number().int().nullable(),
+  /** It was the last that the reply was allowed, so it could call nothing. */
+  final: z.boolean().optional(),
   state: providerStateSchema.optional(),
   usage: usageSchema.optional(),
 });
