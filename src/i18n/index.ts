@@ -1,0 +1,3 @@
+export { describeFault } from './describe-fault';
+export { formatBytes, formatDate, formatDuration, formatNumber, formatRecent } from './format';
+export { applyLanguage, i18n, LANGUAGE_NAMES } from './language';

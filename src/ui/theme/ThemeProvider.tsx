@@ -1,0 +1,26 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { usePreferences } from '@/stores/preferences';
+
+import { palettes } from './palette';
+import { SchemeContext } from './use-theme';
+
+export function ThemeProvider({ children }: PropsWithChildren) {
+  const chosen = usePreferences((preferences) => preferences.theme);
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = chosen === 'system' ? system : chosen;
+
+  useEffect(() => {
+    void setBackgroundColorAsync(palettes[scheme].page);
+  }, [scheme]);
+
+  return (
+    <SchemeContext value={scheme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </SchemeContext>
+  );
+}
