@@ -2,6 +2,8 @@ import { z } from 'zod/v4';
 
 import { modelRefSchema } from '../transcript';
 
+export const PRICED_TOKENS = 1_000_000;
+
 /** US dollars for a million tokens. */
 export const priceSchema = z.object({
   input: z.number().nonnegative(),

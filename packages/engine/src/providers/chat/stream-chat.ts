@@ -1,0 +1,121 @@
+import { Fault, type JsonObject } from '../../core';
+import type { Fetch } from '../../net';
+import { connect, type Connection } from '../connection';
+import type { Dialect, DialectRequest, Extra } from '../dialects/dialect';
+import { loadDialect } from '../dialects/load-dialect';
+import type {
+  ChatOptions,
+  ModelEvent,
+  ModelMessage,
+  ProviderAccess,
+  ToolDeclaration,
+} from '../provider';
+import { Exchange } from './exchange';
+import { promptOf } from './prompt';
+import { endRound } from './round-end';
+import { RoundOutput } from './round-output';
+import { ThinkTags } from './think-tags';
+import { functionToolOf } from './tool-schema';
+
+interface Chat extends ChatOptions {
+  messages: ModelMessage[];
+  tools: ToolDeclaration[];
+}
+
+/** The ways of asking for reasoning that each model refused, so that later rounds skip them. */
+export type Refusals = Map<string, Extra[]>;
+
+function requestOf({ messages, tools, ...options }: Chat, without: Extra[]): DialectRequest {
+  return {
+    ...options,
+    without,
+    prompt: promptOf(messages, options.model, !without.includes('state')),
+    tools: options.model.supportsTools === false ? [] : tools.map(functionToolOf),
+  };
+}
+
+async function openStream(
+  { baseUrl: baseURL, apiKey }: Connection,
+  dialect: Dialect,
+  exchange: Exchange,
+  request: DialectRequest,
+) {
+  const fetch: Fetch = (url, init) => {
+    const json = init?.body as string;
+    if (!dialect.bodyFields) return exchange.send(url, init?.headers, json);
+    const body = JSON.parse(json) as JsonObject;
+    const amended = JSON.stringify({ ...body, ...dialect.bodyFields(body, request) });
+    return exchange.send(url, init?.headers, amended);
+  };
+  const { prompt, tools, forbidCalls } = request;
+  const model = dialect.languageModel({ baseURL, apiKey, fetch }, request.model.modelId);
+  const { stream } = await model.doStream({
+    prompt,
+    tools,
+    toolChoice: forbidCalls && tools.length > 0 ? { type: 'none' } : undefined,
+    ...dialect.callOptions(request),
+  });
+  return stream.getReader();
+}
+
+/**
+ * One round. Calls are held back until the stream has ended well, so none from a failed round runs.
+ * Each extra that the provider refuses is left out of one more try.
+ */
+export async function* streamChat(
+  access: ProviderAccess,
+  asked: Chat,
+  stop: AbortSignal,
+  refusals: Refusals,
+): AsyncGenerator<ModelEvent> {
+  const connection = connect(access);
+  const dialect = await loadDialect(connection.kind);
+  // State belongs to the provider that the request goes to, whatever the model record says.
+  const chat = { ...asked, model: { ...asked.model, provider: access.provider } };
+  const setting = `${chat.model.modelId} ${chat.effort}`;
+  let without = refusals.get(setting) ?? [];
+
+  while (!stop.aborted) {
+    const exchange = new Exchange(connection, stop);
+    try {
+      const reader = await openStream(connection, dialect, exchange, requestOf(chat, without));
+      refusals.set(
+        setting,
+        without.filter((extra) => extra !== 'state'),
+      );
+      const output = new RoundOutput();
+      const tags = dialect.thinksInText ? new ThinkTags() : undefined;
+      for (;;) {
+        const { value: part } = await reader.read();
+        if (stop.aborted) throw new Fault('stopped');
+        if (!part) break;
+        output.take(part);
+        if (part.type === 'text-delta') {
+          if (tags && !tags.settled) yield* tags.feed(part.delta);
+          else if (part.delta) yield { type: 'text', text: part.delta };
+        } else if (part.type === 'reasoning-delta') {
+          if (part.delta) yield { type: 'reasoning', text: part.delta };
+        } else if (part.type === 'error' && !isAboutTheEnding(part.error)) {
+          throw exchange.faultOf();
+        }
+      }
+      if (tags) yield* tags.flush();
+      const ending = endRound(output, exchange, dialect, chat.model);
+      exchange.close();
+      yield* ending;
+      return;
+    } catch (error) {
+      const refused = exchange.refusedExtras.find((extra) => !without.includes(extra));
+      if (!refused) throw exchange.faultOf(error);
+      without = [...without, refused];
+    } finally {
+      exchange.close();
+    }
+  }
+  throw new Fault('stopped');
+}
+
+/** The libraries disagree on how a stream must end, so `endRound` alone judges that. */
+function isAboutTheEnding(error: unknown): boolean {
+  return error instanceof Error && error.name === 'AI_InvalidResponseDataError';
+}
