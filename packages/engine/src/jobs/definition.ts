@@ -4,6 +4,7 @@ import { jsonObjectSchema } from '../core';
 import { modelRefSchema } from '../transcript';
 
 export const JOB_NAME_LIMIT = 80;
+export const JOB_STEP_LIMIT = 100;
 
 /** An agent step's `args` are `{ message }`. Strings in `args` may hold `{{placeholders}}`. */
 export const jobStepSchema = z.object({
