@@ -1,4 +1,7 @@
-export { eventsFromMetadata, eventsToMetadata } from './event-metadata';
+export { connectA2a } from './a2a/connect';
+export { eventsFromMetadata, eventsToMetadata } from './a2a/event-metadata';
+export { connectMcp, type McpConnection } from './mcp/connect';
+export { toolDefinitionOf, toolResultOf } from './mcp/convert';
 export type {
   AgentContext,
   AgentReply,
@@ -10,3 +13,4 @@ export type {
   ToolTarget,
 } from './target';
 export { toolDefinitionSchema, toolNeedsApproval, type ToolDefinition } from './tool-definition';
+export { toolTarget } from './tool-target';

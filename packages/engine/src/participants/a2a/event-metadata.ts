@@ -1,5 +1,5 @@
-import { isJsonObject, jsonSchema, nestsTooDeep, type JsonObject } from '../core';
-import { transcriptEventSchema, type TranscriptEvent } from '../transcript';
+import { isJsonObject, jsonSchema, nestsTooDeep, type JsonObject } from '../../core';
+import { transcriptEventSchema, type TranscriptEvent } from '../../transcript';
 
 const EVENTS_KEY = 'consort/events';
 
