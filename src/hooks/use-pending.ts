@@ -1,7 +1,10 @@
 import { useRef, useState } from 'react';
 
 /** Wraps an action so that it cannot start again while its promise is pending. */
-export function usePending(action: () => unknown, onError: (error: unknown) => void): [run: () => void, pending: boolean] {
+export function usePending(
+  action: () => unknown,
+  onError: (error: unknown) => void,
+): [run: () => void, pending: boolean] {
   const running = useRef(false);
   const [pending, setPending] = useState(false);
   const run = () => {

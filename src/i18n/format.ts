@@ -17,7 +17,11 @@ const NUMBER_FORMS = {
 /** Making a formatter costs far more than using one. */
 const formatters = new Map<string, { format(value: number): string }>();
 
-function formatWith(form: string, value: number, make: () => { format(value: number): string }): string {
+function formatWith(
+  form: string,
+  value: number,
+  make: () => { format(value: number): string },
+): string {
   const key = `${i18n.language} ${form}`;
   const formatter = formatters.get(key) ?? make();
   formatters.set(key, formatter);

@@ -8,7 +8,11 @@ import { words as english } from './locales/en';
 type Language = Exclude<Preferences['language'], 'system'>;
 
 /** Each in its own words, so that it can be found from any other. */
-export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Español', zh: '简体中文' };
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  es: 'Español',
+  zh: '简体中文',
+};
 
 const TRANSLATIONS = { es: () => import('./locales/es'), zh: () => import('./locales/zh') };
 
@@ -32,15 +36,22 @@ void i18n.use(initReactI18next).init({
 });
 
 function languageOf(tag: string): Language | undefined {
-  return (Object.keys(LANGUAGE_NAMES) as Language[]).find((language) => tag.split('-')[0] === language);
+  return (Object.keys(LANGUAGE_NAMES) as Language[]).find(
+    (language) => tag.split('-')[0] === language,
+  );
 }
 
 /** Keeps the device's region where its language is the one in use, so dates look local. */
-export async function applyLanguage(chosen: Preferences['language'], deviceTags: string[]): Promise<void> {
-  const language = chosen === 'system' ? (deviceTags.map(languageOf).find(Boolean) ?? 'en') : chosen;
+export async function applyLanguage(
+  chosen: Preferences['language'],
+  deviceTags: string[],
+): Promise<void> {
+  const language =
+    chosen === 'system' ? (deviceTags.map(languageOf).find(Boolean) ?? 'en') : chosen;
   if (language !== 'en') {
     const { words } = await TRANSLATIONS[language]();
-    for (const [area, bundle] of Object.entries(words)) i18n.addResourceBundle(language, area, bundle);
+    for (const [area, bundle] of Object.entries(words))
+      i18n.addResourceBundle(language, area, bundle);
   }
   await i18n.changeLanguage(deviceTags.find((tag) => languageOf(tag) === language) ?? language);
 }

@@ -6,7 +6,15 @@ import { useColors } from './theme/use-theme';
 
 export type Glyph = LucideIcon;
 
-export function Icon({ icon: Drawing, size = 18, tone = 'muted' }: { icon: Glyph; size?: number; tone?: Tone }) {
+export function Icon({
+  icon: Drawing,
+  size = 18,
+  tone = 'muted',
+}: {
+  icon: Glyph;
+  size?: number;
+  tone?: Tone;
+}) {
   const color = useColors()[tone];
   return (
     <View aria-hidden>

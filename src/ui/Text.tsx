@@ -11,9 +11,31 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export function Text({ variant = 'body', tone = 'text', strong, centered, style, ...props }: Props) {
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  strong,
+  centered,
+  style,
+  ...props
+}: Props) {
   const color = useColors()[tone];
-  return <NativeText {...props} style={[styles[variant], strong && styles.strong, centered && styles.centered, { color }, style]} />;
+  return (
+    <NativeText
+      {...props}
+      style={[
+        styles[variant],
+        strong && styles.strong,
+        centered && styles.centered,
+        { color },
+        style,
+      ]}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ ...typeScale, strong: { fontWeight: '600' }, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...typeScale,
+  strong: { fontWeight: '600' },
+  centered: { textAlign: 'center' },
+});

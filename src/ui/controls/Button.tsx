@@ -22,7 +22,16 @@ interface Props extends Omit<TappableProps, 'children'> {
 }
 
 /** While a promise from `onPress` is pending it shows a spinner, and it shows a rejection. */
-export function Button({ label, variant = 'secondary', icon, compact, busy, disabled, onPress, ...props }: Props) {
+export function Button({
+  label,
+  variant = 'secondary',
+  icon,
+  compact,
+  busy,
+  disabled,
+  onPress,
+  ...props
+}: Props) {
   const styles = useStyles();
   const [press, pending] = usePending(onPress, showFault);
   const working = busy || pending;
@@ -31,7 +40,13 @@ export function Button({ label, variant = 'secondary', icon, compact, busy, disa
     <Tappable {...props} onPress={press} disabled={disabled || working} aria-busy={working}>
       <View style={[styles.face, compact && styles.compact, styles[variant]]}>
         {working ? <Spinner tone={tone} /> : icon && <Icon icon={icon} size={16} tone={tone} />}
-        <Text variant={compact ? 'detail' : 'body'} tone={tone} strong centered style={styles.label}>
+        <Text
+          variant={compact ? 'detail' : 'body'}
+          tone={tone}
+          strong
+          centered
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
@@ -40,7 +55,16 @@ export function Button({ label, variant = 'secondary', icon, compact, busy, disa
 }
 
 const useStyles = makeStyles((colors) => ({
-  face: { minHeight: 48, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm, paddingHorizontal: 20, paddingVertical: space.xs, borderRadius: radius.xxl },
+  face: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: 20,
+    paddingVertical: space.xs,
+    borderRadius: radius.xxl,
+  },
   compact: { minHeight: 34, paddingHorizontal: space.md, gap: 6 },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.text },

@@ -23,14 +23,28 @@ export function Chip({ label, icon, checked, onPress, onRemove }: Props) {
   return (
     <View style={styles.chip}>
       <View style={[styles.face, checked && styles.checked]} />
-      <Tappable role={checked === undefined ? 'button' : 'checkbox'} aria-checked={checked} onPress={onPress} style={[styles.body, onRemove && styles.beforeRemove]}>
+      <Tappable
+        role={checked === undefined ? 'button' : 'checkbox'}
+        aria-checked={checked}
+        onPress={onPress}
+        style={[styles.body, onRemove && styles.beforeRemove]}
+      >
         {icon && <Icon icon={icon} size={14} tone={checked ? 'inverse' : 'muted'} />}
-        <Text variant="detail" tone={checked ? 'inverse' : 'text'} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="detail"
+          tone={checked ? 'inverse' : 'text'}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
       </Tappable>
       {onRemove && (
-        <Tappable aria-label={t('removeNamed', { name: label })} onPress={onRemove} style={styles.remove}>
+        <Tappable
+          aria-label={t('removeNamed', { name: label })}
+          onPress={onRemove}
+          style={styles.remove}
+        >
           <Icon icon={X} size={14} />
         </Tappable>
       )}
@@ -40,9 +54,24 @@ export function Chip({ label, icon, checked, onPress, onRemove }: Props) {
 
 const useStyles = makeStyles((colors) => ({
   chip: { flexDirection: 'row', maxWidth: '100%' },
-  face: { position: 'absolute', top: 6, bottom: 6, left: 0, right: 0, borderRadius: radius.full, backgroundColor: colors.fill },
+  face: {
+    position: 'absolute',
+    top: 6,
+    bottom: 6,
+    left: 0,
+    right: 0,
+    borderRadius: radius.full,
+    backgroundColor: colors.fill,
+  },
   checked: { backgroundColor: colors.text },
-  body: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: space.md, paddingVertical: space.sm },
+  body: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
   beforeRemove: { paddingRight: 0 },
   label: { flexShrink: 1 },
   remove: { alignItems: 'center', paddingLeft: space.sm },

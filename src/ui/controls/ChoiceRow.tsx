@@ -12,7 +12,19 @@ export function ChoiceRow<Value>({ options, value, onChange, ...props }: Props<V
   const choose = () =>
     showMenu({
       title: props.title,
-      items: options.map((option) => ({ label: option.label, detail: option.detail, checked: option.value === value, onPress: () => onChange(option.value) })),
+      items: options.map((option) => ({
+        label: option.label,
+        detail: option.detail,
+        checked: option.value === value,
+        onPress: () => onChange(option.value),
+      })),
     });
-  return <Row {...props} chevron value={options.find((option) => option.value === value)?.label} onPress={choose} />;
+  return (
+    <Row
+      {...props}
+      chevron
+      value={options.find((option) => option.value === value)?.label}
+      onPress={choose}
+    />
+  );
 }

@@ -25,7 +25,9 @@ export function CopyButton({ text, label }: { text: string | (() => string); lab
       size={16}
       tone={copied ? 'success' : 'subtle'}
       label={copied ? t('copied') : (label ?? t('copy'))}
-      onPress={async () => setCopied(await setStringAsync(typeof text === 'string' ? text : text()))}
+      onPress={async () =>
+        setCopied(await setStringAsync(typeof text === 'string' ? text : text()))
+      }
     />
   );
 }

@@ -1,12 +1,37 @@
-import { useController, type FieldPathByValue, type FieldValues, type UseControllerProps } from 'react-hook-form';
+import {
+  useController,
+  type FieldPathByValue,
+  type FieldValues,
+  type UseControllerProps,
+} from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './TextField';
 
 type Props<Values extends FieldValues, Output> = Omit<TextFieldProps, 'value' | 'onChangeText'> &
-  Pick<UseControllerProps<Values, FieldPathByValue<Values, string>, Output>, 'control' | 'name' | 'rules'>;
+  Pick<
+    UseControllerProps<Values, FieldPathByValue<Values, string>, Output>,
+    'control' | 'name' | 'rules'
+  >;
 
 /** A text field that takes its value and error from a form. */
-export function FormField<Values extends FieldValues, Output = Values>({ control, name, rules, ...props }: Props<Values, Output>) {
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name, rules });
-  return <TextField error={fieldState.error?.message} {...props} ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} />;
+export function FormField<Values extends FieldValues, Output = Values>({
+  control,
+  name,
+  rules,
+  ...props
+}: Props<Values, Output>) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name, rules });
+  return (
+    <TextField
+      error={fieldState.error?.message}
+      {...props}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+    />
+  );
 }

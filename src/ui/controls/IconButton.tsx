@@ -18,7 +18,12 @@ interface Props extends Omit<TappableProps, 'children'> {
 export function IconButton({ icon, label, primary, tone, size = 20, style, ...props }: Props) {
   const styles = useStyles();
   return (
-    <Tappable {...props} aria-label={label} feedback={primary ? 'fade' : 'fill'} style={[styles.target, style]}>
+    <Tappable
+      {...props}
+      aria-label={label}
+      feedback={primary ? 'fade' : 'fill'}
+      style={[styles.target, style]}
+    >
       <View style={primary && styles.disc}>
         <Icon icon={icon} size={primary ? 18 : size} tone={primary ? 'inverse' : tone} />
       </View>

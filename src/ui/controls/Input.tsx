@@ -21,7 +21,12 @@ export function Input({ label, verbatim, style, ...props }: InputProps) {
       placeholderTextColor={colors.subtle}
       cursorColor={colors.text}
       keyboardAppearance={useScheme()}
-      {...(verbatim && { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off', spellCheck: false })}
+      {...(verbatim && {
+        autoCapitalize: 'none',
+        autoCorrect: false,
+        autoComplete: 'off',
+        spellCheck: false,
+      })}
       {...props}
       style={[styles.input, props.multiline && styles.multiline, style]}
     />
@@ -29,6 +34,13 @@ export function Input({ label, verbatim, style, ...props }: InputProps) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  input: { minHeight: TARGET, minWidth: 0, fontSize: typeScale.body.fontSize, color: colors.text, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    minHeight: TARGET,
+    minWidth: 0,
+    fontSize: typeScale.body.fontSize,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   multiline: { lineHeight: typeScale.body.lineHeight, textAlignVertical: 'top' },
 }));

@@ -19,7 +19,13 @@ export function Segmented<Value extends string>({ label, options, value, onChang
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Tappable key={option.value} role="radio" aria-checked={chosen} onPress={() => onChange(option.value)} style={styles.target}>
+          <Tappable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
             <View style={[styles.segment, chosen && styles.chosen]}>
               <Text variant="label" tone={chosen ? 'text' : 'muted'} strong centered>
                 {option.label}
@@ -35,6 +41,13 @@ export function Segmented<Value extends string>({ label, options, value, onChang
 const useStyles = makeStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: radius.xl, backgroundColor: colors.fill },
   target: { flexGrow: 1, flexShrink: 1, padding: 3 },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.md, borderRadius: radius.xl, borderWidth: hairline, borderColor: 'transparent' },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.xl,
+    borderWidth: hairline,
+    borderColor: 'transparent',
+  },
   chosen: { backgroundColor: colors.page, borderColor: colors.border },
 }));

@@ -22,7 +22,12 @@ export function Tappable({ onPress, feedback = 'fade', style, ...props }: Tappab
       role="button"
       {...props}
       onPress={() => void Promise.resolve(onPress()).catch(showFault)}
-      style={({ pressed }) => [styles.target, style, pressed && styles[feedback], props.disabled && !props['aria-busy'] && styles.disabled]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles[feedback],
+        props.disabled && !props['aria-busy'] && styles.disabled,
+      ]}
     />
   );
 }

@@ -14,7 +14,15 @@ export interface TextFieldProps extends InputProps {
   accessory?: ReactNode;
 }
 
-export function TextField({ hint, error, accessory, style, onFocus, onBlur, ...props }: TextFieldProps) {
+export function TextField({
+  hint,
+  error,
+  accessory,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
@@ -46,7 +54,14 @@ export function TextField({ hint, error, accessory, style, onFocus, onBlur, ...p
 const useStyles = makeStyles((colors) => ({
   field: { gap: space.sm },
   label: { paddingHorizontal: space.xs },
-  frame: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.md, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   focused: { borderColor: colors.text },
   invalid: { borderColor: colors.danger },
   input: { flex: 1, minHeight: 48, paddingHorizontal: space.md },

@@ -37,7 +37,10 @@ export function Banner({ title, detail, tone = 'danger', actions = [], onDismiss
   }, [urgent, title]);
 
   return (
-    <View role={urgent ? 'alert' : 'status'} style={[styles.banner, { backgroundColor: tintOf(useColors(), tone) }]}>
+    <View
+      role={urgent ? 'alert' : 'status'}
+      style={[styles.banner, { backgroundColor: tintOf(useColors(), tone) }]}
+    >
       <View style={styles.body}>
         <Icon icon={ICONS[tone]} tone={tone} />
         <View style={styles.words}>
@@ -58,7 +61,9 @@ export function Banner({ title, detail, tone = 'danger', actions = [], onDismiss
           )}
         </View>
       </View>
-      {onDismiss && <IconButton icon={X} size={16} tone={tone} label={t('dismiss')} onPress={onDismiss} />}
+      {onDismiss && (
+        <IconButton icon={X} size={16} tone={tone} label={t('dismiss')} onPress={onDismiss} />
+      )}
     </View>
   );
 }

@@ -38,6 +38,14 @@ export function EmptyState({ icon, title, hint, actions = [] }: Props) {
 }
 
 const styles = StyleSheet.create({
-  empty: { width: '100%', maxWidth: 360, alignSelf: 'center', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: 48 },
+  empty: {
+    width: '100%',
+    maxWidth: 360,
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: 48,
+  },
   actions: { maxWidth: '100%', gap: space.xs, paddingTop: space.md },
 });

@@ -7,7 +7,12 @@ import { space } from '../theme/tokens';
 export function FieldNote({ hint, error }: { hint?: string; error?: string }) {
   if (!error && !hint) return null;
   return (
-    <Text variant="detail" tone={error ? 'danger' : 'subtle'} role={error ? 'alert' : undefined} style={styles.note}>
+    <Text
+      variant="detail"
+      tone={error ? 'danger' : 'subtle'}
+      role={error ? 'alert' : undefined}
+      style={styles.note}
+    >
       {error || hint}
     </Text>
   );

@@ -19,7 +19,11 @@ export function Status({ label, tone = 'muted', pill, busy }: Props) {
   const colors = useColors();
   return (
     <View style={[styles.status, pill && [styles.pill, { backgroundColor: tintOf(colors, tone) }]]}>
-      {busy ? <Spinner tone={tone} size={12} /> : !pill && <View style={[styles.dot, { backgroundColor: colors[tone] }]} />}
+      {busy ? (
+        <Spinner tone={tone} size={12} />
+      ) : (
+        !pill && <View style={[styles.dot, { backgroundColor: colors[tone] }]} />
+      )}
       <Text variant={pill ? 'caption' : 'detail'} tone={tone} strong={pill} style={styles.label}>
         {label}
       </Text>

@@ -26,13 +26,29 @@ export function Card({ padded, children, style, ...props }: CardProps) {
 }
 
 /** One row's share of a card, for lists that draw only the rows in view. */
-export function CardSlice({ first, last, style, ...props }: ViewProps & { first: boolean; last: boolean }) {
+export function CardSlice({
+  first,
+  last,
+  style,
+  ...props
+}: ViewProps & { first: boolean; last: boolean }) {
   const styles = useStyles();
-  return <View {...props} style={[styles.card, !first && styles.notFirst, !last && styles.notLast, style]} />;
+  return (
+    <View
+      {...props}
+      style={[styles.card, !first && styles.notFirst, !last && styles.notLast, style]}
+    />
+  );
 }
 
 const useStyles = makeStyles((colors) => ({
-  card: { overflow: 'hidden', borderRadius: radius.xl, borderWidth: hairline, borderColor: colors.border, backgroundColor: colors.card },
+  card: {
+    overflow: 'hidden',
+    borderRadius: radius.xl,
+    borderWidth: hairline,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   padded: { padding: space.lg, gap: space.md },
   divider: { height: hairline, backgroundColor: colors.border },
   notFirst: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },

@@ -8,5 +8,11 @@ export function Cluster({ style, ...props }: ViewProps) {
 }
 
 const styles = StyleSheet.create({
-  cluster: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
+  cluster: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: 2,
+  },
 });

@@ -11,7 +11,11 @@ const KEYBOARD_GAP = 64;
 /** A screen's scrolling body. It keeps the focused field above the keyboard. */
 export function Page({ children }: PropsWithChildren) {
   return (
-    <KeyboardAwareScrollView tabIndex={0} bottomOffset={KEYBOARD_GAP} keyboardShouldPersistTaps="handled">
+    <KeyboardAwareScrollView
+      tabIndex={0}
+      bottomOffset={KEYBOARD_GAP}
+      keyboardShouldPersistTaps="handled"
+    >
       <View style={[useBodyStyle(), styles.sections]}>{children}</View>
     </KeyboardAwareScrollView>
   );

@@ -29,7 +29,23 @@ export interface RowProps extends Partial<TappableProps> {
 }
 
 /** A line of a card, list or sheet. Children go under its detail. */
-export function Row({ title, detail, lines, icon, leading, value, trailing, actions, chevron, danger, highlighted, children, onPress, style, ...props }: RowProps) {
+export function Row({
+  title,
+  detail,
+  lines,
+  icon,
+  leading,
+  value,
+  trailing,
+  actions,
+  chevron,
+  danger,
+  highlighted,
+  children,
+  onPress,
+  style,
+  ...props
+}: RowProps) {
   const styles = useStyles();
   const bodyStyle = [styles.body, !!actions && styles.beforeActions, style];
   const content = (
@@ -73,7 +89,15 @@ const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   withActions: { paddingRight: space.sm },
   highlighted: { backgroundColor: colors.fill },
-  body: { flex: 1, minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  body: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
   beforeActions: { paddingRight: space.sm },
   words: { flex: 1, gap: 2 },
   title: { fontWeight: '500', lineHeight: 22 },

@@ -29,10 +29,17 @@ export function Screen({ title, root, actions, pinned, children }: Props) {
   return (
     <View style={[styles.screen, { paddingTop: useSafeAreaInsets().top }]}>
       <View style={[styles.header, root && styles.rootHeader]}>
-        {!root && <IconButton icon={ChevronLeft} size={24} tone="text" label={t('back')} onPress={goBack} />}
+        {!root && (
+          <IconButton icon={ChevronLeft} size={24} tone="text" label={t('back')} onPress={goBack} />
+        )}
         <View style={styles.title}>
           {typeof title === 'string' ? (
-            <Text role="heading" aria-level={1} variant={root ? 'display' : 'title'} numberOfLines={1}>
+            <Text
+              role="heading"
+              aria-level={1}
+              variant={root ? 'display' : 'title'}
+              numberOfLines={1}
+            >
               {title}
             </Text>
           ) : (
@@ -49,7 +56,13 @@ export function Screen({ title, root, actions, pinned, children }: Props) {
 
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs, paddingRight: space.md },
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.xs,
+    paddingRight: space.md,
+  },
   rootHeader: { minHeight: 60, paddingLeft: 20 },
   title: { flex: 1, paddingRight: space.xs },
   pinned: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },

@@ -8,14 +8,26 @@ import { Card, type CardProps } from './Card';
 /** `inList` adds the space that a Section would give it. */
 export function SectionTitle({ children, inList }: { children: string; inList?: boolean }) {
   return (
-    <Text role="heading" aria-level={2} variant="detail" tone="muted" strong style={[styles.title, inList && styles.inList]}>
+    <Text
+      role="heading"
+      aria-level={2}
+      variant="detail"
+      tone="muted"
+      strong
+      style={[styles.title, inList && styles.inList]}
+    >
       {children}
     </Text>
   );
 }
 
 /** A card of rows with a caption above it and a hint or error below. */
-export function Section({ title, hint, error, ...card }: CardProps & { title?: string; hint?: string; error?: string }) {
+export function Section({
+  title,
+  hint,
+  error,
+  ...card
+}: CardProps & { title?: string; hint?: string; error?: string }) {
   return (
     <View style={styles.section}>
       {!!title && <SectionTitle>{title}</SectionTitle>}

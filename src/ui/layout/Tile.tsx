@@ -7,7 +7,11 @@ import { makeStyles } from '../theme/use-theme';
 
 function initialsOf(name: string): string {
   const words = name.split(/[\s_-]+/).filter(Boolean);
-  return words.slice(0, 2).map(([initial]) => initial).join('').toUpperCase();
+  return words
+    .slice(0, 2)
+    .map(([initial]) => initial)
+    .join('')
+    .toUpperCase();
 }
 
 /** Stands for a provider, agent or server. Logos would have to be fetched from third parties. */
@@ -27,5 +31,12 @@ export function Tile(props: { name: string } | { icon: Glyph }) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  tile: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: radius.md, backgroundColor: colors.fill },
+  tile: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    backgroundColor: colors.fill,
+  },
 }));

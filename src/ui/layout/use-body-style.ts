@@ -8,7 +8,12 @@ import { column, space } from '../theme/tokens';
 export function useBodyStyle(): ViewStyle {
   const { bottom } = useSafeAreaInsets();
   return useMemo(
-    () => ({ ...column, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: bottom + space.xl }),
+    () => ({
+      ...column,
+      paddingHorizontal: space.lg,
+      paddingTop: space.sm,
+      paddingBottom: bottom + space.xl,
+    }),
     [bottom],
   );
 }

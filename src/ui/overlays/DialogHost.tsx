@@ -18,7 +18,17 @@ export function DialogHost() {
   return dialog ? <DialogBox key={dialog.id} {...dialog} /> : null;
 }
 
-function DialogBox({ title, message, items, confirmLabel, cancelLabel, danger, field, check, answer }: Dialog) {
+function DialogBox({
+  title,
+  message,
+  items,
+  confirmLabel,
+  cancelLabel,
+  danger,
+  field,
+  check,
+  answer,
+}: Dialog) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [text, setText] = useState(field?.defaultValue ?? '');
@@ -34,7 +44,13 @@ function DialogBox({ title, message, items, confirmLabel, cancelLabel, danger, f
   );
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={cancel}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={cancel}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={styles.box}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -46,14 +62,31 @@ function DialogBox({ title, message, items, confirmLabel, cancelLabel, danger, f
                 {message}
               </Text>
             )}
-            {!!items?.length && <Text variant="label">{items.map((item) => `•  ${item}`).join('\n')}</Text>}
+            {!!items?.length && (
+              <Text variant="label">{items.map((item) => `•  ${item}`).join('\n')}</Text>
+            )}
             {field && (
-              <TextField {...field} defaultValue={undefined} autoFocus selectTextOnFocus value={text} error={error} onChangeText={setText} onSubmitEditing={submit} />
+              <TextField
+                {...field}
+                defaultValue={undefined}
+                autoFocus
+                selectTextOnFocus
+                value={text}
+                error={error}
+                onChangeText={setText}
+                onSubmitEditing={submit}
+              />
             )}
           </ScrollView>
           <View style={styles.buttons}>
             <Button label={cancelLabel ?? t('cancel')} onPress={cancel} style={styles.button} />
-            <Button label={confirmLabel} variant={danger ? 'danger' : 'primary'} busy={checking} onPress={submit} style={styles.button} />
+            <Button
+              label={confirmLabel}
+              variant={danger ? 'danger' : 'primary'}
+              busy={checking}
+              onPress={submit}
+              style={styles.button}
+            />
           </View>
         </View>
       </KeyboardAvoidingView>
@@ -62,9 +95,27 @@ function DialogBox({ title, message, items, confirmLabel, cancelLabel, danger, f
 }
 
 const useStyles = makeStyles((colors) => ({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg, backgroundColor: colors.scrim },
-  box: { width: '100%', maxWidth: 400, maxHeight: '80%', borderRadius: radius.xxl, backgroundColor: colors.card },
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.scrim,
+  },
+  box: {
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '80%',
+    borderRadius: radius.xxl,
+    backgroundColor: colors.card,
+  },
   content: { gap: space.md, padding: space.xl, paddingBottom: space.xs },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.sm, padding: space.xl, paddingTop: space.lg },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    gap: space.sm,
+    padding: space.xl,
+    paddingTop: space.lg,
+  },
   button: { flexGrow: 1, maxWidth: '100%' },
 }));

@@ -19,7 +19,11 @@ export function MenuHost() {
             return onPress();
           },
         };
-        return checked === undefined ? <Row key={index} {...row} /> : <OptionRow key={index} {...row} checked={checked} />;
+        return checked === undefined ? (
+          <Row key={index} {...row} />
+        ) : (
+          <OptionRow key={index} {...row} checked={checked} />
+        );
       })}
     </Sheet>
   );

@@ -25,7 +25,10 @@ export function Sheet(props: SheetProps) {
       return () => clearTimeout(timer);
     }
     Keyboard.dismiss();
-    const back = Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', () => onBack()) : undefined;
+    const back =
+      Platform.OS === 'android'
+        ? BackHandler.addEventListener('hardwareBackPress', () => onBack())
+        : undefined;
     const uncount = countOpenSheet();
     return () => {
       back?.remove();

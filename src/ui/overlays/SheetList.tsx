@@ -6,7 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '../theme/tokens';
 
-interface Props<Item> extends Pick<FlatListProps<Item>, 'data' | 'renderItem' | 'keyExtractor' | 'extraData' | 'ListEmptyComponent' | 'ListHeaderComponent' | 'ListFooterComponent'> {
+interface Props<Item> extends Pick<
+  FlatListProps<Item>,
+  | 'data'
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'extraData'
+  | 'ListEmptyComponent'
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+> {
   /** Stays above the list, where no keyboard covers it: a search field or a banner. */
   pinned?: ReactNode;
 }
@@ -18,9 +27,17 @@ export function SheetList<Item>({ pinned, ...list }: Props<Item>) {
   return (
     <>
       {!!pinned && <View style={styles.pinned}>{pinned}</View>}
-      <BottomSheetFlatList {...list} keyboardShouldPersistTaps="handled" initialNumToRender={14} windowSize={5} contentContainerStyle={{ paddingBottom }} />
+      <BottomSheetFlatList
+        {...list}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={14}
+        windowSize={5}
+        contentContainerStyle={{ paddingBottom }}
+      />
     </>
   );
 }
 
-const styles = StyleSheet.create({ pinned: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  pinned: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

@@ -58,7 +58,14 @@ export function SheetPanel({ open, onClose, title, subtitle, tall, children }: S
   );
 
   return (
-    <View role="dialog" aria-modal aria-label={title} aria-hidden={!open} onAccessibilityEscape={onClose} style={[StyleSheet.absoluteFill, !open && styles.leaving]}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      aria-hidden={!open}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, !open && styles.leaving]}
+    >
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fade]}>
         <Pressable tabIndex={-1} onPress={onClose} style={styles.scrim} />
       </Animated.View>
@@ -110,9 +117,20 @@ function Background() {
 const useStyles = makeStyles((colors) => ({
   leaving: { pointerEvents: 'none' },
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  background: { borderTopLeftRadius: radius.xxl, borderTopRightRadius: radius.xxl, backgroundColor: colors.card, pointerEvents: 'none' },
+  background: {
+    borderTopLeftRadius: radius.xxl,
+    borderTopRightRadius: radius.xxl,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
   grip: { alignItems: 'center', padding: space.sm },
   handle: { width: 38, height: 4, borderRadius: radius.full, backgroundColor: colors.border },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, paddingRight: space.sm, paddingBottom: space.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    paddingBottom: space.sm,
+  },
   titles: { flex: 1 },
 }));

@@ -25,7 +25,10 @@ export function ToastHost() {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const readingMs = SHORTEST_MS + toast.message.length * MS_PER_CHARACTER;
-    const timer = setTimeout(() => showToast(undefined), toast.action ? WITH_ACTION_MS : Math.min(readingMs, WITH_ACTION_MS));
+    const timer = setTimeout(
+      () => showToast(undefined),
+      toast.action ? WITH_ACTION_MS : Math.min(readingMs, WITH_ACTION_MS),
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -55,8 +58,26 @@ export function ToastHost() {
 }
 
 const useStyles = makeStyles((colors) => ({
-  place: { position: 'absolute', left: space.lg, right: space.lg, flexDirection: 'row', justifyContent: 'center', pointerEvents: 'box-none' },
-  toast: { flexShrink: 1, maxWidth: 480, flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingHorizontal: space.lg, borderRadius: radius.xl, backgroundColor: colors.text, boxShadow: `0 4px 16px ${colors.shadow}`, pointerEvents: 'box-none' },
+  place: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexShrink: 1,
+    maxWidth: 480,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.xl,
+    backgroundColor: colors.text,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
+    pointerEvents: 'box-none',
+  },
   message: { flexShrink: 1, marginVertical: space.md, pointerEvents: 'none' },
   action: { textDecorationLine: 'underline' },
 }));

@@ -13,7 +13,10 @@ interface Question {
 }
 
 interface TextQuestion extends Question {
-  field: Pick<TextFieldProps, 'label' | 'defaultValue' | 'placeholder' | 'hint' | 'verbatim' | 'secureTextEntry' | 'inputMode'>;
+  field: Pick<
+    TextFieldProps,
+    'label' | 'defaultValue' | 'placeholder' | 'hint' | 'verbatim' | 'secureTextEntry' | 'inputMode'
+  >;
   /** Gives the words for what is wrong with the text. The dialog stays open until it gives none. */
   check?: (text: string) => string | undefined | Promise<string | undefined>;
 }
@@ -32,13 +35,16 @@ function ask(question: Question | TextQuestion): Promise<string | null> {
   const id = ++lastId;
   return new Promise((resolve) => {
     const answer = (text: string | null) => {
-      useDialogs.setState(({ waiting }) => ({ waiting: waiting.filter((dialog) => dialog.id !== id) }));
+      useDialogs.setState(({ waiting }) => ({
+        waiting: waiting.filter((dialog) => dialog.id !== id),
+      }));
       resolve(text);
     };
     useDialogs.setState(({ waiting }) => ({ waiting: [...waiting, { ...question, id, answer }] }));
   });
 }
 
-export const askToConfirm = async (question: Question): Promise<boolean> => (await ask(question)) !== null;
+export const askToConfirm = async (question: Question): Promise<boolean> =>
+  (await ask(question)) !== null;
 
 export const askForText: (question: TextQuestion) => Promise<string | null> = ask;

@@ -13,7 +13,13 @@ export function useLeaveGuard(unsaved: boolean): () => void {
 
   const mayLeave = async () =>
     released.current ||
-    askToConfirm({ title: t('discard.title'), message: t('discard.message'), confirmLabel: t('discard.confirm'), cancelLabel: t('discard.keep'), danger: true });
+    askToConfirm({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.keep'),
+      danger: true,
+    });
 
   usePreventRemove(unsaved, ({ data }) => {
     void mayLeave().then((leave) => leave && navigation.dispatch(data.action));

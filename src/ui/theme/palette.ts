@@ -50,7 +50,8 @@ const dark: Palette = {
 export const palettes: Record<Scheme, Palette> = { light, dark };
 
 /** The colours that text and icons may have. */
-export type Tone = 'text' | 'muted' | 'subtle' | 'inverse' | 'link' | 'success' | 'warning' | 'danger';
+export type Tone =
+  'text' | 'muted' | 'subtle' | 'inverse' | 'link' | 'success' | 'warning' | 'danger';
 
 export type StatusTone = 'muted' | 'success' | 'warning' | 'danger';
 

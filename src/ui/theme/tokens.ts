@@ -21,7 +21,11 @@ export const typeScale = {
   label: { fontSize: 14, lineHeight: 20 },
   detail: { fontSize: 13, lineHeight: 18 },
   caption: { fontSize: 12, lineHeight: 16 },
-  code: { fontSize: 13, lineHeight: 20, fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+  code: {
+    fontSize: 13,
+    lineHeight: 20,
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+  },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typeScale;

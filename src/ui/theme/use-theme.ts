@@ -10,9 +10,12 @@ export const useScheme = (): Scheme => use(SchemeContext);
 export const useColors = (): Palette => palettes[useScheme()];
 
 /** Gives a hook for a style sheet that is built once for each scheme. */
-export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Palette) => Styles): () => Styles {
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Palette) => Styles,
+): () => Styles {
   const sheets: Partial<Record<Scheme, Styles>> = {};
-  const sheetFor = (scheme: Scheme) => (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
+  const sheetFor = (scheme: Scheme) =>
+    (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
   return function useStyles() {
     return sheetFor(useScheme());
   };

@@ -13,4 +13,19 @@ import shell from './shell.json';
 import transcript from './transcript.json';
 import usage from './usage.json';
 
-export const words = { backup, chats, common, conversation, faults, folders, jobs, notes, providers, servers, settings, shell, transcript, usage };
+export const words = {
+  backup,
+  chats,
+  common,
+  conversation,
+  faults,
+  folders,
+  jobs,
+  notes,
+  providers,
+  servers,
+  settings,
+  shell,
+  transcript,
+  usage,
+};

@@ -1,0 +1,8 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+
+const routes = require.context('../src/app');
+
+registerRootComponent(() => <ExpoRoot context={routes} />);

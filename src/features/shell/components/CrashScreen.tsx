@@ -1,0 +1,23 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { i18n } from '@/i18n';
+import { ThemeProvider } from '@/ui';
+
+import { Notice } from './Notice';
+
+/** Stands in for the whole app, so it brings its own theme and words. */
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  const { t } = useTranslation('shell', { i18n });
+  return (
+    <ThemeProvider>
+      <Notice
+        icon={CircleAlert}
+        title={t('crashed.title')}
+        hint={t('crashed.hint')}
+        actions={[{ label: t('tryAgain'), onPress: retry }]}
+      />
+    </ThemeProvider>
+  );
+}
