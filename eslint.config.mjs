@@ -93,4 +93,9 @@ export default defineConfig(
       ].map((rule) => [`@typescript-eslint/no-${rule}`, 'off']),
     ),
   },
+  // Playwright reads a fixture's needs from this pattern, even when it has none.
+  {
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 );
