@@ -1,8 +1,24 @@
 import { fileURLToPath } from 'node:url';
 
-import { defineConfig } from 'vitest/config';
+import { defineConfig, type Plugin } from 'vitest/config';
+
+const NATIVE_PACKAGE = /^(@?react-native|@?expo|@gorhom|@legendapp|lucide-react-native)/;
+const DRAWING = /\/src\/(ui\/index\.ts|.*\.tsx)$/;
+const EMPTY = '\0without-screens';
+
+/**
+ * A feature's index.ts exports its screens beside its logic, and Node cannot load React Native.
+ * Here the app's components and native imports are empty, so that its logic runs on its own.
+ */
+const withoutScreens: Plugin = {
+  name: 'without-screens',
+  enforce: 'pre',
+  resolveId: (id) => (NATIVE_PACKAGE.test(id) ? EMPTY : null),
+  load: (id) => (id === EMPTY || DRAWING.test(id) ? 'export {};' : null),
+};
 
 export default defineConfig({
+  plugins: [withoutScreens],
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
     testTimeout: 60_000,

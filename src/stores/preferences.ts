@@ -1,22 +1,36 @@
-import type { ReasoningEffort } from '@consort/engine/providers';
-import type { ModelRef } from '@consort/engine/transcript';
-import { create } from 'zustand';
+import { modelRefSchema } from '@consort/engine/transcript';
+import { z } from 'zod/v4';
 
-export interface Preferences {
-  theme: 'system' | 'light' | 'dark';
-  language: 'system' | 'en' | 'es' | 'zh';
-  stepsExpanded: boolean;
-  defaultModel: ModelRef | null;
-  defaultInstructions: string;
-  /** The provider's own default when null. */
-  defaultEffort: ReasoningEffort | null;
-}
+import type { Feature } from '@/services/lifecycle';
+import { defineDocument } from '@/services/storage';
 
-export const usePreferences = create<Preferences>(() => ({
-  theme: 'system',
-  language: 'system',
-  stepsExpanded: false,
-  defaultModel: null,
-  defaultInstructions: '',
-  defaultEffort: null,
-}));
+/** The provider's own default when null. */
+export const effortSchema = z.enum(['low', 'medium', 'high']).nullable();
+
+const preferencesSchema = z.object({
+  theme: z.enum(['system', 'light', 'dark']),
+  language: z.enum(['system', 'en', 'es', 'zh']),
+  stepsExpanded: z.boolean(),
+  defaultModel: modelRefSchema.nullable(),
+  defaultInstructions: z.string(),
+  defaultEffort: effortSchema,
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+const preferences = defineDocument({
+  name: 'preferences',
+  schema: preferencesSchema,
+  initial: {
+    theme: 'system',
+    language: 'system',
+    stepsExpanded: false,
+    defaultModel: null,
+    defaultInstructions: '',
+    defaultEffort: null,
+  },
+});
+
+export const { use: usePreferences, get: getPreferences, set: setPreferences } = preferences;
+
+export const preferencesFeature: Feature = { records: [preferences] };

@@ -25,6 +25,7 @@ export const FAULT_CODES = [
   // It ended here.
   'stopped',
   'storage',
+  'unreadable',
   'unknown',
 ] as const;
 

@@ -1,0 +1,1 @@
+export { MemoryPhone, pickedFile } from './memory-phone';

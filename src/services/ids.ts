@@ -1,0 +1,3 @@
+import { platform } from './platform/current';
+
+export const newId = (): string => platform().randomUuid();

@@ -1,0 +1,3 @@
+export { announce, dependantsOf, findNotes, leaveServer, stopWork } from './feature';
+export type { Dependant, Feature, FoundNote, Leftover, Subject } from './feature';
+export { deleteAllData, launch, LaunchError } from './launch';

@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
+import * as SecureStore from 'expo-secure-store';
+import { fetch } from 'expo/fetch';
+import { AppState } from 'react-native';
+
+import { phoneFiles } from './phone-files';
+import type { Platform } from './types';
+
+/** Never copied to another device, and readable by a reply that goes on after the phone locks. */
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const phonePlatform: Platform = {
+  fetch: fetch as Platform['fetch'],
+  keyValue: {
+    keys: () => AsyncStorage.getAllKeys(),
+    getMany: async (keys) => (await AsyncStorage.multiGet(keys)).map(([, value]) => value ?? null),
+    set: (key, value) => AsyncStorage.setItem(key, value),
+    removeMany: (keys) => AsyncStorage.multiRemove(keys),
+    clear: () => AsyncStorage.clear(),
+  },
+  keychain: {
+    get: (name) => SecureStore.getItemAsync(name, KEYCHAIN),
+    set: (name, value) => SecureStore.setItemAsync(name, value, KEYCHAIN),
+    remove: (name) => SecureStore.deleteItemAsync(name, KEYCHAIN),
+  },
+  files: phoneFiles,
+  randomUuid: randomUUID,
+  watchOnline(listener) {
+    // Left on, the reachability check would contact a third party.
+    NetInfo.configure({ reachabilityShouldRun: () => false });
+    return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+  },
+  watchForeground(listener) {
+    const watch = AppState.addEventListener('change', (state) => listener(state === 'active'));
+    return () => watch.remove();
+  },
+};

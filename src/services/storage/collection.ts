@@ -1,0 +1,98 @@
+import { createStore, useStore } from 'zustand';
+
+import { database } from './database';
+import { notLoaded, type Collection, type CollectionDeclaration } from './declarations';
+import { countUnreadable } from './health';
+import { isUnreadable, type Identified } from './lines';
+import { removeTranscript } from './messages/whole-transcripts';
+import { Shards } from './shards';
+import { releaseFiles } from './sweep';
+
+const DEFAULT_PER_KEY = 64;
+
+/** Records that are all held in memory. A change shows at once, and is written in its turn. */
+export function defineCollection<T extends Identified>(
+  declaration: CollectionDeclaration<T>,
+): Collection<T> {
+  const { name, schema, perKey = DEFAULT_PER_KEY } = declaration;
+  // The map is changed in place, so that a write costs the same however many records there are.
+  const byId = new Map<string, T>();
+  const revision = createStore(() => 0);
+  const takenOut = new Set<T[]>();
+  let list: T[] | undefined;
+  let loaded: Shards | undefined;
+
+  const get = (id: string) => byId.get(id);
+  const all = () => (list ??= [...byId.values()]);
+  const filesOf = (records: T[]) => records.flatMap((one) => declaration.filesOf?.(one) ?? []);
+
+  function shards(): Shards {
+    if (!loaded) throw notLoaded(name);
+    return loaded;
+  }
+
+  function announce(): void {
+    list = undefined;
+    revision.setState((count) => count + 1);
+  }
+
+  async function load(): Promise<void> {
+    const opened = new Shards(database(), `records/${name}`, perKey);
+    const records = await opened.load(schema, (id) => {
+      countUnreadable();
+      return declaration.placeholder?.(id) ?? { id };
+    });
+    const isShown = (record: Identified): record is T =>
+      'placeholder' in declaration || !isUnreadable(record);
+    byId.clear();
+    takenOut.clear();
+    for (const record of records) if (isShown(record)) byId.set(record.id, record);
+    loaded = opened;
+    announce();
+  }
+
+  function put(...records: T[]): void {
+    shards().put(records);
+    for (const record of records) byId.set(record.id, record);
+    announce();
+  }
+
+  function takeOut(...ids: string[]) {
+    const records = ids.flatMap((id) => get(id) ?? []);
+    shards().remove(ids);
+    for (const id of ids) byId.delete(id);
+    takenOut.add(records);
+    announce();
+    const stillGone = () => records.filter(({ id }) => !byId.has(id));
+    return {
+      undo: () => {
+        if (takenOut.delete(records)) put(...stillGone());
+      },
+      finish: () => {
+        if (!takenOut.delete(records)) return;
+        if (declaration.ownsMessages) for (const { id } of stillGone()) removeTranscript(id);
+        void releaseFiles(filesOf(records));
+      },
+    };
+  }
+
+  return {
+    ...declaration,
+    kind: 'collection',
+    load,
+    get,
+    all,
+    useOne: (id) => useStore(revision, () => (id ? get(id) : undefined)),
+    useAll: () => useStore(revision, all),
+    subscribe: revision.subscribe,
+    isUnreadable,
+    filesInUse: () => [all(), ...takenOut].flatMap(filesOf),
+    put,
+    update(id, patch) {
+      const record = get(id);
+      if (record) put({ ...record, ...(typeof patch === 'function' ? patch(record) : patch) });
+    },
+    remove: (...ids) => takeOut(...ids).finish(),
+    takeOut,
+  };
+}
