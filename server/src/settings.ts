@@ -6,6 +6,8 @@ import { z } from 'zod/v4';
 const SHORTEST_SECRET = 24;
 
 const secret = z.string().min(SHORTEST_SECRET, `must have ${SHORTEST_SECRET} characters or more`);
+const notACount = 'must be a whole number above 0';
+const count = z.coerce.number(notACount).int(notACount).positive(notACount);
 const notAPort = 'must be a number from 0 to 65535';
 
 const environmentSchema = z.object({
@@ -20,6 +22,8 @@ const environmentSchema = z.object({
   CONSORT_SECRET_KEY: secret.optional(),
   CONSORT_TOKEN: secret.regex(/^[!-~]*$/, 'must be ASCII with no spaces').optional(),
   CONSORT_HOME: z.string().default('consort-home'),
+  CONSORT_MAX_RUNS: count.default(200),
+  CONSORT_KEEP_RUNS_DAYS: count.default(90),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error')
     .default('info'),
@@ -43,6 +47,8 @@ export function readSettings(environment: NodeJS.ProcessEnv) {
     secretKey: data.CONSORT_SECRET_KEY,
     token: data.CONSORT_TOKEN,
     home: resolve(data.CONSORT_HOME),
+    maxRuns: data.CONSORT_MAX_RUNS,
+    keepRunsDays: data.CONSORT_KEEP_RUNS_DAYS,
     logLevel: data.LOG_LEVEL,
     env,
   };

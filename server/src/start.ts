@@ -3,6 +3,7 @@ import { openDatabase } from './database';
 import { openHome } from './home';
 import { createApp, listen, type Router } from './http';
 import type { Logger } from './log';
+import { modelRoutes, openModels } from './models';
 import { repeat } from './repeat';
 import type { Settings } from './settings';
 
@@ -20,12 +21,14 @@ export async function start(settings: Settings, log: Logger, onStop: OnStop): Pr
   let port = settings.port;
   const publicUrl = () => publicUrlOf(settings, port);
 
-  const routers: Router[] = [];
+  const models = openModels(settings, log);
+
+  const routers: Router[] = [modelRoutes(models)];
 
   const token = await loadAccessToken(db, settings.token);
   onStop(repeat(REFRESH_MS, () => token.reload(), log));
   try {
-    const app = createApp({ settings, log, db, token, providers: [], routers });
+    const app = createApp({ settings, log, db, token, providers: models.providers, routers });
     const server = await listen(app, settings);
     onStop(() => server.close());
     port = server.port;
