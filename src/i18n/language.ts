@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 

@@ -1,5 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { i18n } from '@/i18n';
@@ -10,6 +12,7 @@ import { Notice } from './Notice';
 /** Stands in for the whole app, so it brings its own theme and words. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation('shell', { i18n });
+  useEffect(() => hideSplash(), []);
   return (
     <ThemeProvider>
       <Notice
