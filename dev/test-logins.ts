@@ -3,3 +3,6 @@ export const TEST_KEY = 'test-key-7Q2M';
 
 /** The access token of the companion servers that `npm run dev` starts on loopback. */
 export const TEST_TOKEN = 'test-token-for-the-stand-in';
+
+/** Fixed, so that the development database stays readable when its home folder is deleted. */
+export const TEST_SECRET_KEY = 'test-secret-key-for-development';

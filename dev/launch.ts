@@ -1,0 +1,105 @@
+import { randomBytes } from 'node:crypto';
+import { parseArgs } from 'node:util';
+
+import { pairingLink } from '@consort/protocol';
+import { renderUnicodeCompact } from 'uqr';
+
+import { superviseChildren } from './launcher/children';
+import { lanAddress, requireFreePort } from './launcher/network';
+import { separateStorage, standInModels } from './launcher/server-settings';
+import { startCompanionStandIn } from './stand-ins/companion';
+import { EVERY_INTERFACE, LOOPBACK } from './stand-ins/http';
+import { startProviderStandIn } from './stand-ins/provider';
+import { TEST_KEY, TEST_TOKEN } from './test-logins';
+
+/** Fixed, because the app keeps the addresses that it was given from one start to the next. */
+const PORTS = { app: 8081, provider: 8790, companion: 8791, server: 8792 };
+const PACE_MS = 20;
+
+/** Otherwise Expo checks versions and downloads its debugger as it starts. */
+const EXPO_WITHOUT_INTERNET = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
+function readOptions() {
+  const flag = { type: 'boolean', default: false } as const;
+  const { live, lan } = parseArgs({ options: { live: flag, lan: flag } }).values;
+  const hostname = lan ? lanAddress() : LOOPBACK;
+  return {
+    live,
+    lan,
+    hostname,
+    host: lan ? EVERY_INTERFACE : LOOPBACK,
+    // Anyone can read the test token in this repository, so a network gets another.
+    token: lan ? randomBytes(16).toString('hex') : TEST_TOKEN,
+    postgresUrl: process.env.DATABASE_URL,
+    urlOf: (part: keyof typeof PORTS) => `http://${hostname}:${PORTS[part]}`,
+  };
+}
+
+function welcome({
+  live,
+  lan,
+  hostname,
+  token,
+  postgresUrl,
+  urlOf,
+}: ReturnType<typeof readOptions>): string {
+  const summary = `
+Consort
+  App              ${lan ? urlOf('app') : `http://localhost:${PORTS.app}`}
+  Provider key     ${live ? 'your own: requests go to the real providers' : `${TEST_KEY} (for any provider; replies are scripted)`}
+  Stand-in server  ${urlOf('companion')}
+  Real server      ${postgresUrl ? urlOf('server') : 'not started: it needs DATABASE_URL'}
+  Server token     ${token}
+`;
+  if (!lan) return summary;
+  const code = (purpose: string, link: string) =>
+    `${purpose}: ${link}\n${renderUnicodeCompact(link)}\n`;
+  return [
+    summary,
+    code('Open the app on a phone', `exp://${hostname}:${PORTS.app}`),
+    code('Pair it with the stand-in server', pairingLink(urlOf('companion'), token)),
+  ].join('\n');
+}
+
+async function launch(): Promise<void> {
+  const options = readOptions();
+  const { live, lan, host, hostname, token, postgresUrl, urlOf } = options;
+  await requireFreePort(PORTS.app, host, 'the app');
+  await requireFreePort(PORTS.companion, host, 'the stand-in server');
+  if (!live) await requireFreePort(PORTS.provider, host, 'the stand-in provider');
+  if (postgresUrl) await requireFreePort(PORTS.server, host, 'the real server');
+
+  const provider = live
+    ? undefined
+    : await startProviderStandIn({ host, port: PORTS.provider, paceMs: PACE_MS });
+  await startCompanionStandIn({ host, port: PORTS.companion, paceMs: PACE_MS, token });
+
+  const run = superviseChildren();
+  if (postgresUrl) {
+    run('The real server', ['--import', 'tsx', 'server/src/main.ts'], {
+      ...(await separateStorage(postgresUrl)),
+      ...(provider && standInModels(provider)),
+      HOST: host,
+      PORT: String(PORTS.server),
+      CONSORT_PUBLIC_URL: urlOf('server'),
+      CONSORT_TOKEN: token,
+      LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+    });
+  }
+  const expo = [require.resolve('expo/bin/cli'), 'start', 'dev', '--port', String(PORTS.app)];
+  run('Expo', [...expo, lan ? '--lan' : '--localhost'], {
+    ...EXPO_WITHOUT_INTERNET,
+    REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
+    EXPO_PUBLIC_PROVIDER_STAND_IN: provider && urlOf('provider'),
+  });
+  console.log(welcome(options));
+}
+
+launch().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});
