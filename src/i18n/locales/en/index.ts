@@ -1,3 +1,4 @@
+import access from './access.json';
 import backup from './backup.json';
 import chats from './chats.json';
 import common from './common.json';
@@ -14,6 +15,7 @@ import transcript from './transcript.json';
 import usage from './usage.json';
 
 export const words = {
+  access,
   backup,
   chats,
   common,
