@@ -1,0 +1,1 @@
+export { AddKeyScreen as default } from '@/features/providers';

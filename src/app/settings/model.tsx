@@ -1,0 +1,1 @@
+export { ModelSettingsScreen as default } from '@/features/providers';

@@ -1,0 +1,13 @@
+import { useMemo } from 'react';
+
+import { providerKeys, useLostSecrets, type ProviderKey } from '../model/keys';
+
+export function useProviderKeys(): ProviderKey[] {
+  const keys = providerKeys.useAll();
+  return useMemo(() => [...keys].sort((a, b) => a.label.localeCompare(b.label)), [keys]);
+}
+
+export function useHasKey(provider: string | undefined): boolean {
+  const key = providerKeys.useOne(provider);
+  return useLostSecrets((lost) => !!key && !lost[key.id]);
+}

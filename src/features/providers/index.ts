@@ -1,0 +1,11 @@
+export { AddKeyScreen } from './components/keys/AddKeyScreen';
+export { KeysScreen } from './components/keys/KeysScreen';
+export { ModelPicker } from './components/models/ModelPicker';
+export { ModelSettingsScreen } from './components/models/ModelSettingsScreen';
+export { useHasKey, useProviderKeys } from './hooks/use-keys';
+export { useModelInfo } from './hooks/use-model-info';
+export type { ModelSource } from './hooks/use-own-models';
+export { providersFeature } from './model/feature';
+export { addKeyHref, modelSettingsHref } from './model/hrefs';
+export { providerNameOf, providersWithKeys } from './model/keys';
+export { knownModels, modelInfoOf, openModel } from './model/models';
