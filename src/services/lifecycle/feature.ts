@@ -45,6 +45,8 @@ export interface Feature {
   dependantsOf?(subject: Subject): Dependant[];
   /** Cleans up on a server, or on all, that the phone is about to forget. */
   leaveServer?(serverId?: string): Promise<Leftover[]>;
+  /** The user deleted a job's schedule on its server's own screen. */
+  onScheduleRemoved?(serverId: string, jobId: string): void;
   search?(matcher: Matcher): FoundNote[];
 }
 
@@ -75,4 +77,8 @@ export async function leaveServer(serverId?: string): Promise<Leftover[]> {
 
 export function announce(moment: 'afterRestore' | 'onForeground' | 'onBackground'): void {
   for (const feature of features) feature[moment]?.();
+}
+
+export function announceScheduleRemoved(serverId: string, jobId: string): void {
+  for (const feature of features) feature.onScheduleRemoved?.(serverId, jobId);
 }

@@ -1,3 +1,10 @@
-export { announce, dependantsOf, findNotes, leaveServer, stopWork } from './feature';
+export {
+  announce,
+  announceScheduleRemoved,
+  dependantsOf,
+  findNotes,
+  leaveServer,
+  stopWork,
+} from './feature';
 export type { Dependant, Feature, FoundNote, Leftover, Subject } from './feature';
 export { deleteAllData, launch, LaunchError } from './launch';

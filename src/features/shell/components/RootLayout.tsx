@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { useTokenPrompts } from '@/features/servers';
 import { i18n } from '@/i18n';
 import { queryClient } from '@/services/query';
 import { Overlays, ThemeProvider } from '@/ui';
@@ -15,6 +16,7 @@ import { StorageWarning } from './StorageWarning';
 void preventAutoHideAsync();
 
 export function RootLayout() {
+  useTokenPrompts();
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>

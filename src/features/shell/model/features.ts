@@ -1,6 +1,13 @@
 import { chatsFeature } from '@/features/chats';
+import { providersFeature } from '@/features/providers';
+import { serversFeature } from '@/features/servers';
 import type { Feature } from '@/services/lifecycle';
 import { preferencesFeature } from '@/stores/preferences';
 
 /** Everything that has records to load or work to settle at launch. */
-export const FEATURES: Feature[] = [preferencesFeature, chatsFeature];
+export const FEATURES: Feature[] = [
+  preferencesFeature,
+  providersFeature,
+  serversFeature,
+  chatsFeature,
+];

@@ -1,0 +1,18 @@
+import { expect, type Page } from '@playwright/test';
+
+export async function submitServerForm(page: Page, server: { url: string; token: string }) {
+  await page.getByLabel('Address').fill(server.url);
+  await page.getByLabel('Access token').fill(server.token);
+  await page.getByRole('button', { name: 'Connect' }).click();
+}
+
+/** Ends on the server's own screen, with its agents and tools stored. */
+export async function addServer(page: Page, server: { url: string; token: string }, name = 'Home') {
+  await page.goto('/settings/servers/new');
+  await page.getByLabel('Name').fill(name);
+  await submitServerForm(page, server);
+  await expect(page.getByLabel('Access token')).toBeHidden();
+}
+
+export const openTab = (page: Page, name: 'Catalog' | 'Installed' | 'Tools' | 'Schedules') =>
+  page.getByRole('radio', { name }).click();

@@ -1,0 +1,16 @@
+export { AddServerScreen } from './components/connect/AddServerScreen';
+export { PairScreen } from './components/connect/PairScreen';
+export { ParticipantStatus } from './components/ParticipantStatus';
+export { useGrants, useLiveParticipants, useParticipants, useServers } from './hooks/use-records';
+export { useServerModels } from './hooks/use-server-models';
+export { useTokenPrompts } from './hooks/use-token-prompts';
+export { callServer } from './model/call-server';
+export { checkServer } from './model/checks';
+export { serversFeature } from './model/feature';
+export { allowAlways, revokeGrant } from './model/grants';
+export { scopedId, serverKey, splitId } from './model/ids';
+export { redirectSystemPath } from './model/pairing';
+export { participants, type Participant, type ToolEntry } from './model/participants';
+export { serverOf, useServer, type Server } from './model/records';
+export { allTargets, targetsFor } from './model/targets';
+export { askForToken } from './model/token-dialog';

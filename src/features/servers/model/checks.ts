@@ -1,0 +1,47 @@
+import type { ServerInfo } from '@consort/protocol';
+import { queryOptions } from '@tanstack/react-query';
+
+import { callServer } from './call-server';
+import { serverKey } from './ids';
+import { fetchInventory, storeInventory } from './inventory';
+import { agents, servers, toolServers, type Server } from './records';
+
+const POLL_MS = 4000;
+const POLL_WHILE_CHANGING_MS = 1000;
+
+export const isChanging = (status: string): boolean =>
+  ['installing', 'updating', 'starting'].includes(status);
+
+async function refresh(serverId: string, signal?: AbortSignal): Promise<ServerInfo> {
+  const inventory = await callServer(serverId, (client) => fetchInventory(client, signal));
+  if (!signal?.aborted) storeInventory(serverId, inventory);
+  return inventory.info;
+}
+
+/** A refused token is not tried again unasked: servers slow down, or ban, those who do. */
+export function pollInterval(serverId: string): number | false {
+  const status = servers.get(serverId)?.status;
+  if (status === 'unauthorized') return false;
+  const changing = [...agents.all(), ...toolServers.all()].some(
+    (item) => item.serverId === serverId && isChanging(item.status),
+  );
+  return changing && status === 'reachable' ? POLL_WHILE_CHANGING_MS : POLL_MS;
+}
+
+/** Keeps a server's records up to date while it is observed and the app is in front. */
+export const inventoryQuery = (serverId: string) =>
+  queryOptions({
+    queryKey: serverKey(serverId, 'inventory'),
+    queryFn: ({ signal }) => refresh(serverId, signal),
+    refetchInterval: () => pollInterval(serverId),
+  });
+
+/** Asks the server now. The cause of a failure ends up in the status. */
+export async function checkServer(serverId: string): Promise<Server['status']> {
+  await refresh(serverId).catch(() => undefined);
+  return servers.get(serverId)?.status ?? 'unknown';
+}
+
+export function recheckServers(): void {
+  for (const { id, status } of servers.all()) if (status !== 'unauthorized') void checkServer(id);
+}
