@@ -65,7 +65,8 @@ async function checkStream(recording: Recording, access: ProviderAccess, request
   const { text, reasoning, error, calls, done } = await chat(access, [QUESTION]);
   assert.equal(error, recording.error ?? undefined);
   assert.equal(text, recording.text);
-  assert.equal(reasoning, recording.reasoning);
+  // The adapter puts a blank line between blocks of reasoning, where the raw value has none.
+  assert.equal(reasoning.replaceAll('\n\n', ''), recording.reasoning.replaceAll('\n\n', ''));
   if (recording.error) return assert.deepEqual({ calls, done }, { calls: [], done: undefined });
 
   assert.deepEqual(

@@ -6,7 +6,7 @@ const SHORTEST_SECRET = 6;
 const BEARER = /\b(Bearer\s+)[\w.~+/=-]{12,}/gi;
 const ADDRESS_CREDENTIALS = /(:\/\/)[^\s/@:]*:[^\s/@]+@/g;
 /** Providers echo keys with the middle starred out, as in `sk-proj-****7Q2M`. */
-const STARRED = /([\w.-]{0,16})\*{3,}([\w-]{2,16})/g;
+const STARRED = /([\w.-]{0,16})(?:\*{3,2000}|\.{3})([\w-]{2,16})/g;
 
 /** Removes the given secrets, starred echoes of them, and credentials of well-known shapes. */
 export function redact(text: string, secrets: Iterable<string | null | undefined>): string {

@@ -27,5 +27,7 @@ export function takesMediaType(model: ChatOptions['model'], mediaType: string): 
 }
 
 export function isTextMediaType(mediaType: string): boolean {
-  return /^text\/|^application\/(.+\+|x-)?(json|xml|yaml|toml|javascript|sh|sql)$/.test(mediaType);
+  return /^text\/|^application\/(.+\+|x-)?(json|xml|yaml|toml|javascript|typescript|sh|sql)$/.test(
+    mediaType,
+  );
 }

@@ -7,11 +7,12 @@ const LONGEST_MESSAGE = 1000;
 const WRONG_KEY =
   /API_KEY_(INVALID|EXPIRED)|CONSUMER_SUSPENDED|authentication_error|(incorrect|invalid)[ _]api[ _]key/i;
 const NO_CREDIT =
-  /insufficient[ _](quota|balance|credits)|billing_(error|hard_limit)|credit balance|(any|no|more|available) credits|spend(ing)? limit|specified (\w+ )?API usage limits/i;
+  /insufficient[ _](quota|balance|credits)|billing_(error|hard_limit)|credit balance|(any|no|more|available) credits|(spend|spending|key) limit|specified (\w+ )?API usage limits/i;
 const TOO_MANY_TOKENS =
-  /context[ _](length|window|size|limit)|prompt is too long|maximum prompt length|input token count|reduce the length of the messages|request too large for/i;
+  /context[ _](length|window|size|limit)|prompt is too long|maximum prompt length|input token count|reduce the length of the messages|request too large.{0,200}tokens/i;
 /** Refusals of where a request came from or of what it says, which a new key would not mend. */
 const NOT_ABOUT_THE_KEY = /\bCORS\b|moderation|flagged|country|region|access to model|<html/i;
+const UNKNOWN_MODEL = /model[ _]not[ _](found|exist)|invalid_model|not a valid model/i;
 const RATE_LIMIT = /rate_limit|RESOURCE_EXHAUSTED/;
 
 /** The innermost wording of any provider's error body. */
@@ -35,7 +36,7 @@ function codeOf(status: number, body: string): FaultCode {
     return NOT_ABOUT_THE_KEY.test(body) ? 'invalid' : 'key_rejected';
   if (TOO_MANY_TOKENS.test(body)) return 'context_length';
   if (status === 429 || RATE_LIMIT.test(body)) return 'rate_limited';
-  if (status === 404) return 'not_found';
+  if (status === 404 || UNKNOWN_MODEL.test(body)) return 'not_found';
   if (status === 408) return 'timeout';
   if (status === 413) return 'too_large';
   return status === 400 || status === 422 ? 'invalid' : 'provider_error';

@@ -5,6 +5,7 @@ import type { ModelInfo } from './model-info';
 
 export type UserPart =
   | { type: 'text'; text: string }
+  /** Anything but a text file, which is sent as text. */
   | { type: 'file'; name: string; mediaType: string; base64: string };
 
 export interface ModelCall {
@@ -37,6 +38,7 @@ export interface ToolDeclaration {
 }
 
 export type ModelEvent =
+  /** Deltas that arrive together may come as one event. */
   | { type: 'text'; text: string }
   | { type: 'reasoning'; text: string }
   /** A `broken` call must never run. Its `args` are empty, and `rawArgs` is what arrived. */

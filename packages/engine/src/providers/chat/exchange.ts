@@ -11,7 +11,10 @@ const SILENCE_LIMIT_MS = 5 * 60_000;
 /** How a refusal names each extra, the narrowest first. */
 const EXTRAS: [Extra, RegExp][] = [
   ['summary', /reasoning[. ]summar/i],
-  ['state', /signature|encrypted.content|reasoning_(content|details)|different conversation/i],
+  [
+    'state',
+    /signature|encrypted.content|reasoning_(content|details)|thinking`? block|different conversation/i,
+  ],
   ['reasoning', /reasoning|think|effort|budget_tokens/i],
 ];
 
@@ -29,7 +32,9 @@ export class Exchange {
   refusedExtras: Extra[] = [];
   private readonly deadline: Deadline;
   private readonly request = new AbortController();
-  private reader?: ReadableStreamDefaultReader<Uint8Array>;
+  private readonly encoder = new TextEncoder();
+  private drained = false;
+  private wake?: () => void;
 
   constructor(
     private readonly connection: Connection,
@@ -54,9 +59,13 @@ export class Exchange {
       throw fault;
     }
     if (!response.body) throw new Fault('bad_response');
-    this.reader = response.body.getReader();
+    void this.drain(response.body);
+    const watched = new ReadableStream<Uint8Array>(
+      { pull: (controller) => this.pull(controller) },
+      { highWaterMark: 0 },
+    );
     // A phone's Response cannot be made from a stream.
-    return Object.defineProperty(new Response(), 'body', { value: this.watched(this.reader) });
+    return Object.defineProperty(new Response(), 'body', { value: watched });
   }
 
   /** What to report for an error met during this exchange. */
@@ -75,30 +84,43 @@ export class Exchange {
 
   close() {
     this.deadline.clear();
-    this.reader?.cancel().catch(() => undefined);
-    this.request.abort();
+    // A response that was read to its end leaves its connection free for the next round.
+    if (!this.drained) this.request.abort();
+    this.breakOff();
   }
 
-  /** It closes however the response ends: an errored stream would discard text not yet read. */
-  private watched(reader: ReadableStreamDefaultReader<Uint8Array>) {
-    const { wire, deadline } = this;
+  private breakOff() {
+    this.wire.end ??= 'broken';
+    this.wake?.();
+  }
+
+  /** Reads as fast as the network gives, whatever the library's pace. */
+  private async drain(body: ReadableStream<Uint8Array>) {
+    const reader = body.getReader();
     const decoder = new TextDecoder();
-    const encoder = new TextEncoder();
-    return new ReadableStream<Uint8Array>({
-      async pull(controller) {
-        let lines = '';
-        try {
-          while (!lines && !wire.end) {
-            const { value } = await reader.read();
-            if (value) deadline.restart();
-            lines = value ? wire.feed(decoder.decode(value, { stream: true })) : wire.close();
-          }
-        } catch {
-          wire.end ??= 'broken';
-        }
-        if (lines) controller.enqueue(encoder.encode(lines));
-        if (wire.end) controller.close();
-      },
-    });
+    try {
+      for (let next = await reader.read(); !next.done; next = await reader.read()) {
+        if (this.wire.end) return;
+        this.deadline.restart();
+        this.wire.feed(decoder.decode(next.value, { stream: true }));
+        this.wake?.();
+      }
+      this.drained = true;
+      this.wire.close();
+      this.wake?.();
+    } catch {
+      this.breakOff();
+    }
+  }
+
+  /** It closes however the response ended: an errored stream would discard text not yet read. */
+  private async pull(controller: ReadableStreamDefaultController<Uint8Array>) {
+    let events = this.wire.take();
+    while (!events && !this.wire.end) {
+      await new Promise<void>((resolve) => (this.wake = resolve));
+      events = this.wire.take();
+    }
+    if (events) controller.enqueue(this.encoder.encode(events));
+    if (this.wire.end) controller.close();
   }
 }

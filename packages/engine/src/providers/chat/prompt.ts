@@ -5,7 +5,7 @@ import type {
   LanguageModelV3ToolResultPart,
 } from '@ai-sdk/provider';
 
-import { isTextMediaType, takesMediaType } from '../media';
+import { takesMediaType } from '../media';
 import type { CallResult, ChatOptions, ModelCall, ModelMessage, UserPart } from '../provider';
 import { claimCallId } from './call-id';
 import { assistantContent, ownParts, type AssistantMessage } from './round-state';
@@ -25,10 +25,6 @@ const textPart = (text: string): LanguageModelV3TextPart => ({ type: 'text', tex
 function userPartFor(model: Model, part: UserPart) {
   if (part.type === 'text') return textPart(part.text);
   const { name, mediaType, base64 } = part;
-  if (isTextMediaType(mediaType)) {
-    const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
-    return textPart(`Attached file "${name}":\n\n${new TextDecoder().decode(bytes)}`);
-  }
   return takesMediaType(model, mediaType)
     ? ({ type: 'file', filename: name, mediaType, data: base64 } as const)
     : textPart(`(The user attached "${name}", which this model cannot read.)`);

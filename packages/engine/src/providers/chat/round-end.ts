@@ -9,6 +9,9 @@ import { stateOf } from './round-state';
 
 const XAI_TICKS_PER_DOLLAR = 1e10;
 
+/** Failures that the libraries file under "other": Mistral's, vLLM's, and Gemini's many codes. */
+const FAILED = /^(error|abort|[A-Z_]+)$/;
+
 function usageOf({ usage: { inputTokens, outputTokens, raw } }: FinishPart): Usage | undefined {
   const { total: input = 0, cacheRead: cachedInput = 0, cacheWrite } = inputTokens;
   const { total: output = 0, reasoning = 0 } = outputTokens;
@@ -48,10 +51,10 @@ export function endRound(
   const closedWell = wire.end === 'closed' && dialect.endsByClosing && finish?.finishReason.raw;
   if (!finish || !(wire.end === 'marker' || closedWell)) throw exchange.faultOf();
   const { unified, raw } = finish.finishReason;
-  if (unified === 'error' && raw)
+  if (raw && (unified === 'error' || (unified === 'other' && FAILED.test(raw))))
     throw new Fault('provider_error', exchange.redacted(explanationOf(finish)));
 
-  const refused = unified === 'content-filter' || wire.refusal !== '';
+  const refused = unified === 'content-filter' || raw === 'content_filter' || wire.refusal !== '';
   const cutOff = unified === 'length' || wire.ranOutOfTokens;
   const usage = usageOf(finish);
   // What a model began before it declined is neither run nor sent back.

@@ -5,9 +5,10 @@ import type { ModelEvent } from '../provider';
 import { parseJson } from '../wire-json';
 import { claimCallId } from './call-id';
 import type { RoundPart } from './round-state';
+import type { WireWatch } from './wire-watch';
 
 export type FinishPart = Extract<LanguageModelV3StreamPart, { type: 'finish' }>;
-export type CallEvent = Extract<ModelEvent, { type: 'call' }>;
+type CallEvent = Extract<ModelEvent, { type: 'call' }>;
 
 interface Block {
   type: RoundPart['type'];
@@ -31,6 +32,8 @@ function callEventOf({ id, name, text: rawArgs }: Block, mayBeCut: boolean): Cal
 export class RoundOutput {
   finish?: FinishPart;
   private readonly blocks: Block[] = [];
+
+  constructor(private readonly wire: WireWatch) {}
 
   take(part: LanguageModelV3StreamPart) {
     switch (part.type) {
@@ -59,7 +62,8 @@ export class RoundOutput {
         block.name = part.toolName;
         block.closed = true;
         // Some libraries put `{}` in place of arguments that were cut off or would not parse.
-        if (part.input !== '{}') block.text = part.input;
+        block.text =
+          part.input === '{}' ? (this.wire.rawArgsOf(block.id) ?? block.text) : part.input;
         break;
       }
       case 'finish':

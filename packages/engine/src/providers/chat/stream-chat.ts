@@ -10,11 +10,11 @@ import type {
   ProviderAccess,
   ToolDeclaration,
 } from '../provider';
+import { Deltas } from './deltas';
 import { Exchange } from './exchange';
 import { promptOf } from './prompt';
 import { endRound } from './round-end';
 import { RoundOutput } from './round-output';
-import { ThinkTags } from './think-tags';
 import { functionToolOf } from './tool-schema';
 
 interface Chat extends ChatOptions {
@@ -79,27 +79,18 @@ export async function* streamChat(
     const exchange = new Exchange(connection, stop);
     try {
       const reader = await openStream(connection, dialect, exchange, requestOf(chat, without));
-      refusals.set(
-        setting,
-        without.filter((extra) => extra !== 'state'),
-      );
-      const output = new RoundOutput();
-      const tags = dialect.thinksInText ? new ThinkTags() : undefined;
+      // What was refused along with state is about this history, and not about the model.
+      if (!without.includes('state')) refusals.set(setting, without);
+      const output = new RoundOutput(exchange.wire);
+      const deltas = new Deltas(dialect.thinksInText);
       for (;;) {
         const { value: part } = await reader.read();
         if (stop.aborted) throw new Fault('stopped');
         if (!part) break;
+        if (part.type === 'error' && !isAboutTheEnding(part.error)) throw exchange.faultOf();
         output.take(part);
-        if (part.type === 'text-delta') {
-          if (tags && !tags.settled) yield* tags.feed(part.delta);
-          else if (part.delta) yield { type: 'text', text: part.delta };
-        } else if (part.type === 'reasoning-delta') {
-          if (part.delta) yield { type: 'reasoning', text: part.delta };
-        } else if (part.type === 'error' && !isAboutTheEnding(part.error)) {
-          throw exchange.faultOf();
-        }
+        for (const delta of deltas.of(part)) yield delta;
       }
-      if (tags) yield* tags.flush();
       const ending = endRound(output, exchange, dialect, chat.model);
       exchange.close();
       yield* ending;

@@ -10,12 +10,8 @@ export class ThinkTags {
   private place: 'before' | 'inside' | 'after' | 'answer' = 'before';
   private held = '';
 
-  /** All further text is the answer. */
-  get settled(): boolean {
-    return this.place === 'answer';
-  }
-
   feed(delta: string): Delta[] {
+    if (this.place === 'answer') return [{ type: 'text', text: delta }];
     const text = this.held + delta;
     this.held = '';
     if (this.place === 'inside') return this.feedReasoning(text);

@@ -1,22 +1,30 @@
-import { parseJson, textAt, valueAt } from '../wire-json';
+import { createParser } from 'eventsource-parser';
 
-/** Finds the few lines worth parsing twice. Quotes inside text are escaped, so they never match. */
-const NOTABLE =
-  /\[DONE\]|"(?:(?:error|refusal|native_finish_reason)"\s*:\s*["{]|(?:error|message_stop|response\.(?:refusal\.delta|completed|incomplete|done))"\s*[,}])/;
-const NOT_A_FIELD = /(?:^|\n)(?!data:|event:|id:|retry:|[:\r\n]|$)/;
-const LAST_EVENT = /^(message_stop|response\.(completed|incomplete|done))$/;
-const LONGEST_BARE_ERROR = 65_536;
+import { isJsonObject } from '../../core';
+import { parseJson } from '../wire-json';
+import { errorOf, joinText, type CallDelta, type WireEvent } from './wire-event';
 
-function errorOf(event: unknown): unknown {
-  return (
-    valueAt(event, 'error') ??
-    valueAt(event, 'response.error') ??
-    valueAt(event, 'x_groq.error') ??
-    ((textAt(event, 'type') ?? textAt(event, 'object')) === 'error' ? event : undefined)
-  );
+const LONGEST_EVENT = 16_000_000;
+const LONGEST_BARE_ERROR = 16_000;
+
+const LAST_EVENTS = new Set<unknown>([
+  'message_stop',
+  'response.completed',
+  'response.incomplete',
+  'response.failed',
+]);
+const OUT_OF_TOKENS = /^(length|max_(output_)?tokens)$/i;
+
+function eventOf(json: string): WireEvent | undefined {
+  const event = parseJson(json);
+  return isJsonObject(event) ? event : undefined;
 }
 
-/** Reads an event stream ahead of the provider's library, for what the libraries lose or blur. */
+/**
+ * Reads an event stream ahead of the provider's library, for what the libraries lose or blur: late
+ * errors, a refusal's wording, broken arguments, and whether the stream reached its end. Text that
+ * piles up while the device is busy is joined, since an event costs the library far more than here.
+ */
 export class WireWatch {
   /** How the stream ended, once it has. `foreign` is a body that was no event stream. */
   end?: 'marker' | 'error' | 'closed' | 'broken' | 'foreign';
@@ -24,68 +32,91 @@ export class WireWatch {
   refusal = '';
   /** OpenRouter can report finished calls where its upstream ran out of tokens. */
   ranOutOfTokens = false;
-  private partialLine = '';
-  private bare = '';
 
-  /** Takes the next text from the network, and gives the whole lines that the library should see. */
-  feed(text: string): string {
-    const cut = text.lastIndexOf('\n') + 1;
-    let lines = '';
-    if (cut > 0) {
-      lines = this.partialLine + text.slice(0, cut);
-      this.partialLine = '';
-      if (NOTABLE.test(lines) || NOT_A_FIELD.test(lines)) lines = this.sift(lines);
-    }
-    this.partialLine += text.slice(cut);
-    if (text.endsWith('}') && NOT_A_FIELD.test(this.partialLine))
-      this.readBare(this.bare + this.partialLine);
-    return lines;
+  /** Events that the library has yet to see. Joining makes an event's `json` stale. */
+  private waiting: { json?: string; event?: WireEvent }[] = [];
+  private readonly calls: { index?: number; id?: string; rawArgs: string }[] = [];
+  private firstCharacter = '';
+  private lastBlock = '';
+  private readonly parser = createParser({
+    maxBufferSize: LONGEST_EVENT,
+    onEvent: ({ data }) => this.read(data.trim()),
+    onError: ({ type }) => {
+      if (type === 'max-buffer-size-exceeded') this.end ??= 'foreign';
+    },
+  });
+
+  feed(text: string) {
+    if (this.end) return;
+    this.firstCharacter ||= text.trimStart().charAt(0);
+    this.parser.feed(text);
+    this.noteBareError(text);
   }
 
-  /** The connection closed cleanly. Gives what is left, as a finished event. */
-  close(): string {
-    const lines = this.feed('\n\n');
-    this.end ??= /^\s*[<{[]/.test(this.bare) ? 'foreign' : 'closed';
-    return lines;
+  /** The connection closed cleanly, which also finishes an event that lacks its blank line. */
+  close() {
+    this.feed('\n\n');
+    this.end ??= /[<{[]/.test(this.firstCharacter) ? 'foreign' : 'closed';
   }
 
-  private sift(lines: string): string {
-    let passed = '';
-    for (const line of lines.slice(0, -1).split('\n')) {
-      if (NOT_A_FIELD.test(line)) this.readBare((this.bare += line));
-      else if (!NOTABLE.test(line) || this.readEvent(line)) passed += `${line}\n`;
-      if (this.end) return `${passed}\n`;
-    }
-    return passed;
+  /** The events that have arrived since the last call, framed for the library. */
+  take(): string {
+    let events = '';
+    for (const { json, event } of this.waiting)
+      events += `data: ${json?.replaceAll('\n', ' ') ?? JSON.stringify(event)}\n\n`;
+    this.waiting = [];
+    return events;
   }
 
-  /** Gemini, and servers that do not stream at all, send an error as plain JSON. */
-  private readBare(text: string) {
-    if (text.length > LONGEST_BARE_ERROR) this.end ??= 'foreign';
-    else if (text.trimEnd().endsWith('}')) this.noteError(parseJson(text));
+  /** A call's arguments as they arrived, in the Chat format. */
+  rawArgsOf(id: string): string | undefined {
+    return this.calls.find((call) => call.id === id)?.rawArgs;
   }
 
-  private noteError(event: unknown) {
+  private read(json: string) {
+    if (json === '[DONE]') this.end ??= 'marker';
+    if (this.end || !json) return;
+    const event = eventOf(json);
+    const last = this.waiting.at(-1);
+    if (event && last?.event && joinText(last.event, event)) last.json = undefined;
+    else if (!event || this.passes(event)) this.waiting.push({ json, event });
+  }
+
+  /** Takes note of an event, and says whether the library should see it too. */
+  private passes(event: WireEvent): boolean {
+    this.noteError(event);
+    if (this.error) return false;
+    if (LAST_EVENTS.has(event.type)) this.end = 'marker';
+    const choice = event.choices?.[0];
+    if (choice?.native_finish_reason)
+      this.ranOutOfTokens ||= OUT_OF_TOKENS.test(choice.native_finish_reason);
+    for (const delta of choice?.delta?.tool_calls ?? []) this.noteCall(delta);
+    const refusal = event.type === 'response.refusal.delta' ? event.delta : choice?.delta?.refusal;
+    if (!refusal || typeof refusal !== 'string') return event.type !== 'response.refusal.done';
+    this.refusal += refusal;
+    return false;
+  }
+
+  private noteCall({ index, id, function: added }: CallDelta) {
+    const rawArgs = added?.arguments ?? '';
+    const call = this.calls.findLast((each) => each.index === index && (!id || each.id === id));
+    if (call) call.rawArgs += rawArgs;
+    else this.calls.push({ index, id, rawArgs });
+  }
+
+  /** Gemini, and servers that answer without streaming, send an error as JSON outside any event. */
+  private noteBareError(text: string) {
+    const recent = (this.lastBlock + text).slice(-LONGEST_BARE_ERROR);
+    const body = recent.trimEnd();
+    const start = Math.max(0, body.lastIndexOf('\n\n'), body.lastIndexOf('\n\r\n'));
+    this.lastBlock = recent.slice(start);
+    const block = this.lastBlock.trim();
+    if (block.startsWith('{') && block.endsWith('}')) this.noteError(eventOf(block) ?? {});
+  }
+
+  private noteError(event: WireEvent) {
     if (this.end) return;
     this.error = errorOf(event);
     if (this.error) this.end = 'error';
-  }
-
-  /** Says whether the library should see the line too. */
-  private readEvent(line: string): boolean {
-    if (!line.startsWith('data:')) return true;
-    const data = line.slice('data:'.length).trim();
-    const event = parseJson(data);
-    const type = textAt(event, 'type') ?? '';
-    this.noteError(event);
-    if (data === '[DONE]' || LAST_EVENT.test(type)) this.end ??= 'marker';
-    const upstreamFinish = textAt(event, 'choices.0.native_finish_reason') ?? '';
-    this.ranOutOfTokens ||= /^(length|max_(output_)?tokens)$/i.test(upstreamFinish);
-    const refusal = textAt(
-      event,
-      type === 'response.refusal.delta' ? 'delta' : 'choices.0.delta.refusal',
-    );
-    this.refusal += refusal ?? '';
-    return !refusal && !this.error;
   }
 }

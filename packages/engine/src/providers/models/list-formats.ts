@@ -1,13 +1,14 @@
 import type { ProviderKind } from '../connection';
-import { PRICED_TOKENS, type ModelInfo, type Price } from '../model-info';
-import { flagAt, listAt, numberAt, textAt } from '../wire-json';
+import type { ModelInfo } from '../model-info';
+import { flagAt, textAt } from '../wire-json';
+import { has, limitAt, priceOf, reasoningIf } from './entry-fields';
 
 /** How one provider's model list is fetched and read. */
 interface ListFormat {
   path?: string;
   nextPage?: { parameter: string; token(page: unknown): string | undefined };
   /** A call that needs the key, where the list does not. */
-  keyTestUrl?(baseUrl: string, firstEntry: unknown): string | undefined;
+  keyTestPath?: string;
   isChat?(entry: unknown, id: string): boolean | undefined;
   describe(entry: unknown, id: string): Partial<ModelInfo>;
 }
@@ -19,33 +20,6 @@ const OPENAI_NOT_REASONING = /^(chatgpt|gpt-[34]|gpt-5-chat)/;
 const GOOGLE_NOT_CHAT =
   /tts|image|nano-banana|lyria|robotics|computer-use|deep-research|antigravity|omni/;
 const CUSTOM_NOT_CHAT = /embed|rerank|whisper|minilm|\b(tts|bge)\b/i;
-
-const has = (entry: unknown, path: string, item: string) => listAt(entry, path)?.includes(item);
-
-/** Some lists give 0 for a limit that they do not know. */
-const limitAt = (entry: unknown, path: string) => numberAt(entry, path) || undefined;
-
-function reasoningIf(reasons: boolean | undefined, how: ModelInfo['reasoning'] = 'effort') {
-  if (reasons === undefined) return undefined;
-  return reasons ? how : 'none';
-}
-
-/** Lists quote dollars for one token. A router's negative price means that it varies. */
-function priceOf(entry: unknown): Price | undefined {
-  const read = (name: string) => {
-    const perToken = numberAt(entry, `pricing.${name}`);
-    return perToken && Number((perToken * PRICED_TOKENS).toPrecision(12));
-  };
-  const input = read('prompt');
-  const output = read('completion');
-  if (input === undefined || output === undefined) return undefined;
-  return {
-    input,
-    output,
-    cachedInput: read('input_cache_read'),
-    cacheWrite: read('input_cache_write'),
-  };
-}
 
 export const LIST_FORMATS: Record<ProviderKind, ListFormat> = {
   openai: {
@@ -89,7 +63,7 @@ export const LIST_FORMATS: Record<ProviderKind, ListFormat> = {
     }),
   },
   openrouter: {
-    keyTestUrl: (baseUrl) => `${baseUrl}/key`,
+    keyTestPath: '/key',
     isChat: (entry, id) =>
       !id.endsWith(':batch') && has(entry, 'architecture.output_modalities', 'text'),
     describe: (entry) => ({
@@ -134,10 +108,6 @@ export const LIST_FORMATS: Record<ProviderKind, ListFormat> = {
   },
   deepseek: { describe: () => ({}) },
   custom: {
-    keyTestUrl: (baseUrl, firstEntry) =>
-      textAt(firstEntry, 'owned_by') === 'llamacpp'
-        ? `${baseUrl.replace(/\/v1$/, '')}/props`
-        : undefined,
     isChat: (_entry, id) => !CUSTOM_NOT_CHAT.test(id),
     describe: (entry, id) => ({
       displayName: /([^/\\]+)\.gguf$/i.exec(id)?.[1],

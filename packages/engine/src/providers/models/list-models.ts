@@ -1,4 +1,4 @@
-import { Fault } from '../../core';
+import { Fault, faultRecordOf } from '../../core';
 import { startDeadline } from '../../net';
 import { ANTHROPIC_DIRECT_ACCESS, connect, type Connection } from '../connection';
 import type { ModelInfo } from '../model-info';
@@ -6,6 +6,7 @@ import type { ProviderAccess } from '../provider';
 import { faultUnder, httpFault, lateFault } from '../provider-fault';
 import { listAt, parseJson, textAt, valueAt } from '../wire-json';
 import { LIST_FORMATS } from './list-formats';
+import { localServerOf } from './local-servers';
 
 const LIST_TIME_LIMIT_MS = 30_000;
 const MOST_PAGES = 100;
@@ -47,35 +48,39 @@ export async function fetchModelEntries(connection: Connection, signal: AbortSig
   throw new Fault('bad_response');
 }
 
-/** A public list proves nothing about the key. Only the answer's verdict on the key counts. */
-async function testKey(connection: Connection, url: string, signal: AbortSignal) {
-  try {
-    await getJson(connection, url, signal);
-  } catch (error) {
-    if (!(error instanceof Fault && error.code === 'not_found')) throw error;
-  }
+/** What a local server's own API adds to its list. An older one, or a proxy, may not offer it. */
+async function askLocalServer(connection: Connection, entries: unknown[], signal: AbortSignal) {
+  const server = connection.kind === 'custom' ? localServerOf(entries) : undefined;
+  if (!server) return undefined;
+  const url = connection.baseUrl.replace(/\/v1$/, '') + server.path;
+  const answer = await getJson(connection, url, signal).catch((error: unknown) => {
+    if (server.testsKey && faultRecordOf(error).code === 'key_rejected') throw error;
+  });
+  return (modelId: string) => server.describe(answer, modelId);
+}
+
+async function chatModelsOf(access: ProviderAccess, signal: AbortSignal): Promise<ModelInfo[]> {
+  const connection = connect(access);
+  const format = LIST_FORMATS[connection.kind];
+  if (format.keyTestPath)
+    await getJson(connection, connection.baseUrl + format.keyTestPath, signal);
+  const entries = await fetchModelEntries(connection, signal);
+  const describeLocal = await askLocalServer(connection, [...entries.values()], signal);
+  const { provider } = access;
+  const fetchedAt = Date.now();
+  return [...entries].flatMap(([modelId, entry]) => {
+    const local = describeLocal?.(modelId);
+    if (local === null || format.isChat?.(entry, modelId) === false) return [];
+    const facts = { ...format.describe(entry, modelId), ...local };
+    const { displayName = modelId, supportsTools = true } = facts;
+    return { provider, modelId, ...facts, displayName, supportsTools, fetchedAt };
+  });
 }
 
 export async function listModels(access: ProviderAccess, stop?: AbortSignal): Promise<ModelInfo[]> {
   const deadline = startDeadline(LIST_TIME_LIMIT_MS, stop);
   try {
-    const connection = connect(access);
-    const format = LIST_FORMATS[connection.kind];
-    const entries = [...(await fetchModelEntries(connection, deadline.signal))];
-    const keyTestUrl = format.keyTestUrl?.(connection.baseUrl, entries[0]?.[1]);
-    if (keyTestUrl) await testKey(connection, keyTestUrl, deadline.signal);
-    const fetchedAt = Date.now();
-    return entries
-      .filter(([modelId, entry]) => format.isChat?.(entry, modelId) ?? true)
-      .map(([modelId, entry]) => {
-        const {
-          displayName = modelId,
-          supportsTools = true,
-          ...facts
-        } = format.describe(entry, modelId);
-        const { provider } = access;
-        return { provider, modelId, displayName, supportsTools, ...facts, fetchedAt };
-      });
+    return await chatModelsOf(access, deadline.signal);
   } catch (error) {
     throw faultUnder(deadline, error, 'dropped');
   } finally {
