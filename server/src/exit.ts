@@ -1,8 +1,9 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
-/** Ends a command that could not start, with one line that says why. */
+import { messageOf } from './problems';
+
+/** Ends a command that cannot go on, with one line that says why. */
 export function exitWith(error: unknown): never {
-  const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  console.error(cause instanceof Error ? cause.message : cause);
+  console.error(messageOf(error instanceof DrizzleQueryError ? error.cause : error));
   process.exit(1);
 }

@@ -6,10 +6,8 @@ import type { Settings } from './settings';
 
 export type { Logger };
 
-const SECRET_SETTING = /_(KEY|TOKEN)$/;
-
 /** Only an error's kind, words and place: its other fields can hold a query's values or a body. */
-function describeError(error: unknown, secrets: (string | undefined)[]): object {
+function describeError(error: unknown, secrets: string[]): object {
   if (error instanceof DrizzleQueryError) return describeError(error.cause, secrets);
   if (!(error instanceof Error)) return { type: typeof error };
   return {
@@ -20,14 +18,11 @@ function describeError(error: unknown, secrets: (string | undefined)[]): object 
   };
 }
 
-export function createLogger({ logLevel, env }: Settings): Logger {
-  const secrets = Object.keys(env)
-    .filter((name) => SECRET_SETTING.test(name))
-    .map((name) => env[name]);
+export function createLogger({ logLevel, ownSecrets }: Settings): Logger {
   return pino({
     level: logLevel,
     formatters: { level: (level) => ({ level }) },
     timestamp: pino.stdTimeFunctions.isoTime,
-    serializers: { err: (error) => describeError(error, secrets) },
+    serializers: { err: (error) => describeError(error, ownSecrets) },
   });
 }

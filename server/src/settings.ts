@@ -1,9 +1,16 @@
 import { resolve } from 'node:path';
 
 import { Fault } from '@consort/engine/core';
+import { BUILT_IN_PROVIDER_IDS } from '@consort/engine/providers';
 import { z } from 'zod/v4';
 
 const SHORTEST_SECRET = 24;
+const SECRET_SETTINGS = [
+  'DATABASE_URL',
+  'CONSORT_TOKEN',
+  'CONSORT_SECRET_KEY',
+  ...[...BUILT_IN_PROVIDER_IDS, 'custom'].map((id) => `${id.toUpperCase()}_API_KEY`),
+];
 
 const secret = z.string().min(SHORTEST_SECRET, `must have ${SHORTEST_SECRET} characters or more`);
 const notACount = 'must be a whole number above 0';
@@ -50,6 +57,8 @@ export function readSettings(environment: NodeJS.ProcessEnv) {
     maxRuns: data.CONSORT_MAX_RUNS,
     keepRunsDays: data.CONSORT_KEEP_RUNS_DAYS,
     logLevel: data.LOG_LEVEL,
+    /** What no log and no tool may see. */
+    ownSecrets: SECRET_SETTINGS.flatMap((name) => env[name] ?? []),
     env,
   };
 }

@@ -1,1 +1,2 @@
-export type { ToolDirectory } from './directory';
+export { createToolDirectory, splitTargetId, type ToolDirectory } from './directory';
+export { createGateway } from './gateway';

@@ -2,12 +2,12 @@ import { Fault, type FaultCode } from '@consort/engine/core';
 import type { Context, ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import { routePath } from 'hono/route';
-import type { ContentfulStatusCode } from 'hono/utils/http-status';
+import type { ClientErrorStatusCode, ContentfulStatusCode } from 'hono/utils/http-status';
 
 import { databaseAnswers, isDatabaseOutage, isRefusedValue, type Database } from '../database';
 import type { Logger } from '../log';
 
-const STATUS_OF: Partial<Record<FaultCode, ContentfulStatusCode>> = {
+const STATUS_OF: Partial<Record<FaultCode, ClientErrorStatusCode>> = {
   invalid: 400,
   not_found: 404,
   conflict: 409,
@@ -16,7 +16,12 @@ const STATUS_OF: Partial<Record<FaultCode, ContentfulStatusCode>> = {
   rate_limited: 429,
 };
 
-export function refuse(c: Context, status: ContentfulStatusCode, code: FaultCode, message: string) {
+export function refuse<Status extends ContentfulStatusCode>(
+  c: Context,
+  status: Status,
+  code: FaultCode,
+  message: string,
+) {
   return c.json({ error: { code, message } }, status);
 }
 

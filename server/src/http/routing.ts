@@ -5,7 +5,7 @@ import { OpenAPIHono } from '@hono/zod-openapi';
 import type { Context } from 'hono';
 import { z } from 'zod/v4';
 
-import { describeIssues } from '../issues';
+import { describeIssues } from '../problems';
 
 interface Environment {
   Bindings: HttpBindings;

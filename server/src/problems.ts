@@ -1,3 +1,4 @@
+import { Fault } from '@consort/engine/core';
 import type { z } from 'zod/v4';
 
 const MOST_ISSUES_NAMED = 5;
@@ -16,4 +17,14 @@ export function describeIssues(issues: Issue[], within: PropertyKey[] = []): str
       return path.length > 0 ? `${path.map(String).join('.')}: ${issue.message}` : issue.message;
     })
     .join('; ');
+}
+
+export function validate<Value>(schema: z.ZodType<Value>, value: unknown): Value {
+  const result = schema.safeParse(value);
+  if (!result.success) throw new Fault('invalid', `${describeIssues(result.error.issues)}.`);
+  return result.data;
+}
+
+export function messageOf(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
 }

@@ -1,0 +1,38 @@
+import { Fault, type FaultCode } from '@consort/engine/core';
+import { cleanSecret, parseAddress } from '@consort/engine/net';
+
+import { messageOf } from './problems';
+
+const CONTACT_FAILURES: Partial<Record<FaultCode, string>> = {
+  unreachable: 'It cannot be reached.',
+  timeout: 'It does not answer.',
+  dropped: 'The connection to it was lost.',
+  certificate: 'Its certificate is not trusted.',
+  redirected: 'It redirects to another address. Use that address instead.',
+  unauthorized: 'It refused the token, or needs one.',
+};
+
+/** Why a tool server or remote agent could not be used, as a sentence about it. */
+export function describeContactFailure(error: unknown): string {
+  return (error instanceof Fault && CONTACT_FAILURES[error.code]) || messageOf(error);
+}
+
+/** The address of a remote agent or tool server, as typed. Some need their last slash or a query. */
+export function readRemoteUrl(typed: string): string {
+  const [, base = '', tail = ''] = /^([^?#]*?)(\/?(?:\?[^#]*)?)(?:#.*)?$/s.exec(typed.trim()) ?? [];
+  const address = parseAddress(base);
+  if (!('problem' in address)) return address.baseUrl + tail;
+  throw new Fault(
+    'invalid',
+    address.problem === 'credentials'
+      ? 'url: must hold no user name or password. Send a token instead.'
+      : 'url: must be an http:// or https:// address.',
+  );
+}
+
+export function readRemoteToken(pasted = ''): string | undefined {
+  const token = cleanSecret(pasted);
+  if ('secret' in token) return token.secret;
+  if (token.problem === 'empty') return undefined;
+  throw new Fault('invalid', 'token: must be one short line of ASCII, with no spaces.');
+}
