@@ -1,0 +1,56 @@
+import { existsSync, readdirSync, readFileSync, statSync, type Dirent } from 'node:fs';
+import { basename, join } from 'node:path';
+
+import { introducesAgent } from './agent-file';
+import { MANIFESTS, mayBeAgentFile, MCP_FILES } from './plugin';
+import { refuseLinkOut, Unreadable, type Source } from './source';
+
+/** Where a cloned repository keeps what is neither a plugin nor an agent. */
+const OTHER_CONTENT = new Set(['node_modules', 'skills', 'commands', 'hooks', 'docs', 'workflows']);
+const HIDDEN = /^(\.|__MACOSX$)/;
+
+function isPlugin(folder: string): boolean {
+  const has = (path: string) => existsSync(join(folder, path));
+  if (MANIFESTS.some(has)) return true;
+  // The manifest is optional. A repository of many plugins can have these folders too.
+  return has('agents') && [...MCP_FILES, 'skills'].some(has) && !has('plugins');
+}
+
+function isAgentAmongDocuments(folder: string, name: string): boolean {
+  return (
+    basename(folder) === 'agents' ||
+    /\.(agent|chatmode)\.md$/i.test(name) ||
+    introducesAgent(readFileSync(join(folder, name), 'utf8'))
+  );
+}
+
+/** The plugins and lone agent files in a catalog folder, also inside whole cloned repositories. */
+export function* discover(root: string): Generator<Source | Unreadable> {
+  function* inspect(folder: string, entry: Dirent, collection?: string) {
+    const { name } = entry;
+    const path = join(folder, name);
+    if (entry.isSymbolicLink()) {
+      refuseLinkOut(path, root);
+      // What it leads to is in the catalog, and so is found under its own name.
+    } else if (entry.isDirectory()) {
+      if (isPlugin(path)) yield { folder: path };
+      else if (!collection || !OTHER_CONTENT.has(name)) yield* search(path, collection ?? name);
+    } else if (entry.isFile() && mayBeAgentFile(name)) {
+      if (!collection || isAgentAmongDocuments(folder, name)) {
+        yield { folder, agentFile: name, collection };
+      }
+    }
+  }
+
+  function* search(folder: string, collection?: string): Generator<Source | Unreadable> {
+    for (const entry of readdirSync(folder, { withFileTypes: true })) {
+      try {
+        if (!HIDDEN.test(entry.name)) yield* inspect(folder, entry, collection);
+      } catch (error) {
+        yield Unreadable.from(error, join(folder, entry.name));
+      }
+    }
+  }
+
+  if (statSync(root, { throwIfNoEntry: false })?.isDirectory()) yield* search(root);
+}
