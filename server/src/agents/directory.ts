@@ -19,13 +19,16 @@ export interface HostedAgent extends AgentIdentity {
 
 export interface RemoteAgent extends AgentIdentity {
   kind: 'remote';
+  /** Its JSON-RPC endpoint, always on the origin that the user saved. */
   url: string;
+  cardUrl: string;
+  streaming: boolean;
   token?: string;
 }
 
 /** The installed agents, as those who run them see them. */
 export interface AgentDirectory {
-  /** Throws `not_found`, or `conflict` until its first install has succeeded. */
+  /** Throws `not_found`. */
   get(id: string): Promise<HostedAgent | RemoteAgent>;
   describe(id: string): Promise<Agent>;
   /** A hosted agent's tools, with one that reads its skills if it has any. */
