@@ -5,6 +5,8 @@ import type { Agent } from '@consort/protocol';
 export interface OwnStep {
   name: string;
   source?: string;
+  /** The task's live status from this step on. */
+  status?: string;
   input: JsonObject;
   /** The step shows as running until a promise settles. */
   output: string | Promise<string>;
@@ -22,6 +24,7 @@ export interface AgentTurn extends Pick<Delegation, 'text' | 'contextId' | 'task
   /** The message continues a task that had asked a question. */
   isAnswer: boolean;
   signal: AbortSignal;
+  /** A message in a status update, as any A2A agent sends while it works. */
   status: (text: string) => void;
   /** Streams a part of the answer. */
   say: (text: string) => void;

@@ -1,3 +1,4 @@
+import { Fault } from '@consort/engine/core';
 import type { Agent } from '@consort/protocol';
 
 import { createA2aEndpoint } from './a2a';
@@ -82,6 +83,9 @@ export function createAgents(baseUrl: () => string, paceMs?: number) {
 
     update: (id: string): Agent => {
       const entry = find(id);
+      if (entry.agent.definition || entry.agent.kind === 'a2a')
+        throw new Fault('conflict', 'Only an agent from the catalog can be updated.');
+      if (!entry.agent.updateAvailable) return entry.agent;
       const failure = updateFailures.shift();
       entry.outcome = failure
         ? { status: 'error', statusReason: failure }

@@ -6,7 +6,7 @@ import type { AgentHandler } from './agent-script';
 import { RUNS_UNASKED, type ToolServerScript } from './tool-servers';
 
 /** How many words' time a piece of pretended work takes. */
-const WORK_IN_WORDS = 40;
+const WORK_IN_WORDS = 60;
 
 export interface CatalogEntry extends Bundle {
   handler?: AgentHandler;
@@ -33,13 +33,12 @@ export const WEATHER: ToolServerScript = {
 };
 
 function planTrip(workMs: number): AgentHandler {
-  return async ({ text, status, step }) => {
+  return async ({ text, step }) => {
     const city = cityIn(text);
-    status(`Looking for places in ${city}`);
-    await pause(workMs);
     await step({
       name: 'search_places',
       source: 'Places',
+      status: `Looking for places in ${city}`,
       input: { city },
       output: pause(workMs).then(() => 'Covered market, botanical garden, riverside walk'),
     });

@@ -74,7 +74,10 @@ export function createTaskReporter(bus: ExecutionEventBus, { taskId, contextId }
       const round = stepsTaken++;
       said = '';
       if (round === 0) tell({ type: 'round-start', round });
-      tell(stepStart(step, stepId, round), { type: 'round-end' });
+      report(TaskState.TASK_STATE_WORKING, step.status ?? '', [
+        stepStart(step, stepId, round),
+        { type: 'round-end' },
+      ]);
       const output = [{ type: 'text' as const, text: await step.output }];
       tell(
         { type: 'step-end', stepId, output, at: Date.now() },

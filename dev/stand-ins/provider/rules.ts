@@ -8,7 +8,10 @@ const PENALTIES = ['presence_penalty', 'frequency_penalty'];
 const SAMPLING = ['temperature', 'top_p', 'top_k', ...PENALTIES];
 
 export function findModel(provider: ProviderId, id: unknown): Model {
-  const model = MODELS[provider].find((candidate) => candidate.id === id);
+  // Mistral lists each model a second time, under its dated name.
+  const model = MODELS[provider].find(
+    (listed) => listed.id === id || (provider === 'mistral' && listed.name === id),
+  );
   if (model) return model;
   // xAI answers with the status and code that it gives a wrong key.
   const details = provider === 'xai' ? {} : { status: 404, code: 'model_not_found' };
