@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
+import { a2aRoutes } from './a2a';
 import { loadAccessToken, openVault, printPairing, publicUrlOf } from './access';
 import { agentRoutes, bundleReconciler, createAgents } from './agents';
 import { catalogRoutes, createCatalog } from './catalog';
@@ -11,7 +12,10 @@ import type { Logger } from './log';
 import { createLaunchResolver } from './mcp-config';
 import { modelRoutes, openModels } from './models';
 import { repeat } from './repeat';
+import { launchRunner } from './runs';
+import { fireDueSchedules, recordSuccess, scheduleRoutes } from './schedules';
 import type { Settings } from './settings';
+import { taskRoutes } from './tasks';
 import { createToolServers, ToolServerPool, toolServerRoutes } from './tool-servers';
 
 const BUNDLED_CATALOG = fileURLToPath(new URL('../catalog', import.meta.url));
@@ -48,12 +52,20 @@ export async function start(settings: Settings, log: Logger, onStop: OnStop): Pr
   const agents = createAgents({ ...base, catalog, models, tools, refreshTools, publicUrl });
   onStop(repeat(REFRESH_MS, agents.renewBusy, log));
 
+  const services = { settings, log, db, agents, tools, publicUrl };
+  const runner = await launchRunner(services, models, (run) => recordSuccess(db, run));
+  onStop(() => runner.stop());
+  onStop(repeat(REFRESH_MS, () => fireDueSchedules(services, models, runner), log));
+
   const routers: Router[] = [
     gateway.routes,
     toolServerRoutes(toolServers),
     catalogRoutes(catalog),
     agentRoutes(agents),
     modelRoutes(models),
+    a2aRoutes(services, runner),
+    taskRoutes(services, models, runner),
+    scheduleRoutes(services, models),
   ];
 
   const token = await loadAccessToken(db, settings.token);

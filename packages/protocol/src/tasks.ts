@@ -10,7 +10,7 @@ export const taskRequestSchema = z.object({
   /** For `{{today}}` and the date that the model is told. UTC when absent. */
   timeZone: z.string().optional(),
   /** For `{{last_success}}`. The run's own start when absent. */
-  lastSuccessAt: z.number().optional(),
+  lastSuccessAt: z.int().min(0).max(Date.UTC(9999, 0)).optional(),
   /** The phone's id of the job, under which the run is listed. */
   jobId: z.string().optional(),
 });

@@ -1,2 +1,3 @@
+export { howToEnable } from './access';
 export { openModels, type Models } from './models';
 export { modelRoutes } from './routes';

@@ -19,6 +19,17 @@ const NO_PROVIDER =
   'The server has no model key. Set one, such as ANTHROPIC_API_KEY, and CONSORT_AGENT_MODEL.';
 const NO_DEFAULT = "None of the server's providers listed a model. Set CONSORT_AGENT_MODEL.";
 
+/** A run that is taken up by a replica without its key fails as it would on any other refusal. */
+function withoutKey(provider: string): Provider {
+  const refusal = new Fault('key_missing', howToEnable(provider));
+  return {
+    listModels: () => Promise.reject(refusal),
+    streamChat() {
+      throw refusal;
+    },
+  };
+}
+
 /** The models that the server can run on its own keys. */
 export function openModels({ env }: Settings, log: Logger) {
   const agentModel = readAgentModel(env);
@@ -27,11 +38,7 @@ export function openModels({ env }: Settings, log: Logger) {
   );
   const providers = [...byId.keys()];
 
-  function provider(id: string): Provider {
-    const found = byId.get(id);
-    if (!found) throw new Fault('key_missing', howToEnable(id));
-    return found;
-  }
+  const provider = (id: string): Provider => byId.get(id) ?? withoutKey(id);
 
   /** One provider that is down hides no other's models. */
   async function list(ids = providers): Promise<ModelInfo[]> {

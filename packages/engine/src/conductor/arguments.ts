@@ -53,7 +53,8 @@ function problemOf({ instanceLocation, keyword, error }: OutputUnit): ArgumentPr
   const path = pathOf(instanceLocation);
   if (keyword === 'false')
     return { path, keyword: 'additionalProperties', message: 'This is not allowed here.' };
-  if (keyword !== 'required') return { path, keyword, message: error.replace(/^Instance/, 'Value') };
+  if (keyword !== 'required')
+    return { path, keyword, message: error.replace(/^Instance/, 'Value') };
   const name = error.slice(error.indexOf('"') + 1, error.lastIndexOf('"'));
   return { path: [...path, name], keyword, message: 'A value is required.' };
 }

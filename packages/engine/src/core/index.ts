@@ -1,2 +1,9 @@
 export { Fault, FAULT_CODES, faultRecordOf, type FaultCode, type FaultRecord } from './fault';
-export { isJsonObject, jsonObjectSchema, jsonSchema, nestsTooDeep, type Json, type JsonObject } from './json';
+export {
+  isJsonObject,
+  jsonObjectSchema,
+  jsonSchema,
+  nestsTooDeep,
+  type Json,
+  type JsonObject,
+} from './json';

@@ -8,6 +8,8 @@ export interface Endpoint {
   url: string;
   token?: string;
   fetch: Fetch;
+  /** An agent's card, where it is not at the well-known path under `url`. */
+  cardUrl?: string;
 }
 
 const CONTACT_TIME_LIMIT_MS = 15_000;

@@ -62,7 +62,11 @@ export function applyEvent(message: Message, event: TranscriptEvent): Message {
       }));
     case 'step-end':
       return changeStep(message, event.stepId, (step) =>
-        endStep({ ...step, output: event.output ?? step.output, fault: event.fault }, event.failure, event.at),
+        endStep(
+          { ...step, output: event.output ?? step.output, fault: event.fault },
+          event.failure,
+          event.at,
+        ),
       );
     case 'thread-status':
       return changeThread(message, event.stepId, (thread) => ({

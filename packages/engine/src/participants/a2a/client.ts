@@ -16,7 +16,7 @@ export async function openClient(endpoint: Endpoint, signal: AbortSignal): Promi
   const card = await new DefaultAgentCardResolver({
     fetchImpl: (input, init) => send(input, { ...init, signal }),
     legacyCompat,
-  }).resolve(url.replace(/\/?$/, '/'));
+  }).resolve(url.replace(/\/?$/, '/'), endpoint.cardUrl);
   const transports = [new JsonRpcTransportFactory({ fetchImpl: send, legacyCompat })];
   return new ClientFactory({ transports }).createFromAgentCard({
     ...card,

@@ -1,0 +1,23 @@
+import type { Message, Part } from '@a2a-js/sdk';
+import { ContentTypeNotSupportedError, RequestMalformedError } from '@a2a-js/sdk/errors';
+import { isTextMediaType } from '@consort/engine/providers';
+
+function textOf({ content, mediaType }: Part): string {
+  if (!content) throw new RequestMalformedError('A part has no content.');
+  if (content.$case === 'text') return content.value;
+  if (content.$case === 'data') return JSON.stringify(content.value);
+  if (content.$case === 'raw' && isTextMediaType(mediaType))
+    return new TextDecoder().decode(content.value);
+  throw new ContentTypeNotSupportedError(
+    'This agent takes text, data, and text files sent as bytes.',
+  );
+}
+
+/** What a hosted agent is asked. */
+export function readMessage(message: Message | undefined) {
+  if (!message?.messageId)
+    throw new RequestMalformedError('A message with a messageId is required.');
+  const text = message.parts.map(textOf).join('\n\n');
+  if (!text.trim()) throw new RequestMalformedError('The message is empty.');
+  return { ...message, text };
+}

@@ -1,0 +1,93 @@
+import type { StreamResponse } from '@a2a-js/sdk';
+import type { Client } from '@a2a-js/sdk/client';
+import { A2AError } from '@a2a-js/sdk/errors';
+import { Fault, faultRecordOf } from '@consort/engine/core';
+import { redact } from '@consort/engine/net';
+import { connectA2a } from '@consort/engine/participants';
+import { HTTPException } from 'hono/http-exception';
+
+import type { AgentDirectory, RemoteAgent } from '../agents';
+import { describeContactFailure } from '../remote';
+import type { AgentService } from './handler';
+
+/** Counts the relays that a request has passed, so that agents which point at each other stop. */
+export const DEPTH_HEADER = 'consort-depth';
+const DEPTH_LIMIT = 4;
+
+/** Never the agent's own 401, which the app would take to be about this server's token. */
+const neverSent = (message: string) => new HTTPException(503, { message });
+
+interface Caller {
+  depth: number;
+  signal: AbortSignal;
+}
+
+/**
+ * Passes each call on with the agent's stored token, in the version that the agent speaks. Tasks
+ * keep the agent's own ids and nothing is kept here, so any replica can serve the next call.
+ */
+export function relayService(
+  agents: AgentDirectory,
+  agent: RemoteAgent,
+  { depth, signal }: Caller,
+): AgentService {
+  const options = { signal, serviceParameters: { [DEPTH_HEADER]: String(depth + 1) } };
+
+  async function noteFailure(error: unknown): Promise<string> {
+    if (!signal.aborted) await agents.reportContact(agent.id, error);
+    return redact(`${agent.name}: ${describeContactFailure(error)}`, [agent.token]);
+  }
+
+  async function open(): Promise<Client> {
+    if (depth >= DEPTH_LIMIT)
+      throw new A2AError(
+        `Agents may pass a request on at most ${DEPTH_LIMIT} times. These point at each other.`,
+      );
+    try {
+      return await connectA2a({ ...agent, fetch }).client(signal);
+    } catch (error) {
+      throw neverSent(await noteFailure(error));
+    }
+  }
+
+  /** The agent's own errors go back as they came. After any other, it may have got the request. */
+  async function passOn(thrown: unknown): Promise<never> {
+    const error =
+      thrown instanceof Error && thrown.cause instanceof A2AError ? thrown.cause : thrown;
+    if (error instanceof A2AError)
+      throw Object.assign(error, { message: redact(error.message, [agent.token]) });
+    const words = await noteFailure(error);
+    throw faultRecordOf(error).code === 'unauthorized'
+      ? neverSent(words)
+      : new Fault('dropped', words);
+  }
+
+  async function ask<Answer>(call: (client: Client) => Promise<Answer>): Promise<Answer> {
+    const answer = await call(await open()).catch(passOn);
+    await agents.reportContact(agent.id);
+    return answer;
+  }
+
+  async function* listen(call: (client: Client) => AsyncIterable<StreamResponse>) {
+    const client = await open();
+    const markIdle = agents.markBusy(agent.id);
+    try {
+      yield* call(client);
+      await agents.reportContact(agent.id);
+    } catch (error) {
+      await passOn(error);
+    } finally {
+      markIdle();
+    }
+  }
+
+  return {
+    sendMessage: (request) =>
+      ask((client) => client.sendMessage(request, options).finally(agents.markBusy(agent.id))),
+    sendMessageStream: (request) => listen((client) => client.sendMessageStream(request, options)),
+    resubscribe: (request) => listen((client) => client.resubscribeTask(request, options)),
+    getTask: (request) => ask((client) => client.getTask(request, options)),
+    listTasks: (request) => ask((client) => client.listTasks(request, options)),
+    cancelTask: (request) => ask((client) => client.cancelTask(request, options)),
+  };
+}

@@ -1,0 +1,78 @@
+import { Fault } from '@consort/engine/core';
+import {
+  connectA2a,
+  type AgentReply,
+  type AgentTarget,
+  type DelegationContext,
+} from '@consort/engine/participants';
+
+import type { HostedAgent, RemoteAgent } from '../agents';
+import { delegatedRunId } from './journal';
+import type { Replica } from './replica';
+import type { Runner } from './runner';
+import type { RunProgress } from './store';
+import { throughOutage } from './through-outage';
+import type { RunWriter } from './writer';
+
+type Request = Parameters<AgentTarget['send']>[0];
+
+function replyOf({ status, result }: RunProgress): Pick<AgentReply, 'state' | 'output'> {
+  return {
+    state: status === 'succeeded' ? 'completed' : status === 'cancelled' ? status : 'failed',
+    output: [result?.error, result?.text].flatMap((text) => (text ? { type: 'text', text } : [])),
+  };
+}
+
+/** How a run on this server sends a message to one of the server's agents. */
+export function delegationsOf({ agents }: Replica, runner: Runner, parent: RunWriter) {
+  async function toHosted(
+    agent: HostedAgent,
+    request: Request,
+    context: DelegationContext,
+  ): Promise<AgentReply> {
+    const id = delegatedRunId();
+    const { text, contextId = id } = request;
+    const place = { contextId, taskId: id };
+    const work = { kind: 'agent', messageId: id, text } as const;
+    const child = {
+      id,
+      name: agent.name,
+      agentId: agent.id,
+      contextId,
+      parentId: parent.run.id,
+      work,
+    };
+    try {
+      await throughOutage(() => runner.submit(child), context.signal);
+      for await (const { run, events } of runner.follow(id, context.signal)) {
+        context.onStatus({ state: 'working', ...place });
+        for (const { event } of events) context.onEvent(id, event);
+        if (run.endedAt !== null) return { ...replyOf(run), ...place };
+      }
+      throw new Fault('dropped');
+    } finally {
+      // The agent ran out of time. Where the parent was only interrupted, it will come back for it.
+      if (context.signal.aborted && !parent.signal.aborted)
+        await throughOutage(() => runner.cancel(id));
+    }
+  }
+
+  async function toRemote(agent: RemoteAgent, request: Request, context: DelegationContext) {
+    try {
+      const reply = await connectA2a({ ...agent, fetch }).send(request, context);
+      await agents.reportContact(agent.id);
+      return reply;
+    } catch (error) {
+      if (!context.signal.aborted) await agents.reportContact(agent.id, error);
+      throw error;
+    }
+  }
+
+  return (agentId: string): AgentTarget['send'] =>
+    async (request, context) => {
+      const agent = await throughOutage(() => agents.get(agentId), context.signal);
+      return agent.kind === 'hosted'
+        ? toHosted(agent, request, context)
+        : toRemote(agent, request, context);
+    };
+}

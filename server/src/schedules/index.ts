@@ -1,0 +1,2 @@
+export { fireDueSchedules, recordSuccess } from './fire';
+export { scheduleRoutes } from './routes';

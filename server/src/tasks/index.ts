@@ -1,0 +1,2 @@
+export { prepareJob, requireRunnable } from './prepare';
+export { taskRoutes } from './routes';
