@@ -1,0 +1,28 @@
+import type { NoteSnapshot } from '@consort/engine/transcript';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, Sheet, space } from '@/ui';
+
+import { Markdown } from '../markdown/Markdown';
+
+/** Opens the note as it was sent, whatever has become of it since. */
+export function NoteChip({ note }: { note: NoteSnapshot }) {
+  const { t } = useTranslation('transcript');
+  const [open, setOpen] = useState(false);
+  const title = note.title || t('note.untitled');
+  return (
+    <>
+      <Chip icon={NotebookText} label={title} onPress={() => setOpen(true)} />
+      <Sheet open={open} onClose={() => setOpen(false)} title={title} subtitle={t('note.asSent')}>
+        <View style={styles.body}>
+          <Markdown text={note.body} />
+        </View>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ body: { paddingHorizontal: space.lg, paddingTop: space.sm } });

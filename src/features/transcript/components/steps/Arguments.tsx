@@ -1,0 +1,40 @@
+import type { Step } from '@consort/engine/transcript';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { space, Text } from '@/ui';
+
+import { argumentsOf } from '../../model/steps';
+import { PlainText } from '../PlainText';
+
+/** A longer value goes under its name. */
+const LONGEST_BESIDE_NAME = 32;
+
+export function Arguments({ step, whole }: { step: Step; whole?: boolean }) {
+  const { t } = useTranslation('transcript');
+  const values = argumentsOf(step);
+  if (values.length === 0) {
+    return (
+      <Text variant="label" tone="muted">
+        {t('step.noArguments')}
+      </Text>
+    );
+  }
+  return values.map(({ name, text, structured }) => (
+    <View
+      key={name}
+      style={!structured && name.length + text.length <= LONGEST_BESIDE_NAME && styles.beside}
+    >
+      {!!name && (
+        <Text variant="label" tone="muted">
+          {name}
+        </Text>
+      )}
+      <PlainText text={text} variant={structured ? 'code' : 'label'} whole={whole} />
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  beside: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+});

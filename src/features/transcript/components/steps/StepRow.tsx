@@ -1,0 +1,133 @@
+import { isCall, outputText, type Step } from '@consort/engine/transcript';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, makeStyles, ProgressBar, radius, space, Spinner, Text } from '@/ui';
+
+import { useFold } from '../../hooks/use-fold';
+import { useWorkingTime } from '../../hooks/use-working-time';
+import { failureOf, type Ending } from '../../model/ending';
+import { previewOf } from '../../model/steps';
+import { VoiceContext } from '../markdown/contexts';
+import { Markdown } from '../markdown/Markdown';
+import { Arguments } from './Arguments';
+import { Folded } from './Folded';
+import { Labelled } from './Labelled';
+import { Outcome } from './Outcome';
+
+const MARKER = 16;
+
+function Marker({ step, failure }: { step: Step; failure: Ending | undefined }) {
+  if (failure)
+    return (
+      <Icon
+        icon={failure.tone === 'muted' ? CircleSlash : CircleAlert}
+        size={MARKER}
+        tone={failure.tone}
+      />
+    );
+  if (step.awaitingApproval) return <Icon icon={Hourglass} size={MARKER} tone="warning" />;
+  if (step.status === 'running') return <Spinner size={MARKER} />;
+  if (step.type === 'reasoning') return <Icon icon={Lightbulb} size={MARKER} />;
+  return <Icon icon={isCall(step) ? Wrench : CornerDownRight} size={MARKER} tone="success" />;
+}
+
+function Details({ step }: { step: Step }) {
+  const { t } = useTranslation('transcript');
+  const styles = useStyles();
+  if (step.type === 'reasoning') {
+    return (
+      <View style={styles.reasoning}>
+        <VoiceContext value="quiet">
+          <Markdown text={outputText(step.output)} streaming={step.status === 'running'} />
+        </VoiceContext>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.details}>
+      {isCall(step) && (
+        <Labelled label={t('step.arguments')}>
+          <Arguments step={step} />
+        </Labelled>
+      )}
+      <Outcome step={step} />
+    </View>
+  );
+}
+
+/** Reasoning, a tool call or a tool's result. */
+export const StepRow = memo(function StepRow({ step }: { step: Step }) {
+  const { t } = useTranslation('transcript');
+  const styles = useStyles();
+  const fold = useFold(step.id);
+  const time = useWorkingTime([step]);
+  const failure = failureOf(step);
+  const name = step.type === 'reasoning' ? t('step.reasoning') : (step.name ?? t('step.result'));
+  const remark =
+    failure?.title ??
+    (step.awaitingApproval ? t('timeline.waiting') : step.progress?.text) ??
+    (fold.open ? '' : previewOf(step));
+
+  const summary = (
+    <>
+      <Marker step={step} failure={failure} />
+      <View style={styles.words}>
+        <Text variant="label" numberOfLines={fold.open ? undefined : 1}>
+          {name}
+          {!!step.source && <Text variant="detail" tone="subtle">{` · ${step.source}`}</Text>}
+        </Text>
+        {!!remark && (
+          <Text variant="detail" tone={failure?.tone ?? 'subtle'} numberOfLines={1}>
+            {remark}
+          </Text>
+        )}
+      </View>
+      {!step.awaitingApproval && step.failure !== 'denied' && step.endedAt !== step.startedAt && (
+        <Text variant="caption" tone="subtle">
+          {time}
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <View role="group" aria-label={name}>
+      <Folded fold={fold} summary={summary} style={styles.summary}>
+        <Details step={step} />
+      </Folded>
+      {step.progress?.fraction !== undefined && (
+        <View style={styles.progress}>
+          <ProgressBar label={name} fraction={step.progress.fraction} tone="muted" />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const useStyles = makeStyles((colors) => ({
+  summary: { paddingVertical: space.xs },
+  words: { flex: 1 },
+  progress: { marginLeft: MARKER + space.sm, marginBottom: space.sm },
+  reasoning: {
+    marginLeft: MARKER / 2 - 1,
+    marginBottom: space.sm,
+    paddingLeft: space.lg - 1,
+    borderLeftWidth: 2,
+    borderColor: colors.border,
+  },
+  details: {
+    gap: space.md,
+    marginBottom: space.sm,
+    padding: space.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.fill,
+  },
+}));

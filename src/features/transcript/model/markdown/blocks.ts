@@ -1,0 +1,100 @@
+import type { ASTNode } from 'react-native-markdown-renderer';
+
+import { runsOf, textRunsOf } from '../runs';
+
+/** Deeper quotes and lists are drawn at this depth, where a phone still has room for words. */
+const DEEPEST = 8;
+const ITEMS_PER_LIST = 12;
+const LONGEST_PARAGRAPH = 8000;
+
+const TASK_BOX = /^\[([ xX])\](?:\s+|$)/;
+
+export type Alignment = 'left' | 'center' | 'right';
+
+export interface ListItem {
+  number?: number;
+  checked?: boolean;
+  blocks: Block[];
+}
+
+export type Block =
+  | { type: 'paragraph'; text: string }
+  | { type: 'heading'; level: number; text: string }
+  | { type: 'code'; language: string; code: string }
+  | { type: 'math'; tex: string; closed: boolean }
+  | { type: 'quote'; blocks: Block[] }
+  /** A long list is several of these, each but the first `continued`. */
+  | { type: 'list'; items: ListItem[]; depth: number; continued: boolean }
+  | { type: 'table'; alignments: (Alignment | undefined)[]; rows: string[][] }
+  | { type: 'rule' };
+
+export type BlockOf<Type> = Extract<Block, { type: Type }>;
+
+const textOf = (node: ASTNode) => node.children[0]?.content ?? '';
+
+function itemOf(node: ASTNode, depth: number): ListItem {
+  const blocks = blocksOf(node.children, depth + 1);
+  const [first, ...rest] = blocks;
+  const box = first?.type === 'paragraph' && TASK_BOX.exec(first.text);
+  if (!box) return { blocks };
+  return {
+    checked: box[1] !== ' ',
+    blocks: [{ ...first, text: first.text.slice(box[0].length) }, ...rest],
+  };
+}
+
+function listsOf(node: ASTNode, depth: number): Block[] {
+  const start = Number(node.attributes.start ?? 1);
+  const items = node.children.map((child, index) => ({
+    ...itemOf(child, depth),
+    ...(node.type === 'ordered_list' && { number: start + index }),
+  }));
+  return runsOf(items, ITEMS_PER_LIST).map((run, index) => ({
+    type: 'list',
+    items: run,
+    depth,
+    continued: index > 0,
+  }));
+}
+
+function tableOf(node: ASTNode): Block {
+  const rows = node.children.flatMap((section) => section.children);
+  const alignments = (rows[0]?.children ?? []).map(({ attributes }) =>
+    (['left', 'center', 'right'] as const).find((side) => attributes.style?.endsWith(side)),
+  );
+  return { type: 'table', alignments, rows: rows.map((row) => row.children.map(textOf)) };
+}
+
+/** The library's tree as plain data with no keys, so that an unchanged block compares as equal. */
+export function blocksOf(nodes: ASTNode[], depth = 0): Block[] {
+  return nodes.flatMap((node): Block | Block[] => {
+    switch (node.sourceType) {
+      case 'paragraph_open':
+        return textRunsOf(textOf(node), LONGEST_PARAGRAPH).map((text) => ({
+          type: 'paragraph',
+          text,
+        }));
+      case 'heading_open':
+        return { type: 'heading', level: Number(node.type.at(-1)), text: textOf(node) };
+      case 'fence':
+      case 'code_block':
+        return {
+          type: 'code',
+          language: /[\w+#-]+/.exec(node.sourceInfo)?.[0].toLowerCase() ?? '',
+          code: node.content.replace(/\n$/, ''),
+        };
+      case 'math':
+      case 'open_math':
+        return { type: 'math', tex: node.content, closed: node.sourceType === 'math' };
+      case 'table_open':
+        return tableOf(node);
+      case 'hr':
+        return { type: 'rule' };
+      default:
+        if (depth >= DEEPEST) return blocksOf(node.children, depth);
+        return node.type === 'blockquote'
+          ? { type: 'quote', blocks: blocksOf(node.children, depth + 1) }
+          : listsOf(node, depth);
+    }
+  });
+}
