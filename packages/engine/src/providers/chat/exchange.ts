@@ -25,7 +25,7 @@ function withoutLoneSurrogates(json: string): string {
     : json;
 }
 
-/** One chat request and its response, between the provider's library and the network. */
+/** One try at a round, between the provider's library and the network. */
 export class Exchange {
   readonly wire = new WireWatch();
   /** What the provider named in refusing the request as invalid. */
@@ -33,7 +33,6 @@ export class Exchange {
   private readonly deadline: Deadline;
   private readonly request = new AbortController();
   private readonly encoder = new TextEncoder();
-  private drained = false;
   private wake?: () => void;
 
   constructor(
@@ -59,6 +58,8 @@ export class Exchange {
       throw fault;
     }
     if (!response.body) throw new Fault('bad_response');
+    // Google's library fetches the rest of a very long answer with a further request.
+    if (this.wire.end === 'closed') this.wire.end = undefined;
     void this.drain(response.body);
     const watched = new ReadableStream<Uint8Array>(
       { pull: (controller) => this.pull(controller) },
@@ -84,8 +85,7 @@ export class Exchange {
 
   close() {
     this.deadline.clear();
-    // A response that was read to its end leaves its connection free for the next round.
-    if (!this.drained) this.request.abort();
+    this.request.abort();
     this.breakOff();
   }
 
@@ -105,7 +105,6 @@ export class Exchange {
         this.wire.feed(decoder.decode(next.value, { stream: true }));
         this.wake?.();
       }
-      this.drained = true;
       this.wire.close();
       this.wake?.();
     } catch {

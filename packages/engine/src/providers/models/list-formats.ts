@@ -19,6 +19,7 @@ const OPENAI_TEXT_ONLY = /^(gpt-3\.5|gpt-4(-\d{4}|$)|o[13]-mini)/;
 const OPENAI_NOT_REASONING = /^(chatgpt|gpt-[34]|gpt-5-chat)/;
 const GOOGLE_NOT_CHAT =
   /tts|image|nano-banana|lyria|robotics|computer-use|deep-research|antigravity|omni/;
+const OPENROUTER_NOT_CHAT = /:batch$|-image|-audio|lyria/;
 const CUSTOM_NOT_CHAT = /embed|rerank|whisper|minilm|\b(tts|bge)\b/i;
 
 export const LIST_FORMATS: Record<ProviderKind, ListFormat> = {
@@ -65,7 +66,7 @@ export const LIST_FORMATS: Record<ProviderKind, ListFormat> = {
   openrouter: {
     keyTestPath: '/key',
     isChat: (entry, id) =>
-      !id.endsWith(':batch') && has(entry, 'architecture.output_modalities', 'text'),
+      !OPENROUTER_NOT_CHAT.test(id) && has(entry, 'architecture.output_modalities', 'text'),
     describe: (entry) => ({
       displayName: textAt(entry, 'name'),
       supportsTools: has(entry, 'supported_parameters', 'tools'),
