@@ -1,6 +1,5 @@
 import { conduct, directJournal, type Turn } from '@consort/engine/conductor';
 import { jobFromChat, jobTurn, runOutcome } from '@consort/engine/jobs';
-import type { Fetch } from '@consort/engine/net';
 import { createProvider } from '@consort/engine/providers';
 import { answerOf, createMessage, isCall } from '@consort/engine/transcript';
 import { createCompanionClient } from '@consort/protocol';
@@ -10,16 +9,13 @@ import { startCompanionStandIn } from '../../dev/stand-ins/companion';
 import { agentTarget, toolTargets } from '../../dev/stand-ins/companion/targets';
 import { TEST_MODELS } from '../../dev/stand-ins/provider';
 import { TEST_KEY } from '../../dev/test-logins';
+import { fetchWithToken } from '../support/fetch-with-token';
 import { standIn } from './raw-provider';
 
 const { url, token, close } = await startCompanionStandIn();
 afterAll(close);
 
-const withToken: Fetch = (input, init) => {
-  const request = new Request(input, init);
-  request.headers.set('authorization', `Bearer ${token}`);
-  return fetch(request);
-};
+const withToken = fetchWithToken(token);
 const client = createCompanionClient({ baseUrl: url, token, fetch });
 const targets = [
   ...(await client.toolServers()).flatMap((server) => toolTargets(server, url, withToken)),
