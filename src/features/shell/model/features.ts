@@ -1,4 +1,6 @@
 import { chatsFeature } from '@/features/chats';
+import { foldersFeature } from '@/features/folders';
+import { notesFeature } from '@/features/notes';
 import { providersFeature } from '@/features/providers';
 import { serversFeature } from '@/features/servers';
 import type { Feature } from '@/services/lifecycle';
@@ -9,5 +11,7 @@ export const FEATURES: Feature[] = [
   preferencesFeature,
   providersFeature,
   serversFeature,
+  foldersFeature,
+  notesFeature,
   chatsFeature,
 ];
