@@ -1,3 +1,5 @@
+import { filetypemime } from 'magic-bytes.js';
+
 import { newId } from './ids';
 import { platform } from './platform/current';
 import type { PickedFile, PickOptions } from './platform/types';
@@ -28,6 +30,10 @@ export async function* chunksOf(file: PickedFile, start = 0, end = file.size) {
     yield await file.read(offset, Math.min(CHUNK_BYTES, end - offset));
   }
 }
+
+/** What a file's first bytes say that it is, whatever its name says. */
+export const mediaTypeOf = (bytes: Uint8Array): string | undefined =>
+  filetypemime(bytes).find(Boolean);
 
 /** UTF-8 as text with plain line ends, or null for anything else. */
 export function decodeText(bytes: Uint8Array): string | null {

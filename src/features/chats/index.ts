@@ -1,6 +1,7 @@
 export { chatMenuItems, deleteChat, shareTranscript } from './actions';
+export { ChatsScreen } from './components/ChatsScreen';
 export { chatsFeature } from './feature';
 export type { Chat, Participant } from './model/chat';
 export { forkChat } from './model/fork';
 export { chatTitle } from './model/title';
-export { createChat, getChat, putChatWithHistory, updateChat, useChat } from './store';
+export { createChat, getChat, putChatWithHistory, removeChats, updateChat, useChat } from './store';

@@ -1,7 +1,7 @@
 import type { Message } from '@consort/engine/transcript';
 
 import { newId } from '@/services/ids';
-import { defineCollection, itemsOf, writeTranscript, type Line } from '@/services/storage';
+import { defineCollection, itemsOf, mergeTranscript, type Line } from '@/services/storage';
 import { getPreferences } from '@/stores/preferences';
 
 import { blankChat, chatSchema, type Chat } from './model/chat';
@@ -13,9 +13,14 @@ export const chats = defineCollection({
   ownsMessages: true,
   placeholder: (id) => blankChat(id, 0),
   filesOf: ({ fileIds }) => fileIds,
+  // The messages of both are kept, so the files of both are too.
+  merged: (newer, older) => ({
+    ...newer,
+    fileIds: [...new Set([...newer.fileIds, ...older.fileIds])],
+  }),
 });
 
-export const { get: getChat, useOne: useChat } = chats;
+export const { get: getChat, useOne: useChat, remove: removeChats } = chats;
 
 export const updateChat: typeof chats.update = (id, patch) => chats.update(id, patch);
 
@@ -32,20 +37,20 @@ export function createChat(fields: Partial<Chat> = {}): Chat {
   return chat;
 }
 
-/** Stores a chat with a whole history, which shows only once all of it is there. */
+/** Stores a chat once all of a history is there. A chat that exists keeps what it had too. */
 export async function putChatWithHistory(
   fields: Pick<Chat, 'id'> & Partial<Chat>,
   history: Line<Message>,
 ): Promise<Chat> {
-  await writeTranscript(fields.id, history);
-  const shown = history.map(({ item }) => item);
+  const { messages } = await mergeTranscript(fields.id, history, 'added');
+  const shown = messages.map(({ item }) => item);
   const first = shown.find(({ role }) => role === 'user');
   const last = shown.findLast(({ content }) => content !== '');
   const chat = {
     ...(getChat(fields.id) ?? blankChat(fields.id, Date.now())),
     ...fields,
     snippet: last ? snippetOf(last) : '',
-    fileIds: fileIdsOf(itemsOf(history)),
+    fileIds: fileIdsOf(itemsOf(messages)),
   };
   if (first) chat.title ||= titleOf(first);
   chats.put(chat);

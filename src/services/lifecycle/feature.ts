@@ -62,9 +62,7 @@ export function dependantsOf(subject: Subject): Dependant[] {
   return features.flatMap((feature) => feature.dependantsOf?.(subject) ?? []);
 }
 
-export function findNotes(matcher: Matcher): FoundNote[] {
-  return features.flatMap((feature) => feature.search?.(matcher) ?? []);
-}
+export const getSearchableFeatures = () => features.filter((feature) => 'search' in feature);
 
 export async function stopWork(ownerId?: string): Promise<void> {
   await Promise.allSettled(features.map(async (feature) => feature.stopWork?.(ownerId)));

@@ -2,7 +2,7 @@ export {
   announce,
   announceScheduleRemoved,
   dependantsOf,
-  findNotes,
+  getSearchableFeatures,
   leaveServer,
   stopWork,
 } from './feature';

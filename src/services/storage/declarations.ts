@@ -29,6 +29,13 @@ export interface CollectionDeclaration<T extends Identified> extends Declaration
   secretOf?(record: T): SecretReference | undefined;
   /** Adjusts a record that arrives from a backup. */
   restored?(record: T): NoInfer<T>;
+  /**
+   * What makes two records with different UUIDs the same thing, such as a server's address. All
+   * that a backup says of the one is then restored as being about the phone's own.
+   */
+  identityOf?(record: T): string;
+  /** What a record on both the phone and a backup becomes. By default, the newer one. */
+  merged?(newer: T, older: T): NoInfer<T>;
 }
 
 export interface DocumentDeclaration<T extends object> extends Declaration<T> {

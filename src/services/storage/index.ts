@@ -9,25 +9,17 @@ export {
 } from './declarations';
 export { defineDocument } from './document';
 export { useStorageHealth } from './health';
-export { isUnreadable, type Identified } from './lines';
-export {
-  itemsOf,
-  lineOf,
-  lineSchema,
-  mapVersions,
-  versionsAt,
-  withVersions,
-  type Line,
-} from './messages/branches';
+export { isUnreadable, parseRecord, type Identified } from './lines';
+export { itemsOf, lineOf, lineSchema, mapLine, type Line } from './messages/branches';
 export { addVersion, appendMessages, removeMessages, showVersion } from './messages/edits';
 export { endIfStreaming, saveMessage, streamMessage } from './messages/live-replies';
 export type { TranscriptView } from './messages/open-transcript';
 export { useIsStreaming } from './messages/unsettled';
 export { loadOlderMessages, useTranscript } from './messages/use-transcript';
 export {
+  findMessages,
+  mergeTranscript,
   readMessages,
   readTranscript,
-  scanMessages,
-  writeTranscript,
 } from './messages/whole-transcripts';
 export { releaseFiles } from './sweep';

@@ -68,3 +68,10 @@ export function mapVersions<T, U>({ earlier, later }: Place<T>, turn: (line: Lin
     ...(later && { later: later.map(turn) }),
   };
 }
+
+export function mapLine<T, U>(line: Line<T>, turn: (item: T) => U): Line<U> {
+  return line.map((place) => ({
+    item: turn(place.item),
+    ...mapVersions(place, (other) => mapLine(other, turn)),
+  }));
+}

@@ -1,10 +1,13 @@
 import { messageSchema, type Message } from '@consort/engine/transcript';
+import { z } from 'zod/v4';
 
+import type { Matcher } from '../../text-search';
 import { database } from '../database';
 import { parseRecord } from '../lines';
 import { itemsOf, mapVersions, type Line, type Place } from './branches';
+import { mergeHistories } from './merge';
 import { hold, withTranscript } from './open-transcript';
-import { TRANSCRIPTS } from './pages';
+import { TRANSCRIPTS, type Pages } from './pages';
 
 /** The whole line that is shown, oldest first. */
 export function readMessages(ownerId: string): Promise<Message[]> {
@@ -14,40 +17,58 @@ export function readMessages(ownerId: string): Promise<Message[]> {
   });
 }
 
-/** The shown messages whose JSON passes a test. It is fast because it parses no others. */
-export function scanMessages(ownerId: string, mayMatch: (json: string) => boolean) {
-  return withTranscript(ownerId, async (_, pages): Promise<Message[]> => {
+const contentSchema = z.object({ content: z.string() });
+
+/** The shown messages whose text matches. It is fast because it tests pages before parsing them. */
+export function findMessages(ownerId: string, { test }: Matcher): Promise<Message[]> {
+  return withTranscript(ownerId, async (_, pages) => {
     const texts = await pages.readText(pages.shown);
     return texts
-      .flatMap((text) => (text && mayMatch(text) ? text.split('\n').filter(mayMatch) : []))
+      .flatMap((text) => (text && test(text) ? text.split('\n') : []))
+      .filter((line) => test(line) && test(parseRecord(line, contentSchema)?.content ?? ''))
       .flatMap((line) => parseRecord(line, messageSchema) ?? []);
   });
 }
 
-/** Every message, with all versions. */
+/** Every stored message, with all versions. */
 export function readTranscript(ownerId: string): Promise<Line<Message>> {
+  return withTranscript(ownerId, (_, pages) => unfoldPages(pages));
+}
+
+/**
+ * Adds a history to what an owner has, in one step, and gives the result. Where the two part ways
+ * both are kept, as versions. The change is queued, and not yet saved, when this resolves.
+ */
+export function mergeTranscript(ownerId: string, added: Line<Message>, show: 'stored' | 'added') {
   return withTranscript(ownerId, async (transcript, pages) => {
-    const stored = await pages.peek(itemsOf(pages.outline));
-    const unfold = (line: Line<number>): Line<Message> =>
-      line.flatMap((place) =>
-        transcript
-          .newest(stored.get(place.item) ?? [])
-          .map((item, index) => ({ item, ...(index === 0 && mapVersions(place, unfold)) })),
-      );
-    return unfold(pages.outline);
+    const stored = await unfoldPages(pages);
+    const messages = mergeHistories(stored, added, show);
+    const known = new Set(itemsOf(stored));
+    const changed = itemsOf(messages).some((message) => !known.has(message));
+    if (changed) {
+      pages.commit(foldIntoPages(messages, pages));
+      transcript.publish();
+    }
+    return { messages, changed };
   });
 }
 
-/** Replaces all that an owner has, in one step. It is queued, and not yet saved, on return. */
-export function writeTranscript(ownerId: string, messages: Line<Message>): Promise<void> {
-  return withTranscript(ownerId, (transcript, pages) => {
-    const fold = (line: Line<Message>): Line<number> =>
-      stretchesOf(line).flatMap(({ first, items }) => {
-        const versions = mapVersions(first, fold);
-        return pages.add(items).map((place, index) => ({ ...place, ...(index === 0 && versions) }));
-      });
-    pages.commit(fold(messages));
-    transcript.publish();
+async function unfoldPages(pages: Pages): Promise<Line<Message>> {
+  const stored = await pages.peek(itemsOf(pages.outline));
+  const unfold = (line: Line<number>): Line<Message> =>
+    line.flatMap((place) =>
+      (stored.get(place.item) ?? []).map((item, index) => ({
+        item,
+        ...(index === 0 && mapVersions(place, unfold)),
+      })),
+    );
+  return unfold(pages.outline);
+}
+
+function foldIntoPages(line: Line<Message>, pages: Pages): Line<number> {
+  return stretchesOf(line).flatMap(({ first, items }) => {
+    const versions = mapVersions(first, (other) => foldIntoPages(other, pages));
+    return pages.add(items).map((place, index) => ({ ...place, ...(index === 0 && versions) }));
   });
 }
 
