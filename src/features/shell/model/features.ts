@@ -1,3 +1,4 @@
+import { backupFeature } from '@/features/backup';
 import { chatsFeature } from '@/features/chats';
 import { foldersFeature } from '@/features/folders';
 import { notesFeature } from '@/features/notes';
@@ -14,4 +15,5 @@ export const FEATURES: Feature[] = [
   foldersFeature,
   notesFeature,
   chatsFeature,
+  backupFeature,
 ];

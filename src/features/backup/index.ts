@@ -1,0 +1,3 @@
+export { DataScreen } from './components/DataScreen';
+export { DeleteAllDataRow } from './components/DeleteAllDataRow';
+export { backupFeature } from './store';
