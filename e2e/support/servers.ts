@@ -1,4 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
+import { createCompanionClient } from '@consort/protocol';
 import { expect, type Page } from '@playwright/test';
+
+import { TEST_MODELS } from '../../dev/stand-ins/provider';
 
 export async function submitServerForm(page: Page, server: { url: string; token: string }) {
   await page.getByLabel('Address').fill(server.url);
@@ -16,3 +21,12 @@ export async function addServer(page: Page, server: { url: string; token: string
 
 export const openTab = (page: Page, name: 'Catalog' | 'Installed' | 'Tools' | 'Schedules') =>
   page.getByRole('radio', { name }).click();
+
+/** Creates a daily schedule through the server API, as another device would. */
+export function createSchedule({ url, token }: { url: string; token: string }, name: string) {
+  return createCompanionClient({ baseUrl: url, token, fetch }).saveSchedule(randomUUID(), {
+    job: { name, provider: 'anthropic', modelId: TEST_MODELS.anthropic, prompt: 'Go', steps: [] },
+    cron: '0 7 * * *',
+    timeZone: 'Europe/Lisbon',
+  });
+}

@@ -3,7 +3,7 @@ import { z } from 'zod/v4';
 
 import { skillSchema } from './catalog';
 
-const customAgentSchema = z.object({
+export const customAgentSchema = z.object({
   name: z.string().trim().min(1).max(80),
   description: z.string().trim().min(1).max(1000),
   instructions: z.string().trim().min(1).max(100_000),

@@ -1,4 +1,10 @@
-export { agentChangeSchema, agentListSchema, agentSchema, newAgentSchema } from './agents';
+export {
+  agentChangeSchema,
+  agentListSchema,
+  agentSchema,
+  customAgentSchema,
+  newAgentSchema,
+} from './agents';
 export type { Agent, AgentChange, NewAgent } from './agents';
 export { catalogSchema, type Bundle, type Catalog } from './catalog';
 export { createCompanionClient, type CompanionClient } from './client';

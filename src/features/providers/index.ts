@@ -1,5 +1,6 @@
 export { AddKeyScreen } from './components/keys/AddKeyScreen';
 export { KeysScreen } from './components/keys/KeysScreen';
+export { EffortRow } from './components/models/EffortRow';
 export { ModelPicker } from './components/models/ModelPicker';
 export { ModelSettingsScreen } from './components/models/ModelSettingsScreen';
 export { useHasKey, useProviderKeys } from './hooks/use-keys';
@@ -8,4 +9,4 @@ export type { ModelSource } from './hooks/use-own-models';
 export { providersFeature } from './model/feature';
 export { addKeyHref, modelSettingsHref } from './model/hrefs';
 export { providerNameOf, providersWithKeys } from './model/keys';
-export { knownModels, modelInfoOf, openModel } from './model/models';
+export { findModel, knownModels, modelInfoOf, openModel } from './model/models';

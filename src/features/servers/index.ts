@@ -1,6 +1,14 @@
+export { AddA2aAgentScreen } from './components/agents/AddA2aAgentScreen';
+export { AgentScreen } from './components/agents/AgentScreen';
+export { CustomAgentScreen } from './components/agents/CustomAgentScreen';
 export { AddServerScreen } from './components/connect/AddServerScreen';
+export { EditServerScreen } from './components/connect/EditServerScreen';
 export { PairScreen } from './components/connect/PairScreen';
+export { ServersScreen } from './components/list/ServersScreen';
 export { ParticipantStatus } from './components/ParticipantStatus';
+export { ServerScreen } from './components/server/ServerScreen';
+export { AddToolServerScreen } from './components/tools/AddToolServerScreen';
+export { ToolServerScreen } from './components/tools/ToolServerScreen';
 export { useGrants, useLiveParticipants, useParticipants, useServers } from './hooks/use-records';
 export { useServerModels } from './hooks/use-server-models';
 export { useTokenPrompts } from './hooks/use-token-prompts';

@@ -26,7 +26,9 @@ export function Segmented<Value extends string>({ label, options, value, onChang
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, chosen && styles.chosen]}>
+            <View
+              style={[styles.segment, options.length > 3 && styles.tight, chosen && styles.chosen]}
+            >
               <Text variant="label" tone={chosen ? 'text' : 'muted'} strong centered>
                 {option.label}
               </Text>
@@ -39,7 +41,12 @@ export function Segmented<Value extends string>({ label, options, value, onChang
 }
 
 const useStyles = makeStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: radius.xl, backgroundColor: colors.fill },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.xl,
+    backgroundColor: colors.fill,
+  },
   target: { flexGrow: 1, flexShrink: 1, padding: 3 },
   segment: {
     flexGrow: 1,
@@ -49,5 +56,6 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: hairline,
     borderColor: 'transparent',
   },
+  tight: { paddingHorizontal: 2 },
   chosen: { backgroundColor: colors.page, borderColor: colors.border },
 }));

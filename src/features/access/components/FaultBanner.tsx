@@ -1,4 +1,4 @@
-import { faultRecordOf } from '@consort/engine/core';
+import { faultSchema } from '@consort/engine/transcript';
 import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +15,7 @@ interface Props {
 export function FaultBanner({ fault, source, actions = [] }: Props) {
   const { t } = useTranslation('access');
   const { title, detail } = describeFault(fault);
-  const denied = faultRecordOf(fault).code === 'local_network_denied';
+  const denied = faultSchema.safeParse(fault).data?.code === 'local_network_denied';
   return (
     <Banner
       title={source ? t('faultOf', { source, title }) : title}

@@ -72,8 +72,8 @@ export function cacheModels(provider: string, models: ModelInfo[]): void {
   queryClient.setQueryData(queryKey, models);
 }
 
-export const findModel = (models: ModelInfo[] | undefined, { modelId }: ModelRef) =>
-  models?.find((model) => model.modelId === modelId);
+export const findModel = (models: ModelInfo[] | undefined, { provider, modelId }: ModelRef) =>
+  models?.find((model) => model.modelId === modelId && model.provider === provider);
 
 /** A model that no list holds is named by its id and taken to call tools. */
 export function describeModel(

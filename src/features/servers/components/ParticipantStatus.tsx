@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Status, type StatusTone } from '@/ui';
+import { Status, Text, type StatusTone } from '@/ui';
 
 import { isChanging } from '../model/checks';
 import type { Participant } from '../model/participants';
@@ -20,9 +20,16 @@ const TONES: Record<Participant['status'] | Server['status'], StatusTone> = {
   error: 'danger',
 };
 
-export function StatusWord({ status }: { status: keyof typeof TONES }) {
+export function StatusLabel({ status, pill }: { status: keyof typeof TONES; pill?: boolean }) {
   const { t } = useTranslation('servers');
-  return <Status label={t(`status.${status}`)} tone={TONES[status]} busy={isChanging(status)} />;
+  return (
+    <Status
+      pill={pill}
+      label={t(`status.${status}`)}
+      tone={TONES[status]}
+      busy={isChanging(status)}
+    />
+  );
 }
 
 /** What a server last said of an agent or tool server holds only while the server answers. */
@@ -32,6 +39,19 @@ export function ParticipantStatus({
   participant: Pick<Participant, 'serverId' | 'status'>;
 }) {
   const serverStatus = useServer(participant.serverId)?.status;
-  if (serverStatus === 'unauthorized') return <StatusWord status={serverStatus} />;
-  return <StatusWord status={serverStatus === 'unreachable' ? 'offline' : participant.status} />;
+  if (serverStatus === 'unauthorized') return <StatusLabel status={serverStatus} />;
+  return <StatusLabel status={serverStatus === 'unreachable' ? 'offline' : participant.status} />;
+}
+
+export function StatusReason({
+  status,
+  statusReason,
+  lines,
+}: Pick<Participant, 'status' | 'statusReason'> & { lines?: number }) {
+  if (!statusReason) return null;
+  return (
+    <Text variant="detail" tone={TONES[status]} numberOfLines={lines}>
+      {statusReason}
+    </Text>
+  );
 }

@@ -5,7 +5,7 @@ import { announceScheduleRemoved } from '@/services/lifecycle';
 import { queryClient } from '@/services/query';
 
 import { callServer } from './call-server';
-import { inventoryQuery } from './checks';
+import { inventoryQuery, isChanging } from './checks';
 import { revokeOrphanedGrants } from './grants';
 import { serverKey } from './ids';
 import { storeAgent, storeToolServer } from './inventory';
@@ -34,8 +34,13 @@ function unlessGone(error: unknown): void {
 export const addAgent = (serverId: string, agent: NewAgent) =>
   change(serverId, (client) => client.addAgent(agent), storeAgent);
 
-export const changeAgent = ({ serverId, idOnServer }: StoredAgent, fields: AgentChange) =>
-  change(serverId, (client) => client.changeAgent(idOnServer, fields), storeAgent);
+export const changeAgent = (
+  { serverId, idOnServer }: Pick<StoredAgent, 'serverId' | 'idOnServer'>,
+  fields: AgentChange,
+) => change(serverId, (client) => client.changeAgent(idOnServer, fields), storeAgent);
+
+export const canUpdate = ({ updateAvailable, status }: StoredAgent): boolean =>
+  updateAvailable && !isChanging(status);
 
 export const updateAgent = ({ serverId, idOnServer }: StoredAgent) =>
   change(serverId, (client) => client.updateAgent(idOnServer), storeAgent);

@@ -1,4 +1,4 @@
-import type { ServerInfo } from '@consort/protocol';
+import { faultRecordOf, type FaultRecord } from '@consort/engine/core';
 import { queryOptions } from '@tanstack/react-query';
 
 import { callServer } from './call-server';
@@ -12,10 +12,18 @@ const POLL_WHILE_CHANGING_MS = 1000;
 export const isChanging = (status: string): boolean =>
   ['installing', 'updating', 'starting'].includes(status);
 
-async function refresh(serverId: string, signal?: AbortSignal): Promise<ServerInfo> {
-  const inventory = await callServer(serverId, (client) => fetchInventory(client, signal));
-  if (!signal?.aborted) storeInventory(serverId, inventory);
-  return inventory.info;
+/** Returns the fault instead of throwing it, because a query without data clears its error on refetch. */
+async function refreshInventory(
+  serverId: string,
+  signal?: AbortSignal,
+): Promise<FaultRecord | null> {
+  try {
+    const inventory = await callServer(serverId, (client) => fetchInventory(client, signal));
+    if (!signal?.aborted) storeInventory(serverId, inventory);
+    return null;
+  } catch (error) {
+    return faultRecordOf(error);
+  }
 }
 
 /** A refused token is not tried again unasked: servers slow down, or ban, those who do. */
@@ -32,13 +40,13 @@ export function pollInterval(serverId: string): number | false {
 export const inventoryQuery = (serverId: string) =>
   queryOptions({
     queryKey: serverKey(serverId, 'inventory'),
-    queryFn: ({ signal }) => refresh(serverId, signal),
+    queryFn: ({ signal }) => refreshInventory(serverId, signal),
     refetchInterval: () => pollInterval(serverId),
   });
 
-/** Asks the server now. The cause of a failure ends up in the status. */
+/** Refreshes the server's records immediately and returns its status. */
 export async function checkServer(serverId: string): Promise<Server['status']> {
-  await refresh(serverId).catch(() => undefined);
+  await refreshInventory(serverId);
   return servers.get(serverId)?.status ?? 'unknown';
 }
 

@@ -54,7 +54,7 @@ export async function saveServer(
   });
   refusals.setState({ [id]: false });
   storeInventory(id, inventory);
-  void queryClient.invalidateQueries({ queryKey: serverKey(id) });
+  void queryClient.resetQueries({ queryKey: serverKey(id) });
   await saved();
 }
 

@@ -1,0 +1,1 @@
+export { CustomAgentScreen as default } from '@/features/servers';

@@ -1,0 +1,1 @@
+export { AddA2aAgentScreen as default } from '@/features/servers';

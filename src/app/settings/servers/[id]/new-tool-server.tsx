@@ -1,0 +1,1 @@
+export { AddToolServerScreen as default } from '@/features/servers';

@@ -1,0 +1,1 @@
+export { ToolServerScreen as default } from '@/features/servers';

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Page, Row, Screen } from '@/ui';
+
+import { useLeaveAfter } from '../../hooks/use-leave-after';
+import { canUpdate, changeAgent, updateAgent } from '../../model/administration';
+import { serverPageHref } from '../../model/hrefs';
+import { scopedId } from '../../model/ids';
+import { agents, type Server, type StoredAgent } from '../../model/records';
+import { askToUninstall } from '../../model/removals';
+import { promptForToken } from '../../model/token-dialog';
+import { formatUpdateLabel } from '../../model/labels';
+import { ApprovalRow } from '../ApprovalRow';
+import { ServerStatusBanner } from '../server/ServerStatusBanner';
+import { GoneScreen, ServerRoute, type ServerRouteProps } from '../ServerRoute';
+import { AgentRow } from './AgentRow';
+import { Skills } from './Skills';
+
+export const AgentScreen = () => <ServerRoute screen={AgentOfRoute} />;
+
+function AgentOfRoute({ server, item }: ServerRouteProps) {
+  const agent = agents.useOne(scopedId(server.id, item));
+  return agent ? <AgentDetails server={server} agent={agent} /> : <GoneScreen />;
+}
+
+function AgentDetails({ server, agent }: { server: Server; agent: StoredAgent }) {
+  const { t } = useTranslation('servers');
+  const uninstall = useLeaveAfter(() => askToUninstall(agent));
+  const edit = () => router.push(serverPageHref(server.id, 'custom-agent', agent.idOnServer));
+  const replaceToken = () =>
+    promptForToken({ title: t('remote.replaceToken'), message: t('relay.tokenHint') }, (token) =>
+      changeAgent(agent, { token }),
+    );
+
+  return (
+    <Screen title={t('agent.title')}>
+      <Page>
+        <ServerStatusBanner server={server} />
+        <Card>
+          <AgentRow agent={agent} />
+        </Card>
+        {canUpdate(agent) && (
+          <Button
+            variant="primary"
+            label={formatUpdateLabel(agent)}
+            onPress={() => updateAgent(agent)}
+          />
+        )}
+        <Card>
+          <Row title={t('runsOn')} detail={agent.remoteHost ?? server.name} />
+          <ApprovalRow
+            title={t('agent.inChats')}
+            targetId={agent.id}
+            needsApproval={agent.needsApproval}
+          />
+          {agent.kind === 'a2a' && (
+            <Row title={t('remote.replaceToken')} chevron onPress={replaceToken} />
+          )}
+          {agent.kind === 'custom' && !agent.bundleId && (
+            <Row title={t('custom.edit')} chevron onPress={edit} />
+          )}
+        </Card>
+        <Skills skills={agent.skills} />
+        <Button variant="danger" label={t('agent.uninstall')} onPress={uninstall} />
+      </Page>
+    </Screen>
+  );
+}

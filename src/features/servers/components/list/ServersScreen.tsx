@@ -1,0 +1,53 @@
+import { router, useIsFocused } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import ServerIcon from 'lucide-react-native/icons/server';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, EmptyState, Page, Row, Screen, Tile } from '@/ui';
+
+import { useLiveParticipants, useServers } from '../../hooks/use-records';
+import { serverHref } from '../../model/hrefs';
+import { StatusLabel } from '../ParticipantStatus';
+import { ServerGuide } from './ServerGuide';
+
+export function ServersScreen() {
+  const { t } = useTranslation('servers');
+  const servers = useServers();
+  useLiveParticipants(useIsFocused());
+  const add = { label: t('add'), icon: Plus, onPress: () => router.push('/settings/servers/new') };
+
+  return (
+    <Screen title={t('title')}>
+      {servers.length === 0 ? (
+        <Page>
+          <EmptyState
+            icon={ServerIcon}
+            title={t('empty.title')}
+            hint={t('empty.hint')}
+            actions={[add]}
+          />
+          <ServerGuide />
+        </Page>
+      ) : (
+        <Page>
+          <Card>
+            {servers.map(({ id, name, baseUrl, status }) => (
+              <Row
+                key={id}
+                leading={<Tile icon={ServerIcon} />}
+                title={name}
+                detail={baseUrl}
+                lines={1}
+                chevron
+                onPress={() => router.push(serverHref(id))}
+              >
+                <StatusLabel status={status} />
+              </Row>
+            ))}
+          </Card>
+          <Button {...add} />
+        </Page>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useTranslation } from 'react-i18next';
+
+import { Button, CardSlice, EmptyState, List } from '@/ui';
+
+import { serverPageHref } from '../../model/hrefs';
+import { onServer, toolServers, type Server } from '../../model/records';
+import { ListFooter } from '../server/ListFooter';
+import { ToolServerRow } from './ToolServerRow';
+
+export function ToolsTab({ server }: { server: Server }) {
+  const { t } = useTranslation('servers');
+  const serverToolServers = onServer(toolServers.useAll(), server.id);
+  const add = {
+    label: t('tools.add'),
+    icon: Plus,
+    onPress: () => router.push(serverPageHref(server.id, 'new-tool-server')),
+  };
+  return (
+    <List
+      data={serverToolServers}
+      renderItem={({ item, index }) => (
+        <CardSlice first={index === 0} last={index === serverToolServers.length - 1}>
+          <ToolServerRow
+            toolServer={item}
+            lines={2}
+            chevron
+            onPress={() => router.push(serverPageHref(server.id, 'tool-server', item.idOnServer))}
+          />
+        </CardSlice>
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          icon={Wrench}
+          title={t('tools.empty')}
+          hint={t('tools.emptyHint')}
+          actions={[add]}
+        />
+      }
+      ListFooterComponent={
+        serverToolServers.length > 0 ? (
+          <ListFooter>
+            <Button {...add} />
+          </ListFooter>
+        ) : null
+      }
+    />
+  );
+}
