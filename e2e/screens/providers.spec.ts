@@ -1,0 +1,75 @@
+import { TEST_KEY } from '../../dev/test-logins';
+import { getButton, getDialog } from '../support/controls';
+import { deleteStoreEntries } from '../support/device-storage';
+import { pauseRequests } from '../support/network';
+import { addEndpoint, addKey, keyField, saveButton } from '../support/providers';
+import { expect, test } from '../support/test';
+
+test('adding a key', async ({ page, look }) => {
+  await page.goto('/settings/keys');
+  await expect(page.getByText('No keys yet')).toBeVisible();
+  await look('keys-empty');
+
+  await getButton(page, 'Add a key').click();
+  await look('keys-providers');
+  await getButton(page, 'Anthropic').click();
+  await look('keys-form');
+  await keyField(page).fill('not-the-right-key');
+  await saveButton(page).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await look('keys-rejected');
+
+  await getButton(page, 'Change').click();
+  await getButton(page, 'Custom endpoint').click();
+  await page.getByLabel('Address').fill('http://llm.example');
+  await look('keys-endpoint');
+  await saveButton(page).click();
+  await expect(getDialog(page, 'Connect without encryption?')).toBeVisible();
+  await look('keys-plain-http');
+});
+
+test('keys and their models', async ({ page, provider, look }) => {
+  await addKey(page, 'openrouter');
+  await addKey(page);
+  await addEndpoint(
+    page,
+    provider.baseUrlOf('custom'),
+    'The workstation under the stairs with the two loud graphics cards',
+  );
+  await getButton(page, 'Default model').click();
+  await expect(page.getByRole('radio', { name: 'Text Only' })).toBeVisible();
+  await look('models-picker');
+  await page.getByRole('searchbox').fill('no such model');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await look('models-no-matches');
+  await getButton(page, 'Clear search').click();
+  await getButton(getDialog(page, 'Default model'), 'Model settings').click();
+  await look('models-settings');
+
+  provider.keys.delete(TEST_KEY);
+  await page.goto('/settings/keys');
+  await getButton(page, /^Anthropic/).click();
+  await look('keys-menu');
+  await getButton(page, 'Test key').click();
+  await expect(getButton(page, /^Anthropic/)).toContainText('Rejected');
+  await look('keys-full');
+});
+
+test('the model picker with nothing to list', async ({ page, provider, look }) => {
+  await page.goto('/settings');
+  await getButton(page, 'Default model').click();
+  await expect(page.getByText('No models yet')).toBeVisible();
+  await look('models-empty');
+
+  await addKey(page);
+  await deleteStoreEntries(page, 'consort-records', 'queries');
+  provider.keys.delete(TEST_KEY);
+  const resumeRequests = await pauseRequests(page, `${provider.url}/**`);
+  await page.goto('/settings');
+  await getButton(page, 'Default model').click();
+  await expect(page.getByText('Fetching models…')).toBeVisible();
+  await look('models-loading');
+  resumeRequests();
+  await expect(page.getByRole('alert')).toContainText('Anthropic');
+  await look('models-error');
+});
