@@ -6,6 +6,7 @@ export { ModelSettingsScreen } from './components/models/ModelSettingsScreen';
 export { useHasKey, useProviderKeys } from './hooks/use-keys';
 export { useModelInfo } from './hooks/use-model-info';
 export type { ModelSource } from './hooks/use-own-models';
+export { modelKeyOf } from './model/corrections';
 export { providersFeature } from './model/feature';
 export { addKeyHref, modelSettingsHref } from './model/hrefs';
 export { providerNameOf, providersWithKeys } from './model/keys';

@@ -28,4 +28,4 @@ export type {
   Usage,
 } from './records';
 export { answerOf, isCall, segmentsOf, type Segment } from './segments';
-export { addUsage } from './usage';
+export { addUsage, subtractUsage } from './usage';

@@ -1,4 +1,4 @@
-import { addUsage, answerOf, type Message, type Usage } from '@consort/engine/transcript';
+import { addUsage, answerOf, subtractUsage, type Message } from '@consort/engine/transcript';
 
 import type { Chat } from './chat';
 
@@ -39,17 +39,6 @@ export const fileIdsOf = (messages: Message[]): string[] => [
   ),
 ];
 
-/** What a message has used since it was last saved. A round that is redone gives nothing back. */
-function usageGained(now: Usage | undefined, before: Usage | undefined): Usage | undefined {
-  if (!now || !before) return now;
-  const gained = { ...now };
-  for (const key of Object.keys(now) as (keyof Usage)[]) {
-    const count = now[key];
-    if (count !== undefined) gained[key] = Math.max(count - (before[key] ?? 0), 0);
-  }
-  return gained;
-}
-
 /** How a chat changes with a saved message. Null for more text of a reply that still streams. */
 export function summaryAfter(
   chat: Chat,
@@ -61,7 +50,7 @@ export function summaryAfter(
   return {
     title: chat.title || (message.role === 'user' ? titleOf(message) : ''),
     snippet: (!streaming && snippetOf(message)) || chat.snippet,
-    usage: addUsage(chat.usage, usageGained(message.usage, before?.usage)),
+    usage: addUsage(chat.usage, subtractUsage(message.usage, before?.usage)),
     fileIds: [...new Set([...chat.fileIds, ...fileIdsOf([message])])],
     updatedAt: Math.max(chat.updatedAt, message.endedAt ?? message.createdAt),
   };

@@ -4,6 +4,7 @@ import { foldersFeature } from '@/features/folders';
 import { notesFeature } from '@/features/notes';
 import { providersFeature } from '@/features/providers';
 import { serversFeature } from '@/features/servers';
+import { usageFeature } from '@/features/usage';
 import type { Feature } from '@/services/lifecycle';
 import { preferencesFeature } from '@/stores/preferences';
 
@@ -14,6 +15,7 @@ export const FEATURES: Feature[] = [
   serversFeature,
   foldersFeature,
   notesFeature,
+  usageFeature,
   chatsFeature,
   backupFeature,
 ];

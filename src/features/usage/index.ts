@@ -1,0 +1,2 @@
+export { UsageScreen } from './components/UsageScreen';
+export { usageFeature } from './store';
