@@ -6,6 +6,15 @@ const DATE_FORMS = {
   date: { dateStyle: 'medium' },
   dateTime: { dateStyle: 'medium', timeStyle: 'short' },
   weekday: { weekday: 'short' },
+  hour: { hour: 'numeric' },
+  weekdayDateTime: {
+    weekday: 'short',
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 const NUMBER_FORMS = {

@@ -2,6 +2,6 @@ export { chatMenuItems, deleteChat, shareTranscript } from './actions';
 export { ChatsScreen } from './components/ChatsScreen';
 export { chatsFeature } from './feature';
 export type { Chat, Participant } from './model/chat';
-export { forkChat } from './model/fork';
+export { copyMessageInto, forkChat } from './model/fork';
 export { chatTitle } from './model/title';
 export { createChat, getChat, putChatWithHistory, removeChats, updateChat, useChat } from './store';

@@ -10,4 +10,4 @@ export { modelKeyOf } from './model/corrections';
 export { providersFeature } from './model/feature';
 export { addKeyHref, modelSettingsHref } from './model/hrefs';
 export { providerNameOf, providersWithKeys } from './model/keys';
-export { findModel, knownModels, modelInfoOf, openModel } from './model/models';
+export { findModel, knownModels, modelInfoOf, modelsQuery, openModel } from './model/models';

@@ -7,13 +7,17 @@ import { endIfStreaming, lineOf, readMessages } from '@/services/storage';
 import { getChat, putChatWithHistory } from '../store';
 import type { Chat } from './chat';
 
-function copyInto(ownerId: string, message: Message): Message {
+/** Copies `message` and its sub-threads to `ownerId`, with new message ids. */
+export function copyMessageInto(ownerId: string, message: Message): Message {
   const id = newId();
   const steps = message.steps.map(({ thread, ...step }) => ({
     ...step,
     ownerId: id,
     ...(thread && {
-      thread: { ...thread, messages: thread.messages.map((inner) => copyInto(ownerId, inner)) },
+      thread: {
+        ...thread,
+        messages: thread.messages.map((inner) => copyMessageInto(ownerId, inner)),
+      },
     }),
   }));
   return { ...message, id, ownerId, steps };
@@ -28,7 +32,7 @@ export async function forkChat(chatId: string, messageId: string): Promise<Chat>
   const id = newId();
   const copies = messages
     .slice(0, messages.findIndex((message) => message.id === messageId) + 1)
-    .map((message) => copyInto(id, endIfStreaming(message)));
+    .map((message) => copyMessageInto(id, endIfStreaming(message)));
   const [source, last] = [getChat(chatId), copies.at(-1)];
   if (!source || !last) throw new Fault('not_found');
 
