@@ -23,6 +23,13 @@ export function createLogger({ logLevel, ownSecrets }: Settings): Logger {
     level: logLevel,
     formatters: { level: (level) => ({ level }) },
     timestamp: pino.stdTimeFunctions.isoTime,
+    hooks: {
+      // Library messages, such as the start-up lines of DBOS, can hold the database address.
+      logMethod(args, writeRecord) {
+        const redactedArgs = args.map((arg) => (typeof arg === 'string' ? redact(arg, ownSecrets) : arg));
+        writeRecord.apply(this, redactedArgs as typeof args);
+      },
+    },
     serializers: { err: (error) => describeError(error, ownSecrets) },
   });
 }

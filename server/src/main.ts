@@ -1,28 +1,42 @@
-import { once } from 'node:events';
-
 import { exitWith } from './exit';
 import { createLogger } from './log';
 import { readSettings } from './settings';
 import { start } from './start';
 
-const STOP_TIME_LIMIT_MS = 10_000;
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const SHUTDOWN_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 
-async function serve(): Promise<void> {
+/** The listeners stay registered: under npm, one Ctrl-C delivers SIGINT twice. */
+function waitForShutdownSignal(): Promise<unknown> {
+  return new Promise((resolve) => {
+    for (const signal of SHUTDOWN_SIGNALS) process.on(signal, resolve);
+  });
+}
+
+async function runServer(): Promise<void> {
   const settings = readSettings(process.env);
   const log = createLogger(settings);
   // One promise that a library drops during an outage must not end everyone's runs.
-  process.on('unhandledRejection', (err) => log.error({ err }, 'A failure went unhandled'));
+  process.on('unhandledRejection', (err) => log.error({ err }, 'Unhandled promise rejection'));
 
-  const asked = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-  const stops: (() => unknown)[] = [];
-  await start(settings, log, (stop) => stops.unshift(stop));
-  await asked;
+  const cleanups: (() => unknown)[] = [];
+  async function runCleanups(): Promise<void> {
+    const message = `Shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS} ms.`;
+    setTimeout(() => exitWith(message), SHUTDOWN_TIMEOUT_MS);
+    for (const cleanup of cleanups) await cleanup();
+  }
 
-  log.info('Stopping');
-  setTimeout(() => exitWith('The server took too long to stop.'), STOP_TIME_LIMIT_MS);
-  for (const stop of stops) await stop();
+  const shutdownSignal = waitForShutdownSignal();
+  try {
+    await start(settings, log, (cleanup) => cleanups.unshift(cleanup));
+    await shutdownSignal;
+    log.info('Stopping');
+  } finally {
+    // A failed start may already have spawned tool servers.
+    await runCleanups();
+  }
   log.info('Stopped');
   process.exit(0);
 }
 
-await serve().catch(exitWith);
+await runServer().catch(exitWith);

@@ -2,6 +2,7 @@ import { modelRefSchema } from '@consort/engine/transcript';
 import { z } from 'zod/v4';
 
 import { skillSchema } from './catalog';
+import { idSchema, urlSchema } from './limits';
 
 export const customAgentSchema = z.object({
   name: z.string().trim().min(1).max(80),
@@ -10,10 +11,10 @@ export const customAgentSchema = z.object({
   /** The server's default when null or absent. */
   model: modelRefSchema.nullish(),
   /** Each is `<toolServerId>/<toolName>`. */
-  tools: z.array(z.string()).max(128).optional(),
+  tools: z.array(idSchema).max(128).optional(),
 });
 
-const remoteAgentSchema = z.object({ url: z.string().min(1), token: z.string().optional() });
+const remoteAgentSchema = z.object({ url: urlSchema, token: z.string().optional() });
 
 export const agentSchema = z.object({
   id: z.string(),
@@ -45,7 +46,7 @@ export const agentSchema = z.object({
 export const agentListSchema = z.object({ agents: z.array(agentSchema) });
 
 export const newAgentSchema = z.union([
-  z.object({ bundleId: z.string().min(1) }),
+  z.object({ bundleId: idSchema }),
   remoteAgentSchema,
   customAgentSchema,
 ]);

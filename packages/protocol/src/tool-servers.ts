@@ -1,6 +1,8 @@
 import { toolDefinitionSchema } from '@consort/engine/participants';
 import { z } from 'zod/v4';
 
+import { urlSchema } from './limits';
+
 export const toolServerSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -17,7 +19,7 @@ export const toolServerListSchema = z.object({ toolServers: z.array(toolServerSc
 
 export const newToolServerSchema = z.strictObject({
   name: z.string().trim().min(1).max(80),
-  url: z.string().min(1),
+  url: urlSchema,
   token: z.string().optional(),
 });
 

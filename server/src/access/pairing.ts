@@ -7,6 +7,9 @@ import { renderUnicodeCompact } from 'uqr';
 import type { Settings } from '../settings';
 
 const EVERY_INTERFACE = new Set(['0.0.0.0', '::']);
+const LOOPBACK_HOST = /^(127\.|localhost$|\[::1\]$)/;
+const LOOPBACK_HINT =
+  'A phone cannot reach this address. Set HOST=0.0.0.0, or CONSORT_PUBLIC_URL behind a proxy.';
 
 /** A phone cannot connect to 0.0.0.0, so such a server is named by its address on the network. */
 function reachableHost(host: string): string {
@@ -34,6 +37,7 @@ export function printPairing(url: string, token: string): void {
       `Address: ${url}`,
       `Token:   ${token}`,
       `Link:    ${link}`,
+      ...(LOOPBACK_HOST.test(new URL(url).hostname) ? ['', LOOPBACK_HINT] : []),
     ].join('\n'),
   );
 }

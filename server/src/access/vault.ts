@@ -14,22 +14,24 @@ export interface Vault {
   open(sealed: string): string;
 }
 
-async function keyFromFile(path: string): Promise<string> {
+async function loadKeyFile(path: string): Promise<string> {
   if (!existsSync(path)) {
     // A link appears whole or not at all, so replicas that start together agree on one key.
-    const draft = `${path}.${randomUUID()}`;
-    await writeFile(draft, `${randomBytes(32).toString('base64url')}\n`, { mode: 0o600 });
-    await link(draft, path)
+    const temporaryPath = `${path}.${randomUUID()}`;
+    await writeFile(temporaryPath, `${randomBytes(32).toString('base64url')}\n`, { mode: 0o600 });
+    await link(temporaryPath, path)
       .catch((error: NodeJS.ErrnoException) => {
         if (error.code !== 'EEXIST') throw error;
       })
-      .finally(() => rm(draft));
+      .finally(() => rm(temporaryPath));
   }
-  return (await readFile(path, 'utf8')).trim();
+  const key = (await readFile(path, 'utf8')).trim();
+  if (!key) throw new Fault('invalid', `${path} is empty. Restore it, or delete it for a new key.`);
+  return key;
 }
 
 export async function openVault(configured: string | undefined, keyFile: string): Promise<Vault> {
-  const material = configured ?? (await keyFromFile(keyFile));
+  const material = configured ?? (await loadKeyFile(keyFile));
   const key = Buffer.from(hkdfSync('sha256', material, '', 'consort credentials', 32));
   return {
     seal(secret) {

@@ -4,10 +4,11 @@ import { dirname, join } from 'node:path';
 
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { BundledAgent } from '../catalog';
+import type { BundledAgent, BundleFile } from '../catalog';
 import type { Database } from '../database';
 import type { Home } from '../home';
-import type { LaunchResolver } from '../mcp-config';
+import type { Launch, LaunchResolver, ResolvedLaunch } from '../mcp-config';
+import { messageOf } from '../problems';
 import { slugOf } from '../slug';
 import type { ToolServerPool, ToolServerSpec } from '../tool-servers';
 import { allRows } from './rows';
@@ -27,39 +28,56 @@ export const toolServerIdOf = (agentId: string, name: string) => `${agentId}.${s
  * the rows call for, and the first to see how that went records it. So none is lost in a crash.
  */
 export function bundleReconciler({ db, home, pool, resolveLaunch }: Parts) {
-  async function unpack(agentId: string, digest: string, root: string): Promise<void> {
-    const files = await db
+  function loadBundleFiles(agentId: string, digest: string): Promise<BundleFile[]> {
+    return db
       .select()
       .from(bundleFiles)
       .where(and(eq(bundleFiles.agentId, agentId), eq(bundleFiles.digest, digest)));
-    if (files.length === 0) return;
-    // Renamed into place when it is whole, because replicas may share this folder.
-    const draft = await mkdtemp(join(home.cache, '.unpacking-'));
+  }
+
+  async function unpackBundle(files: BundleFile[], root: string): Promise<void> {
+    // The rename is atomic, so replicas that share the cache never see a partial bundle.
+    const stagingDirectory = await mkdtemp(join(home.cache, '.unpacking-'));
     try {
       for (const { path, executable, content } of files) {
-        await mkdir(dirname(join(draft, path)), { recursive: true });
-        await writeFile(join(draft, path), content, { mode: executable ? 0o755 : 0o644 });
+        await mkdir(dirname(join(stagingDirectory, path)), { recursive: true });
+        await writeFile(join(stagingDirectory, path), content, { mode: executable ? 0o755 : 0o644 });
       }
       await mkdir(dirname(root), { recursive: true });
-      await rename(draft, root);
+      await rename(stagingDirectory, root);
     } catch (error) {
-      await rm(draft, { recursive: true });
+      await rm(stagingDirectory, { recursive: true });
       if (!existsSync(root)) throw error;
     }
   }
 
-  async function prepare(agentId: string, agent: BundledAgent | null): Promise<ToolServerSpec[]> {
-    if (!agent?.toolServers.length) return [];
-    const root = join(home.cache, agentId, agent.digest);
+  /** A file system error breaks only this bundle's tool servers, and is retried on each refresh. */
+  async function createBundleResolver(
+    agentId: string,
+    digest: string,
+  ): Promise<(launch: Launch) => ResolvedLaunch> {
+    const root = join(home.cache, agentId, digest);
     const data = join(home.data, agentId);
-    if (!existsSync(root)) await unpack(agentId, agent.digest, root);
-    await mkdir(data, { recursive: true });
+    const files = existsSync(root) ? [] : await loadBundleFiles(agentId, digest);
+    try {
+      if (files.length > 0) await unpackBundle(files, root);
+      await mkdir(data, { recursive: true });
+      return (launch) => resolveLaunch(launch, { root, data, defaultCwd: root });
+    } catch (error) {
+      const problem = `Its files cannot be written in CONSORT_HOME. ${messageOf(error)}`;
+      return () => ({ launch: { type: 'broken', problem }, secrets: [] });
+    }
+  }
+
+  async function prepareSpecs(agentId: string, agent: BundledAgent | null): Promise<ToolServerSpec[]> {
+    if (!agent?.toolServers.length) return [];
+    const resolveBundleLaunch = await createBundleResolver(agentId, agent.digest);
     return agent.toolServers.map((entry) => ({
       ...entry,
       id: toolServerIdOf(agentId, entry.name),
       name: `${agent.name}: ${entry.name}`,
       origin: 'bundle',
-      ...resolveLaunch(entry.launch, { root, data }),
+      ...resolveBundleLaunch(entry.launch),
     }));
   }
 
@@ -93,8 +111,8 @@ export function bundleReconciler({ db, home, pool, resolveLaunch }: Parts) {
     const plans = [];
     for (const row of await allRows(db)) {
       if (row.definition.type !== 'bundle') continue;
-      const served = await prepare(row.id, row.definition.agent);
-      plans.push({ row, served, onTrial: await prepare(row.id, row.update) });
+      const served = await prepareSpecs(row.id, row.definition.agent);
+      plans.push({ row, served, onTrial: await prepareSpecs(row.id, row.update) });
     }
     pool.want(
       'bundle',

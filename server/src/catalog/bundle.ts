@@ -6,7 +6,7 @@ import { descriptionOf, readAgentFile, readSkillFile } from './agent-file';
 import { fileReader, readPlugin, readToolServers, type Plugin } from './plugin';
 import { digestOf, Unreadable, type BundleFile, type Source } from './source';
 import { grantTools } from './tool-grants';
-import { versionOf } from './versions';
+import { parseVersion } from './versions';
 
 export interface Skill {
   name: string;
@@ -60,7 +60,7 @@ function agentOf(
   return {
     name: file.name || stemOf(path),
     description: descriptionOf(file.description ?? plugin?.description, file.instructions),
-    version: versionOf(plugin?.version ?? file.version, digest),
+    version: parseVersion(plugin?.version ?? file.version, digest),
     digest,
     instructions: file.instructions,
     modelHints: file.model?.filter((hint) => hint !== 'inherit') ?? [],

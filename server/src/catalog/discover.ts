@@ -7,7 +7,10 @@ import { refuseLinkOut, Unreadable, type Source } from './source';
 
 /** Where a cloned repository keeps what is neither a plugin nor an agent. */
 const OTHER_CONTENT = new Set(['node_modules', 'skills', 'commands', 'hooks', 'docs', 'workflows']);
-const HIDDEN = /^(\.|__MACOSX$)/;
+/** Repositories keep agent files in `.claude/agents` and `.github/agents`. */
+const HIDDEN = /^(\.(?!(claude|github)$)|__MACOSX$)/;
+const ARCHIVE = /\.(zip|tar|tgz|gz|mcpb|dxt)$/i;
+const RENAMED_BY_EDITOR = /\.md\.txt$/i;
 
 function isPlugin(folder: string): boolean {
   const has = (path: string) => existsSync(join(folder, path));
@@ -35,6 +38,10 @@ export function* discover(root: string): Generator<Source | Unreadable> {
     } else if (entry.isDirectory()) {
       if (isPlugin(path)) yield { folder: path };
       else if (!collection || !OTHER_CONTENT.has(name)) yield* search(path, collection ?? name);
+    } else if (!collection && ARCHIVE.test(name)) {
+      yield new Unreadable(path, 'It is an archive. Unpack it.');
+    } else if (RENAMED_BY_EDITOR.test(name)) {
+      yield new Unreadable(path, 'Its name must end in .md.');
     } else if (entry.isFile() && mayBeAgentFile(name)) {
       if (!collection || isAgentAmongDocuments(folder, name)) {
         yield { folder, agentFile: name, collection };

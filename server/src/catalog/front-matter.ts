@@ -1,7 +1,8 @@
 import { Fault } from '@consort/engine/core';
 import { parseDocument } from 'yaml';
 
-const OPENING = /^\s*---[ \t]*\n/;
+/** Pasted YAML can bring a second `---`, which must not end the front matter before its keys. */
+const OPENING = /^\s*---[ \t]*\n(---[ \t]*\n(?=[a-z][\w-]*:))?/;
 const CLOSING = /^---[ \t]*$/m;
 
 /** A description runs on until a line that starts with another key that these files use. */
@@ -28,7 +29,7 @@ export function splitFrontMatter(text: string): { fields: unknown; body: string 
   const opening = OPENING.exec(text)?.[0];
   if (!opening) return { fields: {}, body: text.trim() };
   // The opening line is blanked and not cut, so that errors give the file's own line numbers.
-  const rest = text.replace('---', '');
+  const rest = opening.replaceAll('---', '') + text.slice(opening.length);
   const closing = CLOSING.exec(rest);
   if (!closing) throw new Fault('invalid', 'Its front matter has no closing --- line.');
   return {

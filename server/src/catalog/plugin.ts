@@ -35,10 +35,11 @@ const manifestSchema = z.object({
 });
 
 /** The version as it is written, since JSON would read an unquoted 1.10 as 1.1. */
-function writtenVersion(json: string): string | undefined {
+function readVersionText(json: string): string | undefined {
   const root = parseTree(json);
   const node = root && findNodeAtLocation(root, ['version']);
-  return node && json.slice(node.offset, node.offset + node.length);
+  if (node?.type === 'number') return json.slice(node.offset, node.offset + node.length);
+  return node?.type === 'string' ? String(node.value) : undefined;
 }
 
 /** In a bundle one broken entry spoils the whole, since its agent would lack what it relies on. */
@@ -73,7 +74,7 @@ export function readPlugin(folder: string, files: BundleFile[]) {
   const isPresent = (path: string) => paths.includes(path);
   const readManifest = (json: string) => ({
     ...validate(manifestSchema, parseJsonc(json)),
-    version: writtenVersion(json),
+    version: readVersionText(json),
   });
   const manifestPath = MANIFESTS.find(isPresent);
   const manifest = manifestPath ? read(manifestPath, readManifest) : readManifest('{}');

@@ -1,10 +1,13 @@
 import semver from 'semver';
 
 const UNVERSIONED = '0.0.0+';
+/** `semver.coerce` alone would also take a number out of a commit hash, a date or `1.2.3.4`. */
+const VERSION = /^v?\d+((\.\d+){1,2}([-+].+)?)?$/i;
 
-/** Reads `v2`, `1.10` and the like as semantic versions. With none, the content stands for it. */
-export function versionOf(stated: string | undefined, digest: string): string {
-  const version = semver.coerce(stated?.replace(/\b0+(?=\d)/g, ''), { includePrerelease: true });
+/** Normalizes `v2`, `1.10` and the like. Without a semantic version, `digest` is the version. */
+export function parseVersion(declared: string | undefined, digest: string): string {
+  const text = declared?.trim().match(VERSION)?.[0];
+  const version = semver.coerce(text?.replace(/\b0+(?=\d)/g, ''), { includePrerelease: true });
   return version?.version ?? UNVERSIONED + digest.slice(0, 8);
 }
 

@@ -10,6 +10,8 @@ import type { Settings } from '../settings';
 import { browserAccess } from './browser-access';
 import { answerErrors, refuse, refuseForOutage } from './errors';
 import { limitBody } from './limit-body';
+import { registerProtocolPaths } from './protocol-paths';
+import { logRequests } from './request-log';
 import { requireToken } from './require-token';
 import { answers, createRouter, type Router } from './routing';
 
@@ -42,6 +44,7 @@ export function createApp({ settings, log, db, token, providers, routers }: AppP
   app.onError(answerErrors(db, log));
   app.notFound((c) => refuse(c, 404, 'not_found', `There is no ${c.req.method} at this path.`));
 
+  if (log.isLevelEnabled('debug')) app.use(logRequests(log));
   app.use(browserAccess(settings.publicUrl));
   app.openapi(healthRoute, async (c) =>
     (await databaseAnswers(db)) ? c.json({ ok: true as const }, 200) : refuseForOutage(c),
@@ -51,6 +54,7 @@ export function createApp({ settings, log, db, token, providers, routers }: AppP
   app.openapi(infoRoute, (c) => c.json({ ...IDENTITY, apiVersion: API_VERSION, providers }, 200));
   for (const router of routers) app.route('/', router);
 
+  registerProtocolPaths(app);
   app.openAPIRegistry.registerComponent('securitySchemes', 'token', {
     type: 'http',
     scheme: 'bearer',

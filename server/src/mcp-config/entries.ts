@@ -113,19 +113,25 @@ function isSwitchedOff(entry: Json): boolean {
 /** What editors keep beside their servers. */
 const OTHER_SETTINGS = new Set(['$schema', 'inputs', 'preferences', 'globalShortcut']);
 
-function serversOf(file: unknown): JsonObject {
-  if (!isJsonObject(file)) {
-    throw new Fault('invalid', 'Its tool servers must be an object, with a key for each.');
+function requireServerMap(value: unknown): JsonObject {
+  if (isJsonObject(value)) return value;
+  throw new Fault('invalid', 'Its tool servers must be an object, with a key for each.');
+}
+
+function listServers(json: unknown): [name: string, entry: Json][] {
+  const file = requireServerMap(json);
+  // VS Code's settings.json nests them under `mcp`.
+  if (isJsonObject(file.mcp) && file.mcp.servers) return listServers(file.mcp);
+  if (!('mcpServers' in file || 'servers' in file)) {
+    return Object.entries(file).filter(([name]) => !OTHER_SETTINGS.has(name));
   }
-  // VS Code's settings.json has them under `mcp`.
-  if (isJsonObject(file.mcp) && file.mcp.servers) return serversOf(file.mcp);
-  if (!file.mcpServers && !file.servers) return file;
-  return { ...serversOf(file.servers ?? {}), ...serversOf(file.mcpServers ?? {}) };
+  const { servers, mcpServers } = file;
+  return Object.entries({ ...requireServerMap(servers ?? {}), ...requireServerMap(mcpServers ?? {}) });
 }
 
 /** The tool servers in a parsed MCP file. A broken entry is returned as such, and harms no other. */
 export function readEntries(file: unknown): McpEntry[] {
-  return Object.entries(serversOf(file))
-    .filter(([name, entry]) => !OTHER_SETTINGS.has(name) && !isSwitchedOff(entry))
+  return listServers(file)
+    .filter(([, entry]) => !isSwitchedOff(entry))
     .map(([name, entry]) => readEntry(name, entry));
 }

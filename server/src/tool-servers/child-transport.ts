@@ -81,7 +81,7 @@ export class ChildTransport implements Transport {
   }
 
   start(): Promise<void> {
-    this.child.stdout.setEncoding('utf8').on('data', (text: string) => this.receive(text));
+    this.child.stdout.setEncoding('utf8').on('data', (text: string) => this.handleStdout(text));
     return Promise.resolve();
   }
 
@@ -105,7 +105,7 @@ export class ChildTransport implements Transport {
     void this.close();
   }
 
-  private receive(text: string): void {
+  private handleStdout(text: string): void {
     const lines = text.split('\n');
     lines[0] = this.partialLine + lines[0];
     this.partialLine = lines.pop() ?? '';
@@ -114,13 +114,21 @@ export class ChildTransport implements Transport {
       this.child.stdout.destroy();
       return this.end(`It sent a message of more than ${LARGEST_MESSAGE_MB} MB.`);
     }
-    let unasked = 0;
+    let unsolicitedLineCount = 0;
     for (const line of lines) {
       const message = parseMessage(line);
-      if (!message || !('result' in message)) unasked++;
-      if (message) this.onmessage?.(message);
+      if (!message || !('result' in message || 'error' in message)) {
+        unsolicitedLineCount++;
+        if (message) this.onmessage?.(message);
+      } else if (unsolicitedLineCount > 0) {
+        // The SDK dispatches notifications asynchronously, and drops the progress of a request
+        // whose response it has already handled.
+        setImmediate(() => this.onmessage?.(message));
+      } else {
+        this.onmessage?.(message);
+      }
     }
-    throttle(this.child.stdout, unasked);
+    throttle(this.child.stdout, unsolicitedLineCount);
   }
 
   private async terminate(): Promise<void> {

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 
 import type { Home } from '../home';
 import { readEntries, type LaunchResolver, type McpEntry } from '../mcp-config';
@@ -6,27 +6,33 @@ import { messageOf } from '../problems';
 import { parseJsonc, textOf } from '../text-file';
 import type { ToolServerSpec } from './spec';
 
-/** Gives a function that reads the owner's `mcp.json` as it is now. */
-export function ownerFileReader(home: Home, resolveLaunch: LaunchResolver): () => ToolServerSpec[] {
-  let lastReadable: McpEntry[] = [];
+/** Editors truncate a file before they write it, so a newly empty file may be in mid-save. */
+const SAVE_WINDOW_MS = 2000;
 
-  /** A slip made while editing is reported, and takes down nothing that was running. */
-  function currentEntries(): McpEntry[] {
+/** Returns a function that reads the current content of the owner's `mcp.json`. */
+export function createOwnerFileReader(home: Home, resolveLaunch: LaunchResolver): () => ToolServerSpec[] {
+  let lastValidEntries: McpEntry[] = [];
+
+  /** A parse error is reported as an extra entry, and the last valid entries keep running. */
+  function readCurrentEntries(): McpEntry[] {
     try {
-      const text = existsSync(home.mcpFile) ? textOf(readFileSync(home.mcpFile)) : '';
-      return (lastReadable = readEntries(parseJsonc(text)));
+      const stats = statSync(home.mcpFile, { throwIfNoEntry: false });
+      if (stats?.size === 0 && Date.now() - stats.mtimeMs < SAVE_WINDOW_MS) return lastValidEntries;
+      const text = stats ? textOf(readFileSync(home.mcpFile)) : '';
+      return (lastValidEntries = readEntries(parseJsonc(text)));
     } catch (error) {
       const launch = { type: 'broken', problem: messageOf(error) } as const;
-      return [...lastReadable, { name: 'mcp.json', launch }];
+      return [...lastValidEntries, { name: 'mcp.json', launch }];
     }
   }
 
   return () =>
-    currentEntries().map((entry) => ({
+    readCurrentEntries().map((entry) => ({
       ...entry,
       // The first slash in a target's id ends its tool server's.
       id: entry.name.replaceAll('/', '-'),
       origin: 'file',
-      ...resolveLaunch(entry.launch, home),
+      // Not the home root: a file server started on `.` would expose secret.key and secrets.env.
+      ...resolveLaunch(entry.launch, { ...home, defaultCwd: home.files }),
     }));
 }

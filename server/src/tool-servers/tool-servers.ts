@@ -6,7 +6,7 @@ import type { Database } from '../database';
 import type { Home } from '../home';
 import type { LaunchResolver } from '../mcp-config';
 import { createAddedServers } from './added-servers';
-import { ownerFileReader } from './owner-file';
+import { createOwnerFileReader } from './owner-file';
 import type { ToolServerPool } from './pool';
 import type { Upstream } from './upstream';
 
@@ -23,7 +23,7 @@ interface Parts {
 /** Keeps the pool in step with the owner's file and the database. */
 export function createToolServers({ db, home, vault, pool, resolveLaunch, refreshBundles }: Parts) {
   const added = createAddedServers(db, vault);
-  const readOwnerFile = ownerFileReader(home, resolveLaunch);
+  const readOwnerFile = createOwnerFileReader(home, resolveLaunch);
 
   const refresh = coalesce(async () => {
     pool.want('file', readOwnerFile());

@@ -15,6 +15,7 @@ import {
 import { httpStatusOf } from './connection';
 import type { ToolServerSpec } from './spec';
 import { Supervisor, type Change } from './supervisor';
+import { isLocalWrite, WriteQueue } from './write-queue';
 
 /** Callers set their own, shorter limits. This one only ends what they forgot. */
 const CALL_TIME_LIMIT_MS = 60 * 60_000;
@@ -24,12 +25,13 @@ const CHECK_EVERY_MS = 60_000;
 const SESSION_REFUSED = new Set([400, 404]);
 
 export type ToolCall = Pick<CallToolRequestParams, 'name' | 'arguments'>;
-type CallOptions = Pick<RequestOptions, 'signal' | 'onprogress'>;
+type CallOptions = Pick<RequestOptions, 'onprogress'> & { signal: AbortSignal };
 
 /** A tool server behind the gateway. All callers share its one child or session. */
 export class Upstream {
   private readonly supervisor: Supervisor;
   private readonly checks = setInterval(() => this.checkIfIdle(), CHECK_EVERY_MS);
+  private readonly writeQueue = new WriteQueue();
   private openCalls = 0;
   private onIdle?: () => void;
 
@@ -77,11 +79,15 @@ export class Upstream {
     }
     this.openCalls++;
     try {
-      return await this.send(call, options, true);
+      if (!this.supervisor.client) await this.supervisor.ready();
+      const sendCall = () => this.send(call, options, true);
+      const isQueued =
+        this.spec.launch.type === 'stdio' && isLocalWrite(this.state.tools.get(call.name));
+      return await (isQueued ? this.writeQueue.enqueueCall(sendCall, options.signal) : sendCall());
     } finally {
       if (--this.openCalls === 0) this.onIdle?.();
       // A caller who gave up may have been waiting on a server that hangs.
-      if (options.signal?.aborted) this.checkIfIdle();
+      if (options.signal.aborted) this.checkIfIdle();
     }
   }
 
@@ -124,7 +130,7 @@ export class Upstream {
         },
       );
     } catch (error) {
-      if (options.signal?.aborted) throw new Fault('stopped');
+      if (options.signal.aborted) throw new Fault('stopped');
       if (!first || !inSession || !SESSION_REFUSED.has(httpStatusOf(error))) {
         throw this.failureOf(error, client);
       }
