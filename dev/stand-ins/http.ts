@@ -40,7 +40,12 @@ export async function serve(routes: Hono<NodeEnv>, { port = 0, host = LOOPBACK }
 
   // Tests share this process, and their `Request` and `Response` must stay Node's own.
   const listener = getRequestListener(app.fetch, { overrideGlobalObjects: false });
-  const server = createServer((incoming, outgoing) => void listener(incoming, outgoing));
+  let openResponseCount = 0;
+  const server = createServer((incoming, outgoing) => {
+    openResponseCount++;
+    outgoing.once('close', () => openResponseCount--);
+    void listener(incoming, outgoing);
+  });
   // A busy client may reuse a connection just as an idle timeout would close it.
   server.keepAliveTimeout = 0;
 
@@ -58,5 +63,5 @@ export async function serve(routes: Hono<NodeEnv>, { port = 0, host = LOOPBACK }
 
   await open();
   const url = `http://${host === EVERY_INTERFACE ? LOOPBACK : host}:${port}`;
-  return { url, traffic, open, close };
+  return { url, traffic, open, close, countOpenResponses: () => openResponseCount };
 }

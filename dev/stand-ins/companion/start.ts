@@ -70,7 +70,7 @@ export async function startCompanionStandIn(options: CompanionOptions = {}) {
         : errorResponse('unauthorized', 'The access token is missing or wrong.'),
     )
     .route('/', api);
-  const { url, traffic, open, close } = await serve(guarded, options);
+  const { url, traffic, open, close, countOpenResponses } = await serve(guarded, options);
   access.url = url;
 
   toolServers.add(WEATHER);
@@ -81,6 +81,7 @@ export async function startCompanionStandIn(options: CompanionOptions = {}) {
   // Assigning another `token` to the result makes the old one get 401.
   return Object.assign(access, {
     traffic,
+    countOpenResponses,
     toolCalls: toolServers.calls,
     delegations: agents.delegations,
     tasks: jobs.tasks,

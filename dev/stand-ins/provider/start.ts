@@ -18,7 +18,6 @@ export async function startProviderStandIn(options: StandInOptions = {}) {
   const refusals: { provider: ProviderId; status: number; message: string }[] = [];
   const queue: Reply[] = [];
   let responder: Responder | undefined;
-  let openConnections = 0;
 
   async function replyTo(request: ChatRequest): Promise<FullReply> {
     requests.push(request);
@@ -26,11 +25,7 @@ export async function startProviderStandIn(options: StandInOptions = {}) {
     return { paceMs: options.paceMs, ...(typeof reply === 'string' ? { text: reply } : reply) };
   }
 
-  const routes = new Hono<NodeEnv>().use(({ env }, next) => {
-    openConnections++;
-    env.outgoing.once('close', () => openConnections--);
-    return next();
-  });
+  const routes = new Hono<NodeEnv>();
   for (const provider of PROVIDER_IDS) {
     routes.route(
       pathOf(provider),
@@ -41,7 +36,7 @@ export async function startProviderStandIn(options: StandInOptions = {}) {
       }),
     );
   }
-  const { url, traffic, close } = await serve(routes, options);
+  const { url, traffic, close, countOpenResponses } = await serve(routes, options);
 
   return {
     url,
@@ -53,7 +48,7 @@ export async function startProviderStandIn(options: StandInOptions = {}) {
     refusals,
     traffic,
     get openConnections() {
-      return openConnections;
+      return countOpenResponses();
     },
     /** Replies join a queue. A function answers whenever that queue is empty. */
     script: (...steps: (Reply | Responder)[]): void => {

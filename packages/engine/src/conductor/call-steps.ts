@@ -3,7 +3,7 @@ import type { Target } from '../participants';
 import type { ModelEvent } from '../providers';
 import type { Message, Step, TranscriptEvent } from '../transcript';
 import { checkArguments } from './arguments';
-import { legalName, schemaOf, type Functions } from './functions';
+import { schemaOf, type Functions } from './functions';
 
 export type CallEvent = Extract<ModelEvent, { type: 'call' }>;
 
@@ -51,7 +51,7 @@ export function callEvents(
     targetId: target?.id ?? null,
     name: target?.name ?? name,
     callId: id,
-    functionName: target ? name : legalName(name),
+    functionName: name,
     input: problem && nestsTooDeep(args) ? {} : args,
     ...(target?.kind === 'tool' && { source: target.source }),
     ...(target?.readOnly && { readOnly: true }),

@@ -5,7 +5,7 @@ import { declareFunctions } from './functions';
 import { TARGET_LIMIT } from './limits';
 import { usableTargets } from './prompt';
 import { systemText } from './system-text';
-import { messageTokens, preambleTokens, sum } from './tokens';
+import { estimateMessageTokens, preambleTokens, sum } from './tokens';
 
 interface Chat {
   history: Message[];
@@ -31,7 +31,6 @@ export function estimateContext({ history, model, targets = [], instructions }: 
   const before =
     (counted && reportedTokens(counted)) ??
     preambleTokens(systemText(declared, instructions), declareFunctions(declared).declarations);
-  const how = { nameById: new Map<string, string>(), callsAsText: false };
-  const since = sum(history.slice(index + 1), (message) => messageTokens(message, how));
+  const since = sum(history.slice(index + 1), estimateMessageTokens);
   return { tokens: before + since, limit: model.contextTokens };
 }

@@ -1,7 +1,7 @@
 import type { Message, Shortening, Step } from '../transcript';
-import { isModelCall, type Retelling } from './history';
+import { isModelCall } from './history';
 import { resultText } from './result-text';
-import { messageTokens, sum, textTokens } from './tokens';
+import { estimateMessageTokens, sum, textTokens } from './tokens';
 
 /** How many characters are left of a shortened result. */
 const STUB_LENGTH = 400;
@@ -10,7 +10,7 @@ const STUB_LENGTH = 400;
 const FILL_AFTER_CUT = 0.7;
 
 /** A message's size, and what shortening each of its long results would save. */
-export interface Weighed {
+export interface MeasuredMessage {
   message: Message;
   tokens: number;
   results: { step: Step; saving: number }[];
@@ -21,7 +21,7 @@ export interface Fit extends Shortening {
   tokens: number;
 }
 
-export function weigh(message: Message, how: Retelling): Weighed {
+export function measureMessage(message: Message): MeasuredMessage {
   const results = message.steps
     .filter(isModelCall)
     .map((step) => ({
@@ -29,10 +29,13 @@ export function weigh(message: Message, how: Retelling): Weighed {
       saving: textTokens(resultText(step)) - textTokens(resultText(step, STUB_LENGTH)),
     }))
     .filter(({ saving }) => saving > 0);
-  return { message, tokens: messageTokens(message, how), results };
+  return { message, tokens: estimateMessageTokens(message), results };
 }
 
-function cutAt(messages: Weighed[], { messagesLeftOut, resultsShortened }: Shortening): Fit {
+function cutAt(
+  messages: MeasuredMessage[],
+  { messagesLeftOut, resultsShortened }: Shortening,
+): Fit {
   const kept = messages.slice(messagesLeftOut);
   const shortened = kept.flatMap(({ results }) => results).slice(0, resultsShortened);
   return {
@@ -44,7 +47,7 @@ function cutAt(messages: Weighed[], { messagesLeftOut, resultsShortened }: Short
 }
 
 /** Shortens the oldest results first, and only when none is left leaves out the oldest turns. */
-function cutEarlierTurns(earlier: Weighed[], room: number): Shortening {
+function cutEarlierTurns(earlier: MeasuredMessage[], room: number): Shortening {
   let excess = sum(earlier, ({ tokens }) => tokens) - room;
   let resultsShortened = 0;
   let messagesLeftOut = 0;
@@ -63,7 +66,7 @@ function cutEarlierTurns(earlier: Weighed[], room: number): Shortening {
 }
 
 /** For a turn too large by itself. Its newest results, not yet read, share the room that is left. */
-function cutOwnResults(turn: Weighed[], room: number): Omit<Fit, 'messagesLeftOut'> {
+function cutOwnResults(turn: MeasuredMessage[], room: number): Omit<Fit, 'messagesLeftOut'> {
   const results = turn.flatMap(({ results }) => results);
   const newestRound = results.at(-1)?.step.round;
   const resultLimits = new Map<Step, number>();
@@ -90,7 +93,7 @@ function cutOwnResults(turn: Weighed[], room: number): Omit<Fit, 'messagesLeftOu
  * How to bring a chat, with its reply so far, within `room` tokens: by the first of the `tried`
  * cuts that is enough, or else by a new one. The turn under way is never left out.
  */
-export function fitMessages(messages: Weighed[], room: number, tried: Shortening[]): Fit {
+export function fitMessages(messages: MeasuredMessage[], room: number, tried: Shortening[]): Fit {
   const turnStart = Math.max(
     0,
     messages.findLastIndex(({ message }) => message.role === 'user'),

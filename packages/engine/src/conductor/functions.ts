@@ -34,11 +34,6 @@ function plainNameOf(target: Named): string {
   return (prefix + slug).slice(0, NAME_LIMIT);
 }
 
-/** For a name that a model made up, which goes back in its history and must not be refused there. */
-export function legalName(name: string): string {
-  return plainNameOf({ id: name, kind: 'tool', name });
-}
-
 /**
  * The name that a model knows each target by, legal for every provider. Targets that would share
  * one each get a suffix from their own id, so no name depends on the order of the list.

@@ -1,7 +1,7 @@
 import { isJsonObject } from '../core';
 import type { CallResult, ModelCall, ModelMessage } from '../providers';
 import type { Message, Round, Step } from '../transcript';
-import { enclose } from './enclose';
+import { encloseTexts } from './enclose';
 import { resultText } from './result-text';
 
 const FINAL_ROUND =
@@ -11,9 +11,7 @@ const CARRY_ON = '[Your reply was cut off. Continue exactly where it stopped, an
 
 export interface Retelling {
   /** Today's function names, which may differ from those that earlier calls used. */
-  nameById: Map<string, string>;
-  /** A model without tools refuses calls in its history, so it is told of them in words. */
-  callsAsText: boolean;
+  nameById?: Map<string, string>;
   /** How many characters of a result are sent, where that is fewer than usual. */
   resultLimits?: Map<Step, number>;
 }
@@ -22,7 +20,7 @@ const said = (text: string): ModelMessage => ({ role: 'user', parts: [{ type: 't
 
 /** A user's message without its files: the attached notes, then their own words. */
 export function userText({ notes, content }: Message): string {
-  return notes.length > 0 ? `${enclose('note', notes)}\n\n${content}` : content;
+  return notes.length > 0 ? `${encloseTexts('note', notes)}\n\n${content}` : content;
 }
 
 export const isModelCall = (step: Step): step is Step & { callId: string; functionName: string } =>
@@ -33,25 +31,14 @@ function retellRound(text: string, round: Round, steps: Step[], how: Retelling):
   const results: CallResult[] = [];
   for (const step of steps.filter(isModelCall)) {
     const { callId, input } = step;
-    const name = how.nameById.get(step.targetId ?? '') ?? step.functionName;
+    const name = how.nameById?.get(step.targetId ?? '') ?? step.functionName;
     const result = resultText(step, how.resultLimits?.get(step));
     calls.push({ id: callId, name, args: isJsonObject(input) ? input : {} });
     results.push({ callId, name, text: result, isError: step.status !== 'ok' });
   }
-  if (calls.length === 0)
-    return /\S/.test(text) ? [{ role: 'assistant', text, calls, state: round.state }] : [];
-  if (!how.callsAsText) {
-    return [
-      { role: 'assistant', text, calls, state: round.state },
-      { role: 'tool', results },
-    ];
-  }
-  const made = calls.map(({ name, args }) => `[Called ${name} with ${JSON.stringify(args)}]`);
-  const answers = results.map(({ name, text }) => ({ title: name, body: text }));
-  return [
-    { role: 'assistant', text: [text, ...made].join('\n').trim(), calls: [] },
-    said(enclose('result', answers)),
-  ];
+  const assistantMessage = { role: 'assistant', text, calls, state: round.state } as const;
+  if (calls.length > 0) return [assistantMessage, { role: 'tool', results }];
+  return /\S/.test(text) ? [assistantMessage] : [];
 }
 
 /**

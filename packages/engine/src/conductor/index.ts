@@ -1,6 +1,5 @@
 export { agentContextsAfter } from './agent-contexts';
 export { checkArguments, type ArgumentProblem } from './arguments';
-export { attachmentKind, takesAttachment } from './attachments';
 export { conduct } from './conduct';
 export { estimateContext } from './estimate';
 export { DELEGATION_SCHEMA, functionNamesOf } from './functions';

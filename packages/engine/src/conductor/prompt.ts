@@ -1,10 +1,10 @@
 import type { Target } from '../participants';
 import type { ChatOptions, ModelMessage } from '../providers';
 import type { Message, Shortening } from '../transcript';
-import { attachmentPart } from './attachments';
-import { fitMessages, weigh, type Fit, type Weighed } from './fit';
+import { readAttachmentPart } from './attachments';
+import { fitMessages, measureMessage, type Fit, type MeasuredMessage } from './fit';
 import { declareFunctions, type Functions } from './functions';
-import { retellReply, userText, type Retelling } from './history';
+import { retellReply, userText } from './history';
 import { systemText } from './system-text';
 import { preambleTokens } from './tokens';
 import type { Turn } from './turn';
@@ -47,7 +47,9 @@ function lastCut({ history, reply, options }: Turn): Shortening {
 }
 
 async function userMessage(message: Message, turn: Turn): Promise<ModelMessage> {
-  const parts = await Promise.all(message.attachments.map((file) => attachmentPart(file, turn)));
+  const parts = await Promise.all(
+    message.attachments.map((file) => readAttachmentPart(file, turn)),
+  );
   const text = userText(message);
   if (/\S/.test(text)) parts.push({ type: 'text', text });
   return { role: 'user', parts: parts.length > 0 ? parts : [{ type: 'text', text: '[Empty]' }] };
@@ -58,20 +60,16 @@ export function createPrompt(turn: Turn): Prompt {
   const targets = usableTargets(turn.targets, model);
   const functions = declareFunctions(targets);
   const system = systemText(targets, turn.instructions);
-  const how: Retelling = {
-    nameById: functions.nameById,
-    callsAsText: model.supportsTools === false,
-  };
   // Where the model's limit is not known, the last cut is all that is known of it.
   const tried = model.contextTokens ? [UNCUT, lastCut(turn)] : [lastCut(turn)];
   let room = requestRoom(model) - preambleTokens(system, functions.declarations);
-  let weighed: Weighed[] | undefined;
+  let measured: MeasuredMessage[] | undefined;
   const userMessages = new Map<Message, ModelMessage>();
 
   function measure(reply: Message): Fit {
-    weighed ??= turn.history.map((message) => weigh(message, how));
-    const fit = fitMessages([...weighed, weigh(reply, how)], room, tried);
-    // Results of this reply that had to be trimmed are weighed afresh for each request.
+    measured ??= turn.history.map(measureMessage);
+    const fit = fitMessages([...measured, measureMessage(reply)], room, tried);
+    // Results of this reply that had to be trimmed are measured afresh for each request.
     if (!reply.steps.some((step) => fit.resultLimits.has(step))) tried.push(fit);
     return fit;
   }
@@ -87,7 +85,7 @@ export function createPrompt(turn: Turn): Prompt {
     },
     async messages(reply, fit) {
       const messages: ModelMessage[] = system ? [{ role: 'system', text: system }] : [];
-      const retelling = { ...how, resultLimits: fit?.resultLimits };
+      const retelling = { nameById: functions.nameById, resultLimits: fit?.resultLimits };
       for (const message of [...turn.history.slice(fit?.messagesLeftOut), reply]) {
         if (message.role === 'user') {
           const sent = userMessages.get(message) ?? (await userMessage(message, turn));

@@ -3,11 +3,9 @@ import { outputText, RESULT_LIMIT, type Step } from '../transcript';
 const UNKNOWN_OUTCOME =
   'Outcome unknown: it may have had its effect. Do not repeat it without checking or asking.';
 
-/** Never between the halves of a surrogate pair, which providers refuse as broken JSON. */
-function firstCharacters(text: string, limit: number): string {
+function truncateText(text: string, limit: number): string {
   if (text.length <= limit) return text;
-  const kept = text.slice(0, (text.codePointAt(limit - 1) ?? 0) > 0xffff ? limit - 1 : limit);
-  return `${kept}\n[Shortened to the first ${limit} of ${text.length} characters.]`;
+  return `${text.slice(0, limit)}\n[Shortened to the first ${limit} of ${text.length} characters.]`;
 }
 
 function remarkOn({ status, failure, fault, readOnly, output, thread }: Step): string {
@@ -35,6 +33,6 @@ function remarkOn({ status, failure, fault, readOnly, output, thread }: Step): s
 
 /** What a model is told of a call, however it ended. Never empty. */
 export function resultText(step: Step, limit = RESULT_LIMIT): string {
-  const lines = [remarkOn(step), firstCharacters(outputText(step.output), limit)];
+  const lines = [remarkOn(step), truncateText(outputText(step.output), limit)];
   return lines.filter((line) => /\S/.test(line)).join('\n') || 'Done, with no output.';
 }

@@ -1,7 +1,6 @@
-import type { ModelMessage, ToolDeclaration } from '../providers';
+import { isTextMediaType, type ModelMessage, type ToolDeclaration } from '../providers';
 import type { Attachment, Message } from '../transcript';
-import { attachmentKind } from './attachments';
-import { retellReply, userText, type Retelling } from './history';
+import { retellReply, userText } from './history';
 
 const ASCII_PER_TOKEN = 4;
 const MESSAGE_OVERHEAD = 4;
@@ -20,17 +19,11 @@ export function textTokens(text: string): number {
   return Math.ceil((text.length + wide) / ASCII_PER_TOKEN);
 }
 
-function attachmentTokens({ fileId, mediaType, size }: Attachment): number {
-  switch (fileId === null ? undefined : attachmentKind(mediaType)) {
-    case 'image':
-      return IMAGE_TOKENS;
-    case 'pdf':
-      return Math.min(IMAGE_TOKENS + Math.ceil(size / PDF.bytesPerToken), PDF.mostTokens);
-    case 'text':
-      return Math.ceil(size / ASCII_PER_TOKEN);
-    case undefined:
-      return 0;
-  }
+function estimateAttachmentTokens({ fileId, mediaType, size }: Attachment): number {
+  if (fileId === null) return 0;
+  if (isTextMediaType(mediaType)) return Math.ceil(size / ASCII_PER_TOKEN);
+  if (mediaType.startsWith('image/')) return IMAGE_TOKENS;
+  return Math.min(IMAGE_TOKENS + Math.ceil(size / PDF.bytesPerToken), PDF.mostTokens);
 }
 
 function textsOf(message: ModelMessage): string[] {
@@ -46,12 +39,12 @@ function textsOf(message: ModelMessage): string[] {
   }
 }
 
-export function messageTokens(message: Message, how: Retelling): number {
+export function estimateMessageTokens(message: Message): number {
   const texts =
-    message.role === 'user' ? [userText(message)] : retellReply(message, how).flatMap(textsOf);
+    message.role === 'user' ? [userText(message)] : retellReply(message, {}).flatMap(textsOf);
   return (
     sum(texts, (text) => MESSAGE_OVERHEAD + textTokens(text)) +
-    sum(message.attachments, attachmentTokens)
+    sum(message.attachments, estimateAttachmentTokens)
   );
 }
 

@@ -44,7 +44,10 @@ export function endpointFetch(endpoint: Endpoint): Fetch {
       throw error instanceof Fault && error.code === 'unreachable' ? new Fault('dropped') : error;
     });
     const code = REFUSALS[response.status];
-    if (!code) return response;
+    // A 404 for `server/discover` makes the MCP client fall back to the 2025 handshake.
+    const isLegacyMcpServer =
+      code === 'not_found' && headers.get('mcp-method') === 'server/discover';
+    if (!code || isLegacyMcpServer) return response;
     const { data } = refusalSchema.safeParse(await response.json().catch(() => undefined));
     throw new Fault(code, data && detailOf(data.error.message, endpoint));
   };

@@ -1,7 +1,7 @@
 import type { Part } from '@a2a-js/sdk';
 import { fromByteArray } from 'base64-js';
 
-import type { OutputPart } from '../../transcript';
+import type { OutputPart, Step, TranscriptEvent } from '../../transcript';
 import { dataPart, UNKNOWN_MEDIA_TYPE } from '../output-parts';
 
 export function outputOf(parts: Part[]): OutputPart[] {
@@ -40,4 +40,29 @@ export function joinChunks(output: OutputPart[]): OutputPart[] {
     else joined.push(part);
   }
   return joined;
+}
+
+/** The events of one complete message. Data and file parts become a `tool_result` step. */
+export function createMessageEvents(output: OutputPart[]): TranscriptEvent[] {
+  if (output.length === 0) return [];
+  const at = Date.now();
+  const events: TranscriptEvent[] = [{ type: 'text', text: textOf(output) }];
+  const nonTextParts = output.filter(({ type }) => type !== 'text');
+  if (nonTextParts.length > 0) {
+    const step: Step = {
+      id: 'parts',
+      ownerId: '',
+      seq: 0,
+      round: 0,
+      startedAt: at,
+      endedAt: at,
+      type: 'tool_result',
+      targetId: null,
+      input: null,
+      output: nonTextParts,
+      status: 'ok',
+    };
+    events.push({ type: 'step-start', step });
+  }
+  return [...events, { type: 'end', reason: 'answered', at }];
 }

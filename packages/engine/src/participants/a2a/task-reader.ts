@@ -8,10 +8,10 @@ import {
   type TaskStatus,
 } from '@a2a-js/sdk';
 
-import type { OutputPart, Step, ThreadStatus } from '../../transcript';
+import type { OutputPart, ThreadStatus } from '../../transcript';
 import type { AgentContext, AgentReply, DelegationContext } from '../target';
 import { eventsFromMetadata } from './event-metadata';
-import { joinChunks, outputOf, textOf } from './parts';
+import { createMessageEvents, joinChunks, outputOf, textOf } from './parts';
 
 const STATES: Partial<Record<TaskState, ThreadStatus['state']>> = {
   [TaskState.TASK_STATE_SUBMITTED]: 'submitted',
@@ -25,12 +25,8 @@ const STATES: Partial<Record<TaskState, ThreadStatus['state']>> = {
 
 const STATUS_TEXT_LENGTH = 200;
 
-/** A message's data and files have no place in its text, so they are shown as a result. */
-function resultStep(output: OutputPart[]): Step {
-  const at = Date.now();
-  const place = { id: 'parts', ownerId: '', seq: 0, round: 0, startedAt: at, endedAt: at };
-  return { ...place, type: 'tool_result', targetId: null, input: null, output, status: 'ok' };
-}
+/** Further messages of one delegation show only as its live status. */
+const MESSAGE_LIMIT = 200;
 
 /** Follows one task through updates and snapshots alike, and tells each new thing once. */
 export class TaskReader {
@@ -77,14 +73,11 @@ export class TaskReader {
   reply(): AgentReply | undefined {
     const { state, contextId, taskId } = this;
     if (state === 'submitted' || state === 'working') return undefined;
-    const made = [...this.artifacts.values()].flat();
-    const said = this.lastWords.filter(
-      (part) => part.type !== 'text' || part.text !== textOf(made),
-    );
-    const output = [...said, ...made];
+    const messageParts = this.removeArtifactText(this.lastWords);
+    const output = [messageParts, ...this.artifacts.values()].flat();
     if (output.length === 0 && (state === 'completed' || state === 'input_required'))
       output.push(...([...this.messages.values()].findLast(({ length }) => length > 0) ?? []));
-    else if (said.length === 0 && (state === 'failed' || state === 'cancelled'))
+    else if (messageParts.length === 0 && (state === 'failed' || state === 'cancelled'))
       output.unshift({ type: 'text', text: `The agent's task ended as ${state}.` });
     return { state, contextId, taskId, output };
   }
@@ -113,28 +106,32 @@ export class TaskReader {
   }
 
   private readMessage({ messageId, role, parts }: Message): OutputPart[] {
-    const known = this.messages.get(messageId);
-    if (known || role === Role.ROLE_USER) return known ?? [];
     const output = outputOf(parts);
     const text = textOf(output);
+    // Some agents give all their messages one id.
+    const key = `message:${messageId}:${text}`;
+    const known = this.messages.get(key);
+    if (known || role === Role.ROLE_USER) return known ?? [];
     this.statusText = text.slice(0, STATUS_TEXT_LENGTH) || this.statusText;
 
     const carried = parts.map(({ metadata }) => eventsFromMetadata(metadata));
     if (carried.some(Boolean)) {
       this.hosted = true;
-      this.messages.set(messageId, []);
+      this.messages.set(key, []);
       for (const event of carried.flat()) if (event) this.listener.onEvent('transcript', event);
       return [];
     }
-    this.messages.set(messageId, output);
-    if (this.hosted || output.length === 0) return output;
-    const key = `message:${messageId}`;
-    const others = output.filter(({ type }) => type !== 'text');
-    if (text) this.listener.onEvent(key, { type: 'text', text });
-    if (others.length > 0)
-      this.listener.onEvent(key, { type: 'step-start', step: resultStep(others) });
-    this.listener.onEvent(key, { type: 'end', reason: 'answered', at: Date.now() });
+    this.messages.set(key, output);
+    if (!this.hosted && this.messages.size <= MESSAGE_LIMIT)
+      for (const event of createMessageEvents(this.removeArtifactText(output)))
+        this.listener.onEvent(key, event);
     return output;
+  }
+
+  /** Many agents give their answer as an artifact, and then again as their last message. */
+  private removeArtifactText(messageParts: OutputPart[]): OutputPart[] {
+    const artifactText = textOf([...this.artifacts.values()].flat());
+    return messageParts.filter((part) => part.type !== 'text' || part.text !== artifactText);
   }
 
   private readArtifact({ artifactId, parts }: Artifact, append: boolean): void {

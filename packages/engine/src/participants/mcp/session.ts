@@ -79,9 +79,8 @@ export async function openSession(endpoint: Endpoint): Promise<McpSession> {
     },
     // The protocol says 404, but servers written after the SDK's examples answer 400.
     wasForgotten: (error) =>
-      transport.sessionId !== undefined &&
-      (faultIn(error)?.code === 'not_found' ||
-        (error instanceof SdkHttpError && error.status === 400)),
+      faultIn(error)?.code === 'not_found' ||
+      (error instanceof SdkHttpError && (error.status === 400 || error.status === 404)),
     async close() {
       // A server that is away forgets the session by itself.
       await contact(endpoint, () => transport.terminateSession()).catch(() => undefined);
