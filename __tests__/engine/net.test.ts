@@ -8,7 +8,7 @@ test.each([
   ['密钥：test-key-7Q2M', { problem: 'not_ascii' }],
   ['Bearer test-key', { problem: 'space' }],
   ['\u200b ', { problem: 'empty' }],
-])('a pasted key %j is cleaned or explained', (pasted, expected) => {
+])('field case 14: a pasted key %j is cleaned or explained', (pasted, expected) => {
   expect(cleanSecret(pasted)).toEqual(expected);
 });
 

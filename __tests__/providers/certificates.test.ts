@@ -43,7 +43,7 @@ test.each([
   { installed: true, altName: 'IP:127.0.0.1', outcome: 'home-model' },
   { installed: true, altName: 'DNS:other.example', outcome: 'certificate' },
 ])(
-  'a certificate for $altName from a home authority (installed: $installed) gives $outcome',
+  'field case 16: a certificate for $altName from a home authority (installed: $installed) gives $outcome',
   async ({ installed, altName, outcome }) => {
     const { stdout } = await promisify(execFile)(
       process.execPath,

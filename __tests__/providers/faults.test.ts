@@ -47,7 +47,7 @@ test.each([
   ['test-key\n-7Q2M', { code: 'key_rejected' }],
   [`密钥：${TEST_KEY}`, { code: 'key_rejected' }],
   [undefined, { code: 'key_missing' }],
-])('the key %j is cleaned, or refused before any request', async (apiKey, fault) => {
+])('field case 14: the key %j is cleaned, or refused before any request', async (apiKey, fault) => {
   expect((await ask('openai', { access: { apiKey } })).fault).toEqual(fault);
   expect(standIn.traffic).toHaveLength(fault ? 0 : 1);
 });

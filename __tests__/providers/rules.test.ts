@@ -9,15 +9,18 @@ test.each([
   ['HTTPS://LLM.example/v1/models/', 'https://llm.example/v1'],
   ['https://llm.example/chat/completions', 'https://llm.example'],
   ['nas.local:11434', 'http://nas.local:11434/v1'],
-])('the endpoint %j is at %s, also when its chat address is typed back in', (typed, baseUrl) => {
-  const chatUrl = `${baseUrl}/chat/completions`;
-  expect(parseEndpoint(typed)).toMatchObject({
-    baseUrl,
-    chatUrl,
-    schemeProposed: !typed.includes('//'),
-  });
-  expect(parseEndpoint(chatUrl)).toMatchObject({ baseUrl });
-});
+])(
+  'field case 13: the endpoint %j is at %s, also when its chat address is typed back in',
+  (typed, baseUrl) => {
+    const chatUrl = `${baseUrl}/chat/completions`;
+    expect(parseEndpoint(typed)).toMatchObject({
+      baseUrl,
+      chatUrl,
+      schemeProposed: !typed.includes('//'),
+    });
+    expect(parseEndpoint(chatUrl)).toMatchObject({ baseUrl });
+  },
+);
 
 test('an address that is none says why', () => {
   expect(parseEndpoint('ftp://llm.example')).toEqual({ problem: 'scheme' });

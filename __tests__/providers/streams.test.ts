@@ -9,7 +9,7 @@ const allClosed = () => expect.poll(() => standIn.openConnections, { timeout: 30
 
 describe.each(PROVIDERS)('%s', (id) => {
   test.each([{ chunkBytes: Infinity }, { chunkBytes: 1 }, { crlf: true }])(
-    'reads the same text when it arrives with %o',
+    'field case 1: reads the same text when it arrives with %o',
     async (delivery) => {
       standIn.script({ text: ['Grüße ', '世界 🌱', ' fin'], ...delivery });
       expect(await ask(id)).toMatchObject({
@@ -33,23 +33,29 @@ describe.each(PROVIDERS)('%s', (id) => {
         { raw: eventStream({ error: { message: `capacity reached for ${TEST_KEY}` } }) },
       ],
     },
-  ])('ends at an error in mid-stream though the connection stays open (%#)', async (reply) => {
-    standIn.script({ ...reply, end: 'hang' });
-    expect(await ask(id)).toMatchObject({
-      text: 'First point:',
-      fault: { code: 'provider_error', detail: 'capacity reached for [hidden]' },
-    });
-    await allClosed();
-  });
+  ])(
+    'field case 2: ends at an error in mid-stream though the connection stays open (%#)',
+    async (reply) => {
+      standIn.script({ ...reply, end: 'hang' });
+      expect(await ask(id)).toMatchObject({
+        text: 'First point:',
+        fault: { code: 'provider_error', detail: 'capacity reached for [hidden]' },
+      });
+      await allClosed();
+    },
+  );
 
-  test.each(['close', 'drop'] as const)('keeps the text but no call after a %s', async (end) => {
-    standIn.script({ text: 'First point:', calls: [{ tool: 'forecast' }], end });
-    expect(await ask(id, { tools })).toMatchObject({
-      text: 'First point:',
-      calls: [],
-      fault: { code: 'dropped' },
-    });
-  });
+  test.each(['close', 'drop'] as const)(
+    'field case 2: keeps the text but no call after a %s',
+    async (end) => {
+      standIn.script({ text: 'First point:', calls: [{ tool: 'forecast' }], end });
+      expect(await ask(id, { tools })).toMatchObject({
+        text: 'First point:',
+        calls: [],
+        fault: { code: 'dropped' },
+      });
+    },
+  );
 
   test('fails at a malformed event', async () => {
     standIn.script({ text: ['First', { raw: 'data: {broken\n\n' }, ' second'], end: 'hang' });
