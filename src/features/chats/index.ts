@@ -1,7 +1,7 @@
 export { chatMenuItems, deleteChat, shareTranscript } from './actions';
 export { ChatsScreen } from './components/ChatsScreen';
 export { chatsFeature } from './feature';
-export type { Chat, Participant } from './model/chat';
+export { chatSchema, type Chat, type Participant } from './model/chat';
 export { copyMessageInto, forkChat } from './model/fork';
 export { chatTitle } from './model/title';
 export { createChat, getChat, putChatWithHistory, removeChats, updateChat, useChat } from './store';

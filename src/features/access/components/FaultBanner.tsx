@@ -10,9 +10,10 @@ interface Props {
   /** The provider or server that failed, where the screen does not make it plain. */
   source?: string;
   actions?: Action[];
+  onDismiss?: () => unknown;
 }
 
-export function FaultBanner({ fault, source, actions = [] }: Props) {
+export function FaultBanner({ fault, source, actions = [], onDismiss }: Props) {
   const { t } = useTranslation('access');
   const { title, detail } = describeFault(fault);
   const denied = faultSchema.safeParse(fault).data?.code === 'local_network_denied';
@@ -21,6 +22,7 @@ export function FaultBanner({ fault, source, actions = [] }: Props) {
       title={source ? t('faultOf', { source, title }) : title}
       detail={detail}
       actions={denied ? [{ label: t('openSettings'), onPress: openSettings }, ...actions] : actions}
+      onDismiss={onDismiss}
     />
   );
 }

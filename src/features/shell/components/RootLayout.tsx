@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { KeepAwake } from '@/features/conversation';
 import { useTokenPrompts } from '@/features/servers';
 import { i18n } from '@/i18n';
 import { queryClient } from '@/services/query';
@@ -19,6 +20,7 @@ export function RootLayout() {
   useTokenPrompts();
   return (
     <GestureHandlerRootView>
+      <KeepAwake />
       <KeyboardProvider>
         <I18nextProvider i18n={i18n}>
           <QueryClientProvider client={queryClient}>

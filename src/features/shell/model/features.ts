@@ -1,5 +1,6 @@
 import { backupFeature } from '@/features/backup';
 import { chatsFeature } from '@/features/chats';
+import { conversationFeature } from '@/features/conversation';
 import { foldersFeature } from '@/features/folders';
 import { notesFeature } from '@/features/notes';
 import { providersFeature } from '@/features/providers';
@@ -17,5 +18,6 @@ export const FEATURES: Feature[] = [
   notesFeature,
   usageFeature,
   chatsFeature,
+  conversationFeature,
   backupFeature,
 ];

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Trash from 'lucide-react-native/icons/trash';
+import Workflow from 'lucide-react-native/icons/workflow';
+import { useTranslation } from 'react-i18next';
+
+import { chatMenuItems, chatTitle, deleteChat, getChat } from '@/features/chats';
+import { useGoBack } from '@/hooks/use-go-back';
+import { IconButton, showMenu } from '@/ui';
+
+import { useChatContext } from '../../hooks/use-chat-context';
+
+export function ChatMenuButton() {
+  const { t } = useTranslation(['conversation', 'common']);
+  const { chatId } = useChatContext();
+  const goBack = useGoBack();
+
+  function handleDelete() {
+    goBack();
+    return deleteChat(chatId);
+  }
+
+  function openMenu() {
+    const chat = getChat(chatId);
+    if (!chat) return;
+    showMenu({
+      title: chatTitle(chat),
+      items: [
+        {
+          label: t('menu.saveAsJob'),
+          icon: Workflow,
+          onPress: () => router.push({ pathname: '/jobs/new', params: { chatId } }),
+        },
+        ...chatMenuItems(chat),
+        { label: t('common:delete'), icon: Trash, danger: true, onPress: handleDelete },
+      ],
+    });
+  }
+
+  return <IconButton icon={Ellipsis} label={t('menu.label')} onPress={openMenu} />;
+}

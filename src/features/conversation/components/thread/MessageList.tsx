@@ -1,0 +1,99 @@
+import type { ModelRef } from '@consort/engine/transcript';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useChat } from '@/features/chats';
+import { ModelPicker } from '@/features/providers';
+import { ThreadList, type ThreadHandle, type TranscriptHost } from '@/features/transcript';
+import { loadOlderMessages, type TranscriptView } from '@/services/storage';
+import { showToast } from '@/ui';
+
+import { useChangeModel } from '../../hooks/use-change-model';
+import { useChatContext } from '../../hooks/use-chat-context';
+import { useChatModel } from '../../hooks/use-chat-model';
+import { ThreadContext } from '../../hooks/use-thread-context';
+import { regenerateReply } from '../../model/chat-replies';
+import { useDraft } from '../../model/draft-store';
+import { transcriptHost } from '../../model/transcript-host';
+import { useIsTurnActive } from '../../model/turn/active-turns';
+import { MessageActions } from './MessageActions';
+import { ForkDivider, ImportDivider } from './OriginDividers';
+import { ReplyRemedy } from './ReplyRemedy';
+
+const HOST: TranscriptHost = {
+  ...transcriptHost,
+  Actions: MessageActions,
+  Remedy: ReplyRemedy,
+  After: ForkDivider,
+};
+
+const HEADER = <ImportDivider />;
+
+interface Props {
+  transcript: TranscriptView;
+  initialMessageId?: string;
+}
+
+export function MessageList({ transcript, initialMessageId }: Props) {
+  const { status, messages, versions, hasOlder } = transcript;
+  const { t } = useTranslation('conversation');
+  const { chatId } = useChatContext();
+  const model = useChat(chatId)?.model ?? null;
+  const { hasKey } = useChatModel(chatId);
+  const isTurnActive = useIsTurnActive(chatId);
+  const isEditing = useDraft(chatId, ({ edit }) => !!edit);
+  const changeModel = useChangeModel(chatId);
+  const [isPickerOpen, setPickerOpen] = useState(false);
+  const loadOlder = useCallback(() => loadOlderMessages(chatId), [chatId]);
+
+  const lastMessage = messages.at(-1);
+  const lastMessageId = lastMessage?.id;
+  const isIdle = !isTurnActive && !isEditing;
+  const context = useMemo(
+    () => ({
+      lastMessageId,
+      versions,
+      isIdle,
+      hasKey,
+      chooseRegenerationModel: () => setPickerOpen(true),
+    }),
+    [lastMessageId, versions, isIdle, hasKey],
+  );
+
+  // Scrolls to a reply that the user has just requested, from wherever they were reading.
+  const listRef = useRef<ThreadHandle>(null);
+  const previousLastMessageId = useRef(lastMessageId);
+  useEffect(() => {
+    if (isTurnActive && lastMessageId !== previousLastMessageId.current)
+      listRef.current?.showLatest();
+    previousLastMessageId.current = lastMessageId;
+  }, [isTurnActive, lastMessageId]);
+
+  useEffect(() => {
+    if (status === 'failed') showToast({ message: t('loadFailed.older') });
+  }, [status, t]);
+
+  async function regenerateWithModel(nextModel: ModelRef) {
+    if (lastMessage && (await changeModel(nextModel))) await regenerateReply(lastMessage);
+  }
+
+  return (
+    <ThreadContext value={context}>
+      <ThreadList
+        ref={listRef}
+        messages={messages}
+        host={HOST}
+        header={HEADER}
+        initialMessageId={initialMessageId}
+        onLoadOlder={hasOlder ? loadOlder : undefined}
+      />
+      <ModelPicker
+        title={t('message.regenerateWith')}
+        open={isPickerOpen}
+        onClose={() => setPickerOpen(false)}
+        value={model}
+        onChoose={regenerateWithModel}
+      />
+    </ThreadContext>
+  );
+}

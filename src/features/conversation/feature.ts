@@ -1,0 +1,22 @@
+import type { Feature } from '@/services/lifecycle';
+
+import { trackAgentContexts } from './model/chat-replies';
+import { loadDrafts, saveDrafts, storedDrafts } from './model/draft-store';
+import { stopAllTurns, stopTurn } from './model/turn/active-turns';
+import { recordAppStateChange } from './model/turn/suspension';
+
+export const conversationFeature: Feature = {
+  records: [storedDrafts],
+  afterLoad: loadDrafts,
+  afterRestore: loadDrafts,
+  onForeground: recordAppStateChange,
+  onBackground() {
+    recordAppStateChange();
+    saveDrafts();
+  },
+  onMessageSaved: trackAgentContexts,
+  async stopWork(ownerId) {
+    await (ownerId ? stopTurn(ownerId) : stopAllTurns());
+    saveDrafts();
+  },
+};
