@@ -31,8 +31,8 @@ export async function* chunksOf(file: PickedFile, start = 0, end = file.size) {
   }
 }
 
-/** What a file's first bytes say that it is, whatever its name says. */
-export const mediaTypeOf = (bytes: Uint8Array): string | undefined =>
+/** Detects the media type from the signature at the start of `bytes`. */
+export const detectMediaType = (bytes: Uint8Array): string | undefined =>
   filetypemime(bytes).find(Boolean);
 
 /** UTF-8 as text with plain line ends, or null for anything else. */

@@ -1,84 +1,84 @@
 import { create } from 'zustand';
 
-import { getChat, putChatWithHistory, removeChats } from '@/features/chats';
 import { pickFiles } from '@/services/files';
 import type { Feature } from '@/services/lifecycle';
 
-import { checkBackup, restoreBackup, type RestoreResult } from './model/backup/restore';
+import { restoreBackup, validateBackup, type RestoreResult } from './model/backup/restore';
 import { shareBackup } from './model/backup/write-backup';
 import { importChats, type ImportResult } from './model/import/import-chats';
-import type { Work } from './model/work';
+import type { TaskOptions } from './model/progress';
 
-export type Phase = 'backingUp' | 'checking' | 'restoring' | 'importing';
+type Phase = 'backingUp' | 'checking' | 'restoring' | 'importing';
 
-export type Outcome =
+type Outcome =
   | { type: 'restored'; result: RestoreResult }
   | { type: 'imported'; result: ImportResult }
   | { type: 'failed'; phase: Phase; error: unknown };
 
-/** The one backup, restore or import. It goes on when the user leaves its screen. */
-interface Transfer {
-  running?: { phase: Phase; percent: number };
+/** A transfer is a backup, restore or import. One runs at a time, and it outlives its screen. */
+interface TransferState {
+  progress?: { phase: Phase; percent: number };
   outcome?: Outcome;
 }
 
-export const useTransfer = create<Transfer>(() => ({}));
+export const useTransfer = create<TransferState>(() => ({}));
 
-let current: { controller: AbortController; ended: Promise<void> } | undefined;
+let activeTransfer: { controller: AbortController; completion: Promise<void> } | undefined;
 
-function start(perform: (enter: (phase: Phase) => Work) => Promise<Outcome | void>): Promise<void> {
-  if (current) return current.ended;
-  const controller = new AbortController();
-  const { signal } = controller;
-
-  function enter(phase: Phase): Work {
-    useTransfer.setState({ running: { phase, percent: 0 } }, true);
-    const onProgress = (fraction: number) => {
-      const percent = Math.floor(fraction * 100);
-      if (percent === useTransfer.getState().running?.percent) return;
-      useTransfer.setState({ running: { phase, percent } });
-    };
-    return { signal, onProgress };
+function startPhase(phase: Phase, signal: AbortSignal): TaskOptions {
+  useTransfer.setState({ progress: { phase, percent: 0 } }, true);
+  function onProgress(fraction: number): void {
+    const percent = Math.floor(fraction * 100);
+    if (percent === useTransfer.getState().progress?.percent) return;
+    useTransfer.setState({ progress: { phase, percent } });
   }
-
-  function failure(error: unknown): Outcome | undefined {
-    const phase = useTransfer.getState().running?.phase;
-    return phase && !signal.aborted ? { type: 'failed', phase, error } : undefined;
-  }
-
-  const ended = perform(enter)
-    .catch(failure)
-    .then((outcome) => {
-      current = undefined;
-      useTransfer.setState(outcome ? { outcome } : {}, true);
-    });
-  current = { controller, ended };
-  return ended;
+  return { signal, onProgress };
 }
 
-export const startBackup = () => start((enter) => shareBackup(enter('backingUp')));
+function runTransfer(transfer: (signal: AbortSignal) => Promise<Outcome | void>): Promise<void> {
+  if (activeTransfer) return activeTransfer.completion;
+  const controller = new AbortController();
+
+  function toFailedOutcome(error: unknown): Outcome | undefined {
+    const phase = useTransfer.getState().progress?.phase;
+    return phase && !controller.signal.aborted ? { type: 'failed', phase, error } : undefined;
+  }
+
+  const completion = transfer(controller.signal)
+    .catch(toFailedOutcome)
+    .then((outcome) => {
+      activeTransfer = undefined;
+      useTransfer.setState(outcome ? { outcome } : {}, true);
+    });
+  activeTransfer = { controller, completion };
+  return completion;
+}
+
+export function startBackup(): Promise<void> {
+  return runTransfer((signal) => shareBackup(startPhase('backingUp', signal)));
+}
 
 export async function startRestore(): Promise<void> {
   const [file] = await pickFiles();
   if (!file) return;
-  await start(async (enter) => {
-    const backup = await checkBackup(file, enter('checking'));
-    return { type: 'restored', result: await restoreBackup(backup, enter('restoring')) };
+  await runTransfer(async (signal) => {
+    const backup = await validateBackup(file, startPhase('checking', signal));
+    const result = await restoreBackup(backup, startPhase('restoring', signal));
+    return { type: 'restored', result };
   });
 }
 
 export async function startImport(): Promise<void> {
   const files = await pickFiles({ multiple: true });
   if (files.length === 0) return;
-  await start(async (enter) => {
-    const chats = { getChat, putChatWithHistory, removeChats };
-    return { type: 'imported', result: await importChats(files, chats, enter('importing')) };
+  await runTransfer(async (signal) => {
+    return { type: 'imported', result: await importChats(files, startPhase('importing', signal)) };
   });
 }
 
 export async function cancelTransfer(): Promise<void> {
-  current?.controller.abort();
-  await current?.ended;
+  activeTransfer?.controller.abort();
+  await activeTransfer?.completion;
 }
 
 export const dismissOutcome = () => useTransfer.setState({ outcome: undefined });

@@ -11,12 +11,10 @@ import { stopWork } from '@/services/lifecycle';
 import { readMessages } from '@/services/storage';
 import { askForText, showToast, type MenuItem } from '@/ui';
 
-import type { Chat } from './model/chat';
+import { MAX_TITLE_LENGTH, type Chat } from './model/chat';
 import { chatTitle } from './model/title';
 import { transcriptMarkdown } from './model/transcript-markdown';
 import { chats, updateChat } from './store';
-
-const TITLE_LIMIT = 200;
 
 const t = i18n.getFixedT(null, ['chats', 'common']);
 
@@ -37,28 +35,36 @@ export async function shareTranscript(ownerId: string, title: string): Promise<v
   await shareFile({ name: `${title}.md`, mediaType: 'text/markdown', content });
 }
 
-function titleProblem(typed: string): string | undefined {
-  if (!typed.trim()) return t('rename.empty');
-  return typed.trim().length > TITLE_LIMIT
-    ? t('rename.tooLong', { limit: TITLE_LIMIT })
+function validateTitle(input: string): string | undefined {
+  if (!input.trim()) return t('rename.empty');
+  return input.trim().length > MAX_TITLE_LENGTH
+    ? t('rename.tooLong', { limit: MAX_TITLE_LENGTH })
     : undefined;
 }
 
-async function askToRename({ id, title }: Chat): Promise<void> {
-  const typed = await askForText({
+async function promptForTitle({ id, title }: Chat): Promise<void> {
+  const input = await askForText({
     title: t('rename.title'),
     field: { label: t('rename.label'), defaultValue: title },
     confirmLabel: t('common:save'),
-    check: titleProblem,
+    check: validateTitle,
   });
-  if (typed !== null) updateChat(id, { title: typed.trim() });
+  if (input !== null) updateChat(id, { title: input.trim() });
+}
+
+function toggleArchived({ id, pinned, archived }: Chat): void {
+  updateChat(id, { archived: !archived, pinned: false });
+  showToast({
+    message: t(archived ? 'archived.removed' : 'archived.added'),
+    action: { label: t('common:undo'), onPress: () => updateChat(id, { archived, pinned }) },
+  });
 }
 
 /** What every menu of a chat offers before Delete. */
 export function chatMenuItems(chat: Chat): MenuItem[] {
   const { id, pinned, archived } = chat;
   return [
-    { label: t('common:rename'), icon: Pencil, onPress: () => askToRename(chat) },
+    { label: t('common:rename'), icon: Pencil, onPress: () => promptForTitle(chat) },
     {
       label: t(pinned ? 'unpin' : 'pin'),
       icon: pinned ? PinOff : Pin,
@@ -67,7 +73,7 @@ export function chatMenuItems(chat: Chat): MenuItem[] {
     {
       label: t(archived ? 'unarchive' : 'archive'),
       icon: archived ? ArchiveRestore : Archive,
-      onPress: () => updateChat(id, { archived: !archived, pinned: false }),
+      onPress: () => toggleArchived(chat),
     },
     { label: t('export'), icon: Share, onPress: () => shareTranscript(id, chatTitle(chat)) },
   ];

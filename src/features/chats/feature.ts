@@ -2,11 +2,12 @@ import type { Feature } from '@/services/lifecycle';
 
 import { dependsOn } from './model/dependants';
 import { chatTitle } from './model/title';
-import { chats, followMessage } from './store';
+import { chats, fillPlaceholders, updateChatSummary } from './store';
 
 export const chatsFeature: Feature = {
   records: [chats],
-  onMessageSaved: followMessage,
+  afterLoad: fillPlaceholders,
+  onMessageSaved: updateChatSummary,
   dependantsOf: (subject) =>
     chats
       .all()

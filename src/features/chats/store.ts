@@ -1,11 +1,17 @@
 import type { Message } from '@consort/engine/transcript';
 
 import { newId } from '@/services/ids';
-import { defineCollection, itemsOf, mergeTranscript, type Line } from '@/services/storage';
+import {
+  defineCollection,
+  isUnreadable,
+  mergeTranscript,
+  readTranscript,
+  type Line,
+} from '@/services/storage';
 import { getPreferences } from '@/stores/preferences';
 
 import { blankChat, chatSchema, type Chat } from './model/chat';
-import { fileIdsOf, snippetOf, summaryAfter, titleOf } from './model/summary';
+import { createSummaryPatch, summarizeHistory } from './model/summary';
 
 export const chats = defineCollection({
   name: 'chats',
@@ -13,8 +19,8 @@ export const chats = defineCollection({
   ownsMessages: true,
   placeholder: (id) => blankChat(id, 0),
   filesOf: ({ fileIds }) => fileIds,
-  // The messages of both are kept, so the files of both are too.
-  merged: (newer, older) => ({
+  // Restore keeps the messages of both records, so it must keep the files of both.
+  mergeRecords: (newer, older) => ({
     ...newer,
     fileIds: [...new Set([...newer.fileIds, ...older.fileIds])],
   }),
@@ -37,28 +43,41 @@ export function createChat(fields: Partial<Chat> = {}): Chat {
   return chat;
 }
 
-/** Stores a chat once all of a history is there. A chat that exists keeps what it had too. */
+/**
+ * Stores `history`, then the chat that owns it. An existing chat keeps its messages, and keeps its
+ * active versions unless `fields.updatedAt` is later than its own.
+ */
 export async function putChatWithHistory(
   fields: Pick<Chat, 'id'> & Partial<Chat>,
   history: Line<Message>,
 ): Promise<Chat> {
-  const { messages } = await mergeTranscript(fields.id, history, 'added');
-  const shown = messages.map(({ item }) => item);
-  const first = shown.find(({ role }) => role === 'user');
-  const last = shown.findLast(({ content }) => content !== '');
-  const chat = {
-    ...(getChat(fields.id) ?? blankChat(fields.id, Date.now())),
-    ...fields,
-    snippet: last ? snippetOf(last) : '',
-    fileIds: fileIdsOf(itemsOf(messages)),
-  };
-  if (first) chat.title ||= titleOf(first);
+  const isNewer = (fields.updatedAt ?? 0) > (getChat(fields.id)?.updatedAt ?? 0);
+  const merged = await mergeTranscript(fields.id, history, isNewer ? 'incoming' : 'stored');
+  const baseChat = { ...(getChat(fields.id) ?? blankChat(fields.id, Date.now())), ...fields };
+  const chat = { ...baseChat, ...summarizeHistory(baseChat, merged.history) };
   chats.put(chat);
   return chat;
 }
 
-export function followMessage(message: Message, before: Message | undefined): void {
+export function updateChatSummary(message: Message, previousMessage: Message | undefined): void {
   const chat = getChat(message.ownerId);
-  const summary = chat && summaryAfter(chat, message, before);
-  if (summary) updateChat(chat.id, summary);
+  const patch = chat && createSummaryPatch(chat, message, previousMessage);
+  if (patch) updateChat(chat.id, patch);
+}
+
+/**
+ * Fills in the placeholder of each unreadable chat from its messages. Without `fileIds`, the first
+ * update of such a chat would orphan its attachments.
+ */
+export async function fillPlaceholders(): Promise<void> {
+  for (const placeholder of chats.all().filter(isUnreadable)) {
+    const history = await readTranscript(placeholder.id);
+    const { snippet, fileIds } = summarizeHistory(placeholder, history);
+    // Mutated in place: `put` would overwrite the unreadable record on disk.
+    Object.assign(placeholder, {
+      snippet,
+      fileIds,
+      updatedAt: history.at(-1)?.item.createdAt ?? 0,
+    });
+  }
 }

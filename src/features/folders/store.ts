@@ -6,7 +6,11 @@ import { defineCollection } from '@/services/storage';
 
 import { folderSchema, type Folder, type FolderKind } from './model/folder';
 
-export const folders = defineCollection({ name: 'folders', schema: folderSchema });
+export const folders = defineCollection({
+  name: 'folders',
+  schema: folderSchema,
+  getNaturalKey: ({ kind, parentId, name }) => `${kind}/${parentId}/${name.toLowerCase()}`,
+});
 
 export const foldersFeature: Feature = { records: [folders] };
 

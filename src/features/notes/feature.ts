@@ -1,7 +1,8 @@
 import type { Feature } from '@/services/lifecycle';
+import { sortNewestFirst } from '@/services/sort-newest-first';
 
 import { flushEdits } from './autosave';
-import { findNotes, sortNewestFirst } from './model/find-notes';
+import { findNotes } from './model/find-notes';
 import { notes, getNoteTitle } from './store';
 
 export const notesFeature: Feature = {

@@ -10,6 +10,7 @@ import { listenToSavedMessages } from '../storage/messages/edits';
 import { saveStreamingMessages, settleMessages } from '../storage/messages/live-replies';
 import { sweepOrphans } from '../storage/sweep';
 import { announce, launchedFeatures, setFeatures, stopWork, type Feature } from './feature';
+import { resumeInterruptedWipe, wipeDevice } from './wipe';
 
 export class LaunchError extends Error {
   override readonly name = 'LaunchError';
@@ -40,6 +41,7 @@ export async function launch(features: Feature[]): Promise<void> {
   });
   const { files, watchForeground, watchOnline } = platform();
   try {
+    await resumeInterruptedWipe();
     const { isUnused } = await openDatabase();
     // On iOS the keychain outlives the app, so a new install can find an old one's keys.
     if (isUnused) await removeAllSecrets();
@@ -59,15 +61,12 @@ export async function launch(features: Feature[]): Promise<void> {
   }
 }
 
-/** Leaves the app as it is after a fresh install. */
+/** Stops all work, deletes records, secrets, cached queries and files, and launches again. */
 export async function deleteAllData(): Promise<void> {
-  const { keyValue, files } = platform();
   await stopWork();
   await database().close();
   try {
-    await removeAllSecrets();
-    await keyValue.clear();
-    for (const id of await files.list()) await files.remove(id);
+    await wipeDevice();
   } finally {
     await launch(launchedFeatures());
   }

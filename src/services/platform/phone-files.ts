@@ -46,12 +46,13 @@ export const phoneFiles: Files = {
     }),
   read: (id) => promised(() => (keptFile(id).exists ? keptFile(id).bytes() : null)),
   uriOf: (id) => promised(() => (keptFile(id).exists ? keptFile(id).uri : null)),
-  write: (id, bytes) =>
-    promised(() => {
-      const file = keptFile(id);
-      file.create({ intermediates: true, overwrite: true });
-      file.write(bytes);
-    }),
+  async write(id, bytes) {
+    // A crash or a full disk must not leave a partial file under `id`. Launch deletes this one.
+    const temporaryFile = keptFile(`${id}.tmp`);
+    temporaryFile.create({ intermediates: true, overwrite: true });
+    temporaryFile.write(bytes);
+    await temporaryFile.move(keptFile(id), { overwrite: true });
+  },
   remove: (id) => promised(() => deleteIfThere(keptFile(id))),
   clearTemporary: () =>
     promised(() => {

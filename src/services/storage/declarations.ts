@@ -30,12 +30,12 @@ export interface CollectionDeclaration<T extends Identified> extends Declaration
   /** Adjusts a record that arrives from a backup. */
   restored?(record: T): NoInfer<T>;
   /**
-   * What makes two records with different UUIDs the same thing, such as a server's address. All
-   * that a backup says of the one is then restored as being about the phone's own.
+   * Returns a natural key, such as a server's address. Restore treats a backed-up record and a local
+   * record with the same key as one, and rewrites references to use the local record's UUID.
    */
-  identityOf?(record: T): string;
-  /** What a record on both the phone and a backup becomes. By default, the newer one. */
-  merged?(newer: T, older: T): NoInfer<T>;
+  getNaturalKey?(record: T): string;
+  /** Merges a record that exists both locally and in a backup. The default is `newer`. */
+  mergeRecords?(newer: T, older: T): NoInfer<T>;
 }
 
 export interface DocumentDeclaration<T extends object> extends Declaration<T> {

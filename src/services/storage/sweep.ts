@@ -7,15 +7,19 @@ import { removeTranscript, transcriptOwners } from './messages/whole-transcripts
 /** An unreadable record may be the one that names a file or owns a transcript. */
 const knowsEveryRecord = () => useStorageHealth.getState().unreadable === 0;
 
-/** Deletes those of the files that no record names. What it cannot delete, a later launch does. */
+const getReferencedFileIds = () => declaredCollections().flatMap((records) => records.filesInUse());
+
+/** Deletes the files in `ids` that no record references. The next launch retries failed deletions. */
 export async function releaseFiles(ids: string[]): Promise<void> {
   if (ids.length === 0 || !knowsEveryRecord()) return;
   const { files } = platform();
   try {
-    const used = new Set(declaredCollections().flatMap((records) => records.filesInUse()));
-    // No record on disk may be left naming a file that is gone.
+    // A file is deleted only after the removal of its last reference is durable, and only if no
+    // record has referenced it again in the meantime.
+    const referencedBeforeSave = getReferencedFileIds();
     await saved();
-    for (const id of ids) if (!used.has(id)) await files.remove(id);
+    const referencedIds = new Set([...referencedBeforeSave, ...getReferencedFileIds()]);
+    for (const id of ids) if (!referencedIds.has(id)) await files.remove(id);
   } catch {
     return;
   }

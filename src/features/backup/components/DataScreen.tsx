@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { formatBytes } from '@/i18n';
 import { Banner, Page, Row, Screen, Section } from '@/ui';
 
-import { BACKUP_LIMIT } from '../model/backup/read-backup';
-import { describeFailure } from '../model/describe';
-import { EXPORT_LIMIT } from '../model/import/export-files';
+import { MAX_BACKUP_BYTES } from '../model/backup/format';
+import { describeError } from '../model/describe-error';
+import { MAX_EXPORT_BYTES } from '../model/import/limits';
 import { dismissOutcome, startBackup, startImport, startRestore, useTransfer } from '../store';
 import { ImportReport } from './ImportReport';
 import { RestoreReport } from './RestoreReport';
@@ -16,49 +16,49 @@ import { TransferProgress } from './TransferProgress';
 
 export function DataScreen() {
   const { t } = useTranslation('backup');
-  const busy = useTransfer(({ running }) => running !== undefined);
+  const isBusy = useTransfer(({ progress }) => progress !== undefined);
   const outcome = useTransfer((transfer) => transfer.outcome);
   return (
-    <Screen title={t('title')} pinned={busy && <TransferProgress />}>
-      {/* The key brings the page back to its top, where a result appears. */}
+    <Screen title={t('title')} pinned={isBusy && <TransferProgress />}>
+      {/* Changing the key resets the scroll position, so that a new report is in view. */}
       <Page key={outcome?.type}>
         {outcome?.type === 'restored' && <RestoreReport result={outcome.result} />}
         {outcome?.type === 'imported' && <ImportReport result={outcome.result} />}
         {outcome?.type === 'failed' && (
           <Banner
             title={t(`failed.${outcome.phase}`)}
-            detail={describeFailure(outcome.error)}
+            detail={describeError(outcome.error)}
             onDismiss={dismissOutcome}
           />
         )}
         <Section
           title={t('backup.section')}
-          hint={t('backup.hint', { limit: formatBytes(BACKUP_LIMIT) })}
+          hint={t('backup.hint', { limit: formatBytes(MAX_BACKUP_BYTES) })}
         >
           <Row
             icon={Share}
             title={t('backup.make')}
             detail={t('backup.makeDetail')}
-            disabled={busy}
+            disabled={isBusy}
             onPress={startBackup}
           />
           <Row
             icon={ArchiveRestore}
             title={t('restore.start')}
             detail={t('restore.detail')}
-            disabled={busy}
+            disabled={isBusy}
             onPress={startRestore}
           />
         </Section>
         <Section
           title={t('import.section')}
-          hint={t('import.hint', { limit: formatBytes(EXPORT_LIMIT) })}
+          hint={t('import.hint', { limit: formatBytes(MAX_EXPORT_BYTES) })}
         >
           <Row
             icon={Import}
             title={t('import.start')}
             detail={t('import.detail')}
-            disabled={busy}
+            disabled={isBusy}
             onPress={startImport}
           />
         </Section>

@@ -7,61 +7,63 @@ import { serverOf, useServers } from '@/features/servers';
 import { deleteAllData, leaveServer, type Leftover } from '@/services/lifecycle';
 import { askForText, askToConfirm, Row, showToast, Spinner } from '@/ui';
 
-/** The same in every language. */
-const CONFIRMATION = 'DELETE';
+/** Not translated. */
+const CONFIRMATION_WORD = 'DELETE';
 
 export function DeleteAllDataRow() {
   const { t } = useTranslation('backup');
   const servers = useServers();
-  const [deleting, setDeleting] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
 
-  const confirm = () =>
+  const promptForConfirmation = () =>
     askForText({
       title: t('wipe.question'),
       message:
         servers.length > 0 ? `${t('wipe.message')}\n\n${t('wipe.remains')}` : t('wipe.message'),
       items: servers.map(({ name }) => name),
-      field: { label: t('wipe.field', { word: CONFIRMATION }), verbatim: true },
+      field: { label: t('wipe.field', { word: CONFIRMATION_WORD }), verbatim: true },
       confirmLabel: t('wipe.confirm'),
       danger: true,
-      check: (typed) =>
-        typed.trim() === CONFIRMATION ? undefined : t('wipe.mistyped', { word: CONFIRMATION }),
+      check: (input) =>
+        input.trim() === CONFIRMATION_WORD
+          ? undefined
+          : t('wipe.mistyped', { word: CONFIRMATION_WORD }),
     });
 
-  const confirmLeaving = (leftovers: Leftover[]) =>
+  const confirmRemainingSchedules = (schedules: Leftover[]) =>
     askToConfirm({
       title: t('wipe.schedulesLeft'),
       message: t('wipe.schedulesLeftMessage'),
-      items: leftovers.map(({ name, serverId }) =>
+      items: schedules.map(({ name, serverId }) =>
         [name, serverOf(serverId)?.name].filter(Boolean).join(' · '),
       ),
       confirmLabel: t('wipe.anyway'),
       danger: true,
     });
 
-  async function deleteEverything() {
-    const leftovers = await leaveServer();
-    if (leftovers.length > 0 && !(await confirmLeaving(leftovers))) return;
+  async function deleteData() {
+    const schedules = await leaveServer();
+    if (schedules.length > 0 && !(await confirmRemainingSchedules(schedules))) return;
     await deleteAllData();
     showToast({ message: t('wipe.done') });
     router.navigate('/chats');
   }
 
-  async function start() {
-    if ((await confirm()) === null) return;
-    setDeleting(true);
-    await deleteEverything().finally(() => setDeleting(false));
+  async function handlePress() {
+    if ((await promptForConfirmation()) === null) return;
+    setIsDeleting(true);
+    await deleteData().finally(() => setIsDeleting(false));
   }
 
   return (
     <Row
       danger
       icon={Trash}
-      title={t(deleting ? 'wipe.deleting' : 'wipe.title')}
-      trailing={deleting && <Spinner tone="danger" />}
-      disabled={deleting}
-      aria-busy={deleting}
-      onPress={start}
+      title={t(isDeleting ? 'wipe.deleting' : 'wipe.title')}
+      trailing={isDeleting && <Spinner tone="danger" />}
+      disabled={isDeleting}
+      aria-busy={isDeleting}
+      onPress={handlePress}
     />
   );
 }

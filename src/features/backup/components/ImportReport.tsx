@@ -3,41 +3,44 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/ui';
 
-import { describeFailure } from '../model/describe';
+import { describeError } from '../model/describe-error';
 import type { ImportResult } from '../model/import/import-chats';
 import { dismissOutcome } from '../store';
-import { Report } from './Report';
+import { CountsCard, TransferReport } from './TransferReport';
 
-const EXPLAINED = ['alreadyHere', 'empty', 'failed', 'unknownParts'] as const;
+const DETAILED_COUNTS = ['duplicate', 'empty', 'failed', 'unknownParts'] as const;
 
 export function ImportReport({ result }: { result: ImportResult }) {
   const { t } = useTranslation('backup');
-  const { imported, alreadyHere, empty, failed, cancelled, problems, missingShards } = result;
-  const notes = EXPLAINED.filter((kind) => result[kind] > 0).map((kind) =>
-    t(`import.note.${kind}`, { count: result[kind] }),
+  const { counts, isCancelled, rejectedFiles, missingShards } = result;
+  const hasImportedChats = counts.imported > 0;
+  const title = hasImportedChats
+    ? t('import.done', { count: counts.imported })
+    : t('import.nothing');
+  const details: string[] = DETAILED_COUNTS.filter((field) => counts[field] > 0).map((field) =>
+    t(`import.note.${field}`, { count: counts[field] }),
   );
-  const title = imported > 0 ? t('import.done', { count: imported }) : t('import.nothing');
+  if (isCancelled) details.unshift(t('import.cancelledDetail'));
+  const showChatsAction = { label: t('import.show'), onPress: () => router.dismissTo('/chats') };
+
   return (
-    <Report
-      counts={[
-        [t('import.imported'), imported],
-        [t('import.skipped'), alreadyHere + empty],
-        [t('import.failed'), failed],
-      ]}
-    >
+    <TransferReport>
       <Banner
-        tone={imported > 0 && !cancelled ? 'success' : 'muted'}
-        title={cancelled ? t('import.cancelled') : title}
-        detail={(cancelled ? [t('import.cancelledDetail'), ...notes] : notes).join(' ')}
-        actions={
-          imported > 0
-            ? [{ label: t('import.show'), onPress: () => router.dismissTo('/chats') }]
-            : []
-        }
+        tone={hasImportedChats && !isCancelled ? 'success' : 'muted'}
+        title={isCancelled ? t('import.cancelled') : title}
+        detail={details.join(' ')}
+        actions={hasImportedChats ? [showChatsAction] : []}
         onDismiss={dismissOutcome}
       />
-      {problems.map(({ file, problem }, index) => (
-        <Banner key={index} title={file} detail={describeFailure(problem)} />
+      <CountsCard
+        counts={[
+          { label: t('import.imported'), count: counts.imported },
+          { label: t('import.skipped'), count: counts.duplicate + counts.empty },
+          { label: t('import.failed'), count: counts.failed },
+        ]}
+      />
+      {rejectedFiles.map(({ fileName, error }, index) => (
+        <Banner key={index} title={fileName} detail={describeError(error)} />
       ))}
       {missingShards.length > 0 && (
         <Banner
@@ -46,6 +49,6 @@ export function ImportReport({ result }: { result: ImportResult }) {
           detail={t('import.missingDetail', { names: missingShards.join(', ') })}
         />
       )}
-    </Report>
+    </TransferReport>
   );
 }

@@ -5,36 +5,53 @@ import { Banner } from '@/ui';
 
 import type { RestoreResult } from '../model/backup/restore';
 import { dismissOutcome } from '../store';
-import { Report } from './Report';
+import { CountsCard, TransferReport } from './TransferReport';
+
+/** The collections whose records the user created. The others are restored without being counted. */
+const COUNTED_COLLECTIONS = ['chats', 'notes', 'jobs'] as const;
+
+const SECRET_SCREENS = [
+  { collectionName: 'providerKeys', labelKey: 'restore.keys', href: '/settings/keys' },
+  { collectionName: 'servers', labelKey: 'restore.servers', href: '/settings/servers' },
+] as const;
 
 export function RestoreReport({ result }: { result: RestoreResult }) {
   const { t } = useTranslation('backup');
-  const { added, updated, unchanged, secretsToEnter } = result;
+  const { recordCounts, missingSecrets } = result;
+  const hasChanges = Object.values(recordCounts).some(({ restored }) => restored > 0);
+  const unchangedCount = COUNTED_COLLECTIONS.reduce(
+    (sum, name) => sum + (recordCounts[name]?.unchanged ?? 0),
+    0,
+  );
+  const unchangedDetail = hasChanges
+    ? t('restore.unchanged', { count: unchangedCount })
+    : t('restore.nothingNew');
+  const secretActions = SECRET_SCREENS.filter((screen) =>
+    missingSecrets.some(({ collectionName }) => collectionName === screen.collectionName),
+  ).map(({ labelKey, href }) => ({ label: t(labelKey), onPress: () => router.push(href) }));
+
   return (
-    <Report
-      counts={[
-        [t('restore.added'), added],
-        [t('restore.updated'), updated],
-        [t('restore.unchanged'), unchanged],
-      ]}
-    >
+    <TransferReport>
       <Banner
         tone="success"
         title={t('restore.done')}
-        detail={added + updated === 0 ? t('restore.nothingNew') : undefined}
+        detail={unchangedCount > 0 ? unchangedDetail : undefined}
         onDismiss={dismissOutcome}
       />
-      {secretsToEnter.length > 0 && (
+      <CountsCard
+        counts={COUNTED_COLLECTIONS.map((name) => ({
+          label: t(`restore.${name}`),
+          count: recordCounts[name]?.restored ?? 0,
+        }))}
+      />
+      {missingSecrets.length > 0 && (
         <Banner
           tone="warning"
           title={t('restore.enterAgain')}
-          detail={secretsToEnter.join(', ')}
-          actions={[
-            { label: t('restore.keys'), onPress: () => router.push('/settings/keys') },
-            { label: t('restore.servers'), onPress: () => router.push('/settings/servers') },
-          ]}
+          detail={missingSecrets.map(({ label }) => label).join(', ')}
+          actions={secretActions}
         />
       )}
-    </Report>
+    </TransferReport>
   );
 }

@@ -9,11 +9,11 @@ import { cancelTransfer, useTransfer } from '../store';
 
 export function TransferProgress() {
   const { t } = useTranslation(['backup', 'common']);
-  const running = useTransfer((transfer) => transfer.running);
+  const progress = useTransfer((transfer) => transfer.progress);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  if (!running) return null;
-  const label = t(`phase.${running.phase}`);
-  const fraction = running.percent / 100;
+  if (!progress) return null;
+  const label = t(`phase.${progress.phase}`);
+  const fraction = progress.percent / 100;
   return (
     <Card padded>
       <Cluster>
@@ -25,8 +25,8 @@ export function TransferProgress() {
         </Text>
       </Cluster>
       <ProgressBar label={label} fraction={fraction} />
-      {/* Half a restore could leave a note without its folder. */}
-      {running.phase !== 'restoring' && (
+      {/* A restore cannot be cancelled: a partial one could leave dangling references. */}
+      {progress.phase !== 'restoring' && (
         <Button compact label={t('common:cancel')} onPress={cancelTransfer} />
       )}
     </Card>

@@ -1,74 +1,53 @@
-import Archive from 'lucide-react-native/icons/archive';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useMemo, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useDetailPath } from '@/hooks/use-panes';
-import { formatNumber } from '@/i18n';
-import { CardSlice, Icon, List, Row, SectionTitle, space } from '@/ui';
+import { CardSlice, List, SectionTitle } from '@/ui';
 
 import { useToday } from '../hooks/use-today';
 import type { Chat } from '../model/chat';
-import { groupChats, type Group } from '../model/list';
-import { chats as chatRecords } from '../store';
+import { groupChats, type GroupName } from '../model/groups';
 import { ChatRow } from './ChatRow';
-import { NoChats } from './NoChats';
 
-type Item =
-  { key: Group; count: number } | { key: string; chat: Chat; first: boolean; last: boolean };
+type ListItem =
+  | { type: 'heading'; key: string; groupName: GroupName }
+  | { type: 'chat'; key: string; chat: Chat; isFirst: boolean; isLast: boolean };
 
-export function ChatList() {
-  // An import adds thousands of chats one by one, and the list need not be sorted for each.
-  return <GroupedChats chats={useDeferredValue(chatRecords.useAll())} />;
-}
-
-function itemsOf(all: Chat[], today: number, archiveOpen: boolean): Item[] {
-  return groupChats(all, today).flatMap(({ group, chats }) => {
-    const isArchive = group === 'archived';
-    const rows = (isArchive && !archiveOpen ? [] : chats).map((chat, index) => ({
+function createListItems(allChats: Chat[], today: number): ListItem[] {
+  return groupChats(allChats, today).flatMap(({ name, chats }): ListItem[] => [
+    { type: 'heading', key: `heading:${name}`, groupName: name },
+    ...chats.map((chat, index) => ({
+      type: 'chat' as const,
       key: chat.id,
       chat,
-      first: index === 0 && !isArchive,
-      last: index === chats.length - 1,
-    }));
-    return [{ key: group, count: chats.length }, ...rows];
-  });
+      isFirst: index === 0,
+      isLast: index === chats.length - 1,
+    })),
+  ]);
 }
 
-const GroupedChats = memo(function GroupedChats({ chats }: { chats: Chat[] }) {
+interface Props {
+  chats: Chat[];
+  EmptyComponent: ComponentType;
+}
+
+export const ChatList = memo(function ChatList({ chats, EmptyComponent }: Props) {
   const { t } = useTranslation('chats');
   const today = useToday();
   const detailPath = useDetailPath();
-  const [archiveOpen, setArchiveOpen] = useState(false);
-  const items = useMemo(() => itemsOf(chats, today, archiveOpen), [chats, today, archiveOpen]);
+  const items = useMemo(() => createListItems(chats, today), [chats, today]);
 
-  function renderItem({ item }: { item: Item }) {
-    if ('chat' in item) {
-      return (
-        <CardSlice first={item.first} last={item.last}>
-          <ChatRow chat={item.chat} today={today} isOpen={detailPath === `/chats/${item.key}`} />
-        </CardSlice>
-      );
+  function renderItem({ item }: { item: ListItem }) {
+    if (item.type === 'heading') {
+      return <SectionTitle inList>{t(`group.${item.groupName}`)}</SectionTitle>;
     }
-    if (item.key !== 'archived')
-      return <SectionTitle inList>{t(`group.${item.key}`)}</SectionTitle>;
+    const { chat, isFirst, isLast } = item;
     return (
-      <CardSlice first last={!archiveOpen} style={styles.archive}>
-        <Row
-          icon={Archive}
-          title={t('group.archived')}
-          value={formatNumber(item.count)}
-          trailing={<Icon icon={archiveOpen ? ChevronUp : ChevronDown} size={16} tone="subtle" />}
-          aria-expanded={archiveOpen}
-          onPress={() => setArchiveOpen(!archiveOpen)}
-        />
+      <CardSlice first={isFirst} last={isLast}>
+        <ChatRow chat={chat} today={today} isSelected={detailPath === `/chats/${chat.id}`} />
       </CardSlice>
     );
   }
 
-  return <List data={items} renderItem={renderItem} ListEmptyComponent={NoChats} />;
+  return <List data={items} renderItem={renderItem} ListEmptyComponent={EmptyComponent} />;
 });
-
-const styles = StyleSheet.create({ archive: { marginTop: space.xl } });

@@ -11,45 +11,48 @@ import { Icon, IconButton, makeStyles, Row, showMenu, space, Text } from '@/ui';
 import { chatMenuItems, deleteChat } from '../actions';
 import type { Chat } from '../model/chat';
 import { chatTitle } from '../model/title';
-import { ChatFacts } from './ChatFacts';
+import { ChatMetadata } from './ChatMetadata';
 
-/** How far a row must be dragged for letting go to delete it. */
-const SWIPE_TO_DELETE = 96;
+/** Releasing a row after dragging it this many points deletes the chat. */
+const SWIPE_THRESHOLD = 96;
 
 interface Props {
   chat: Chat;
   today: number;
-  /** It shows beside the list, on a tablet. */
-  isOpen?: boolean;
+  /** True if the chat is open in a tablet's detail pane. */
+  isSelected: boolean;
 }
 
-export const ChatRow = memo(function ChatRow({ chat, today, isOpen }: Props) {
+export const ChatRow = memo(function ChatRow({ chat, today, isSelected }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const open = useOpenDetail();
-  // With a mouse, the end of a drag is also a click.
-  const swiping = useRef(false);
+  const openDetail = useOpenDetail();
+  // With a mouse or trackpad, the end of a drag also fires a press.
+  const isSwiping = useRef(false);
   const title = chatTitle(chat);
-  const remove = () => void deleteChat(chat.id);
-  const openMenu = () =>
-    showMenu({
-      title,
-      items: [
-        ...chatMenuItems(chat),
-        { label: t('delete'), icon: Trash, danger: true, onPress: remove },
-      ],
-    });
+
+  const handleDelete = () => void deleteChat(chat.id);
+
+  function handlePress() {
+    if (!isSwiping.current) openDetail(`/chats/${chat.id}`);
+  }
+
+  function openMenu() {
+    if (isSwiping.current) return;
+    const deleteItem = { label: t('delete'), icon: Trash, danger: true, onPress: handleDelete };
+    showMenu({ title, items: [...chatMenuItems(chat), deleteItem] });
+  }
 
   return (
     <Swipeable
-      rightThreshold={SWIPE_TO_DELETE}
+      rightThreshold={SWIPE_THRESHOLD}
       overshootRight={false}
-      childrenContainerStyle={styles.front}
-      onSwipeableOpenStartDrag={() => (swiping.current = true)}
-      onSwipeableClose={() => (swiping.current = false)}
-      onSwipeableOpen={remove}
+      childrenContainerStyle={styles.foreground}
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableClose={() => (isSwiping.current = false)}
+      onSwipeableOpen={handleDelete}
       renderRightActions={() => (
-        <View aria-hidden style={styles.behind}>
+        <View aria-hidden style={styles.deleteAction}>
           <Icon icon={Trash} tone="danger" />
           <Text variant="label" tone="danger" strong>
             {t('delete')}
@@ -61,11 +64,11 @@ export const ChatRow = memo(function ChatRow({ chat, today, isOpen }: Props) {
         title={title}
         detail={chat.snippet}
         lines={1}
-        highlighted={isOpen}
-        onPress={() => swiping.current || open(`/chats/${chat.id}`)}
-        onLongPress={() => swiping.current || openMenu()}
+        highlighted={isSelected}
+        onPress={handlePress}
+        onLongPress={openMenu}
         accessibilityActions={[{ name: 'delete', label: t('delete') }]}
-        onAccessibilityAction={remove}
+        onAccessibilityAction={handleDelete}
         actions={
           <IconButton
             icon={Ellipsis}
@@ -76,15 +79,15 @@ export const ChatRow = memo(function ChatRow({ chat, today, isOpen }: Props) {
           />
         }
       >
-        <ChatFacts chat={chat} today={today} />
+        <ChatMetadata chat={chat} today={today} />
       </Row>
     </Swipeable>
   );
 });
 
 const useStyles = makeStyles((colors) => ({
-  front: { backgroundColor: colors.card },
-  behind: {
+  foreground: { backgroundColor: colors.card },
+  deleteAction: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',

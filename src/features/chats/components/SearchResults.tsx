@@ -1,5 +1,3 @@
-import type { Message } from '@consort/engine/transcript';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,119 +7,86 @@ import {
   Banner,
   Button,
   CardSlice,
-  EmptyState,
   FieldNote,
   List,
   Loading,
+  NoMatches,
   SectionTitle,
   space,
 } from '@/ui';
 
-import { useFoundNotes } from '../hooks/use-found-notes';
 import { useMessageSearch } from '../hooks/use-message-search';
-import type { Chat } from '../model/chat';
-import { newestFirst } from '../model/list';
-import { HIT_LIMIT } from '../model/search';
-import { plainText } from '../model/summary';
-import { chatTitle } from '../model/title';
-import { chats, getChat } from '../store';
-import { SearchHit, type Hit } from './SearchHit';
+import { useNoteSearch } from '../hooks/use-note-search';
+import { MAX_MESSAGE_HITS } from '../model/search';
+import { findTitleHits, toMessageHits, toNoteHits, type SearchHit } from '../model/search-hits';
+import { chats } from '../store';
+import { SearchHitRow } from './SearchHitRow';
 
-/** More titles or notes than this wait behind a button, so that the messages stay in reach. */
-const SHOWN_AT_FIRST = 5;
+/** The title and note sections start collapsed, so that the message section stays in view. */
+const COLLAPSED_HIT_COUNT = 3;
 
-type Kind = 'titles' | 'notes' | 'messages';
+type SectionName = 'titles' | 'notes' | 'messages';
 
-type Item = { key: string } & (
-  | { type: 'heading'; kind: Kind }
-  | { type: 'more'; kind: Kind; total: number }
-  | { type: 'hit'; hit: Hit; first: boolean; last: boolean }
+type ListItem = { key: string } & (
+  | { type: 'heading'; section: SectionName }
+  | { type: 'hit'; hit: SearchHit; isFirst: boolean; isLast: boolean }
+  | { type: 'expandButton'; section: SectionName; hitCount: number }
 );
 
-function section(kind: Kind, hits: Hit[], whole: boolean): Item[] {
+function createSectionItems(
+  section: SectionName,
+  hits: SearchHit[],
+  isExpanded: boolean,
+): ListItem[] {
   if (hits.length === 0) return [];
-  const shown = whole ? hits : hits.slice(0, SHOWN_AT_FIRST);
-  const items: Item[] = [{ key: kind, type: 'heading', kind }];
-  for (const [index, hit] of shown.entries()) {
-    items.push({
-      key: hit.href,
-      type: 'hit',
-      hit,
-      first: index === 0,
-      last: index === shown.length - 1,
-    });
+  const visibleHits = isExpanded ? hits : hits.slice(0, COLLAPSED_HIT_COUNT);
+  const items: ListItem[] = [{ key: `heading:${section}`, type: 'heading', section }];
+  for (const [index, hit] of visibleHits.entries()) {
+    const isLast = index === visibleHits.length - 1;
+    items.push({ key: hit.href, type: 'hit', hit, isFirst: index === 0, isLast });
   }
-  if (shown.length < hits.length)
-    items.push({ key: `more ${kind}`, type: 'more', kind, total: hits.length });
+  if (visibleHits.length < hits.length) {
+    items.push({ key: `expand:${section}`, type: 'expandButton', section, hitCount: hits.length });
+  }
   return items;
-}
-
-const titleHit = ({ id, title, snippet, updatedAt }: Chat): Hit => ({
-  title,
-  href: `/chats/${id}`,
-  time: updatedAt,
-  excerpt: () => ({ before: snippet, match: '', after: '' }),
-});
-
-function messageHit({ id, ownerId, content, createdAt }: Message, matcher: Matcher): Hit | [] {
-  const chat = getChat(ownerId);
-  if (!chat) return [];
-  return {
-    title: chatTitle(chat),
-    href: `/chats/${ownerId}?message=${encodeURIComponent(id)}`,
-    time: createdAt,
-    excerpt: () => matcher.excerpt(plainText(content)) ?? matcher.excerpt(content),
-  };
 }
 
 export function SearchResults({ matcher }: { matcher: Matcher }) {
   const { t } = useTranslation(['chats', 'common']);
-  const [whole, setWhole] = useState({ titles: false, notes: false });
-  const all = chats.useAll();
-  const titles = useMemo(
-    () => newestFirst(all.filter(({ title }) => matcher.test(title))).map(titleHit),
-    [all, matcher],
-  );
-  const notes = useFoundNotes(matcher).map((note) => ({
-    ...note,
-    time: note.updatedAt,
-    excerpt: () => note.excerpt,
-  }));
-  const { hits, status, retry } = useMessageSearch(matcher);
-  const messages = hits.flatMap((message) => messageHit(message, matcher));
+  const [expandedSections, setExpandedSections] = useState({ titles: false, notes: false });
+  const allChats = chats.useAll();
+  const titleHits = useMemo(() => findTitleHits(allChats, matcher), [allChats, matcher]);
+  const notes = useNoteSearch(matcher);
+  const { hits: messages, status, retry } = useMessageSearch(matcher);
   const items = [
-    ...section('titles', titles, whole.titles),
-    ...section('notes', notes, whole.notes),
-    ...section('messages', messages, true),
+    ...createSectionItems('titles', titleHits, expandedSections.titles),
+    ...createSectionItems('notes', toNoteHits(notes), expandedSections.notes),
+    ...createSectionItems('messages', toMessageHits(messages, matcher), true),
   ];
 
-  function renderItem({ item }: { item: Item }) {
+  function renderItem({ item }: { item: ListItem }) {
     switch (item.type) {
       case 'heading':
-        return <SectionTitle inList>{t(`search.${item.kind}`)}</SectionTitle>;
-      case 'more':
+        return <SectionTitle inList>{t(`search.${item.section}`)}</SectionTitle>;
+      case 'hit':
+        return (
+          <CardSlice first={item.isFirst} last={item.isLast}>
+            <SearchHitRow hit={item.hit} />
+          </CardSlice>
+        );
+      case 'expandButton':
         return (
           <Button
             compact
             variant="plain"
-            label={t('search.showAll', { total: item.total })}
-            onPress={() => setWhole({ ...whole, [item.kind]: true })}
+            label={t('search.showAll', { total: item.hitCount })}
+            onPress={() => setExpandedSections({ ...expandedSections, [item.section]: true })}
           />
-        );
-      case 'hit':
-        return (
-          <CardSlice first={item.first} last={item.last}>
-            <SearchHit hit={item.hit} />
-          </CardSlice>
         );
     }
   }
 
-  if (status === 'done' && items.length === 0) {
-    return (
-      <EmptyState icon={SearchX} title={t('common:noMatches')} hint={t('common:noMatchesHint')} />
-    );
-  }
+  if (status === 'done' && items.length === 0) return <NoMatches />;
   const footer = (
     <View style={styles.footer}>
       {status === 'searching' && <Loading label={t('search.searching')} />}
@@ -131,8 +96,8 @@ export function SearchResults({ matcher }: { matcher: Matcher }) {
           actions={[{ label: t('common:retry'), onPress: retry }]}
         />
       )}
-      {status === 'done' && hits.length === HIT_LIMIT && (
-        <FieldNote hint={t('search.capped', { limit: HIT_LIMIT })} />
+      {status === 'done' && messages.length === MAX_MESSAGE_HITS && (
+        <FieldNote hint={t('search.capped', { limit: MAX_MESSAGE_HITS })} />
       )}
     </View>
   );

@@ -6,33 +6,35 @@ import type { Matcher } from '@/services/text-search';
 import { searchMessages } from '../model/search';
 import { chats } from '../store';
 
-interface Search {
+interface MessageSearch {
   hits: Message[];
   status: 'searching' | 'done' | 'failed';
 }
 
-export function useMessageSearch(matcher: Matcher): Search & { retry: () => void } {
-  const [attempt, setAttempt] = useState(0);
-  const [found, setFound] = useState<Search & { matcher: Matcher }>();
+export function useMessageSearch(matcher: Matcher): MessageSearch & { retry: () => void } {
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [result, setResult] = useState<MessageSearch & { matcher: Matcher }>();
 
   useEffect(() => {
     const controller = new AbortController();
     let hits: Message[] = [];
-    const report = (status: Search['status']) => {
-      if (!controller.signal.aborted) setFound({ matcher, hits, status });
-    };
-    const search = async () => {
-      for await (hits of searchMessages(chats.all(), matcher, controller.signal))
-        report('searching');
-      report('done');
-    };
-    search().catch(() => report('failed'));
+    function publishResult(status: MessageSearch['status']) {
+      if (!controller.signal.aborted) setResult({ matcher, hits, status });
+    }
+    async function runSearch() {
+      for await (const hitsSoFar of searchMessages(chats.all(), matcher, controller.signal)) {
+        hits = hitsSoFar;
+        publishResult('searching');
+      }
+      publishResult('done');
+    }
+    runSearch().catch(() => publishResult('failed'));
     return () => controller.abort();
-  }, [matcher, attempt]);
+  }, [matcher, attemptCount]);
 
-  const retry = () => setAttempt(attempt + 1);
-  if (found?.matcher === matcher) return { ...found, retry };
-  // While the user types on, the hits that still match stay, so the list does not flicker.
-  const hits = found?.hits.filter(({ content }) => matcher.test(content)) ?? [];
+  const retry = () => setAttemptCount(attemptCount + 1);
+  if (result?.matcher === matcher) return { ...result, retry };
+  // Keeping the previous query's hits that still match avoids flicker while the user types.
+  const hits = result?.hits.filter(({ content }) => matcher.test(content)) ?? [];
   return { hits, status: 'searching', retry };
 }

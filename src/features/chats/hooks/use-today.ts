@@ -1,17 +1,18 @@
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-const CHECK_EVERY_MS = 60_000;
+const POLL_INTERVAL_MS = 60_000;
 
-function subscribe(check: () => void): () => void {
-  const timer = setInterval(check, CHECK_EVERY_MS);
-  const stopWatching = focusManager.subscribe(check);
+function subscribeToClock(onChange: () => void): () => void {
+  const timer = setInterval(onChange, POLL_INTERVAL_MS);
+  const unsubscribeFromFocus = focusManager.subscribe(onChange);
   return () => {
     clearInterval(timer);
-    stopWatching();
+    unsubscribeFromFocus();
   };
 }
 
-/** The start of today, which moves on at midnight. */
-export const useToday = (): number =>
-  useSyncExternalStore(subscribe, () => new Date().setHours(0, 0, 0, 0));
+const getStartOfToday = () => new Date().setHours(0, 0, 0, 0);
+
+/** Returns the timestamp of the last local midnight, and re-renders when the date changes. */
+export const useToday = (): number => useSyncExternalStore(subscribeToClock, getStartOfToday);

@@ -3,6 +3,8 @@ import { z } from 'zod/v4';
 
 import { effortSchema } from '@/stores/preferences';
 
+export const MAX_TITLE_LENGTH = 200;
+
 const participantSchema = z.object({
   kind: z.enum(['agent', 'toolServer']),
   serverId: z.string(),

@@ -1,36 +1,49 @@
 import type { Message } from '@consort/engine/transcript';
 
-import { createPacer } from '@/services/pace';
+import { sortNewestFirst } from '@/services/sort-newest-first';
 import { findMessages } from '@/services/storage';
 import type { Matcher } from '@/services/text-search';
+import { createYielder } from '@/services/yielder';
 
 import type { Chat } from './chat';
-import { newestFirst } from './list';
 
-export const HIT_LIMIT = 200;
-/** Reads that are asked for together make one trip to storage. */
-const CHATS_AT_ONCE = 25;
+export const MAX_MESSAGE_HITS = 200;
+/** AsyncStorage combines concurrent reads into one native call. */
+const CHATS_PER_BATCH = 25;
 
-/** Gives the newest matching messages that it has found so far, each time that it finds more. */
+/**
+ * Searches `chats` from newest to oldest, and yields all hits so far, newest first, after each
+ * batch that adds any. If a chat cannot be read, it searches the rest and then throws.
+ */
 export async function* searchMessages(chats: Chat[], matcher: Matcher, signal: AbortSignal) {
-  const waiting = newestFirst(chats);
-  const pace = createPacer();
+  const sortedChats = sortNewestFirst(chats);
+  const yieldToEventLoop = createYielder();
+  const readErrors: unknown[] = [];
   let hits: Message[] = [];
 
-  for (let start = 0; start < waiting.length && !signal.aborted; start += CHATS_AT_ONCE) {
-    const oldestKept = hits[HIT_LIMIT - 1]?.createdAt ?? -Infinity;
-    const batch = waiting
-      .slice(start, start + CHATS_AT_ONCE)
-      .filter(({ updatedAt }) => updatedAt > oldestKept);
-    if (batch.length === 0) return;
+  const searchChat = ({ id }: Chat) =>
+    findMessages(id, matcher).catch((error: unknown): Message[] => {
+      readErrors.push(error);
+      return [];
+    });
 
-    const found = await Promise.all(batch.map(({ id }) => findMessages(id, matcher)));
-    if (found.some((messages) => messages.length > 0)) {
-      hits = [...hits, ...found.flatMap((messages) => messages.reverse())]
+  for (let start = 0; start < sortedChats.length && !signal.aborted; start += CHATS_PER_BATCH) {
+    // Once the list is full, a chat older than its last hit cannot contribute.
+    const cutoffTime = hits[MAX_MESSAGE_HITS - 1]?.createdAt ?? -Infinity;
+    const batch = sortedChats
+      .slice(start, start + CHATS_PER_BATCH)
+      .filter(({ updatedAt }) => updatedAt > cutoffTime);
+    if (batch.length === 0) break;
+
+    const hitsByChat = await Promise.all(batch.map(searchChat));
+    const newHits = hitsByChat.flatMap((messages) => messages.reverse());
+    if (newHits.length > 0) {
+      hits = [...hits, ...newHits]
         .sort((a, b) => b.createdAt - a.createdAt)
-        .slice(0, HIT_LIMIT);
+        .slice(0, MAX_MESSAGE_HITS);
       yield hits;
     }
-    await pace();
+    await yieldToEventLoop();
   }
+  if (readErrors.length > 0) throw readErrors[0];
 }

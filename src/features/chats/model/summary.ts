@@ -1,57 +1,62 @@
 import { addUsage, answerOf, subtractUsage, type Message } from '@consort/engine/transcript';
 
+import { createSnippet } from '@/services/snippet';
+import { itemsOf, type Line } from '@/services/storage';
+
 import type { Chat } from './chat';
 
-const TITLE_LENGTH = 60;
-const SNIPPET_LENGTH = 140;
+const GENERATED_TITLE_LENGTH = 60;
 
-/** The start of some markdown as one line of plain words. */
-export function plainText(markdown: string): string {
-  return markdown
-    .replace(/^ *(?:```|~~~).*$|^[ |:-]{3,}$/gm, '')
-    .replace(/^ *(?:#{1,6} |> ?|[-*+] (?:\[[ x]\] )?)+/gm, '')
-    .replace(/!?\[([^[\]]*)\]\([^()]*\)/g, '$1')
-    .replace(/\*\*|~~|`/g, '')
-    .replace(/(^|\s)([*_])(\S[^*_\n]*)\2(?!\w)/g, '$1$3')
-    .replace(/^\|.*/gm, (row) => row.replaceAll('|', ' '))
-    .replace(/\s+/g, ' ')
-    .trim();
+function createTitle({ content, attachments, notes }: Message): string {
+  const fallbackText = attachments[0]?.name ?? notes[0]?.title ?? '';
+  return (
+    createSnippet(content, GENERATED_TITLE_LENGTH) ||
+    createSnippet(fallbackText, GENERATED_TITLE_LENGTH)
+  );
 }
 
-function opening(markdown: string, length: number): string {
-  const characters = [...plainText(markdown.slice(0, length * 5))];
-  if (characters.length <= length) return characters.join('');
-  const cut = characters.slice(0, length).join('');
-  return `${cut.replace(/[ ,;:]+\S{0,15}$/, '')}…`;
+const createMessageSnippet = (message: Message) =>
+  createSnippet(answerOf(message) || message.content);
+
+function collectFileIds(chat: Chat, messages: Message[]): string[] {
+  const attachments = messages.flatMap((message) => message.attachments);
+  return [...new Set([...chat.fileIds, ...attachments.flatMap(({ fileId }) => fileId ?? [])])];
 }
 
-export function titleOf({ content, attachments, notes }: Message): string {
-  const title = opening(content, TITLE_LENGTH);
-  return title || opening(attachments[0]?.name ?? notes[0]?.title ?? '', TITLE_LENGTH);
+/** Returns the fields of `chat` that are derived from its whole `history`. */
+export function summarizeHistory(
+  chat: Chat,
+  history: Line<Message>,
+): Pick<Chat, 'title' | 'snippet' | 'fileIds'> {
+  const activeMessages = history.map(({ item }) => item);
+  const firstPrompt = activeMessages.find(({ role }) => role === 'user');
+  const lastWithText = activeMessages.findLast(({ content }) => content !== '');
+  return {
+    title: chat.title || (firstPrompt ? createTitle(firstPrompt) : ''),
+    snippet: lastWithText ? createMessageSnippet(lastWithText) : '',
+    fileIds: collectFileIds(chat, itemsOf(history)),
+  };
 }
 
-export const snippetOf = (message: Message): string =>
-  opening(answerOf(message) || message.content, SNIPPET_LENGTH);
-
-export const fileIdsOf = (messages: Message[]): string[] => [
-  ...new Set(
-    messages.flatMap(({ attachments }) => attachments.flatMap(({ fileId }) => fileId ?? [])),
-  ),
-];
-
-/** How a chat changes with a saved message. Null for more text of a reply that still streams. */
-export function summaryAfter(
+/**
+ * Returns the patch for `chat` after `message` replaced `previousMessage` in storage, or null if
+ * only the text of a streaming reply changed.
+ */
+export function createSummaryPatch(
   chat: Chat,
   message: Message,
-  before: Message | undefined,
+  previousMessage: Message | undefined,
 ): Partial<Chat> | null {
-  const streaming = message.status === 'streaming';
-  if (streaming && message.usage === before?.usage) return null;
+  const isStreaming = message.status === 'streaming';
+  if (isStreaming && message.usage === previousMessage?.usage) return null;
+  const isPrompt = message.role === 'user';
+  const isNewPrompt = isPrompt && !previousMessage;
   return {
-    title: chat.title || (message.role === 'user' ? titleOf(message) : ''),
-    snippet: (!streaming && snippetOf(message)) || chat.snippet,
-    usage: addUsage(chat.usage, subtractUsage(message.usage, before?.usage)),
-    fileIds: [...new Set([...chat.fileIds, ...fileIdsOf([message])])],
+    title: chat.title || (isPrompt ? createTitle(message) : ''),
+    snippet: (!isStreaming && createMessageSnippet(message)) || chat.snippet,
+    archived: chat.archived && !isNewPrompt,
+    usage: addUsage(chat.usage, subtractUsage(message.usage, previousMessage?.usage)),
+    fileIds: collectFileIds(chat, [message]),
     updatedAt: Math.max(chat.updatedAt, message.endedAt ?? message.createdAt),
   };
 }

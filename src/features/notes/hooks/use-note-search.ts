@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
 
+import { sortNewestFirst } from '@/services/sort-newest-first';
 import { createMatcher } from '@/services/text-search';
 
-import { findNotes, sortNewestFirst } from '../model/find-notes';
+import { findNotes } from '../model/find-notes';
 import { notes } from '../store';
 
 /** Returns all notes, newest first. `searchResults` is undefined while the query is blank. */

@@ -2,10 +2,6 @@ import type { Matcher } from '@/services/text-search';
 
 import type { Note } from './note';
 
-export function sortNewestFirst(notes: Note[]): Note[] {
-  return [...notes].sort((a, b) => b.updatedAt - a.updatedAt);
-}
-
 export function findNotes(notes: Note[], matcher: Matcher): Note[] {
   return notes.filter(({ title, body }) => matcher.test(`${title}\n${body}`));
 }

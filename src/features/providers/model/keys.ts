@@ -31,6 +31,7 @@ export const providerKeys = defineCollection({
   schema: providerKeySchema,
   secretOf: (key) =>
     key.keyRef ? { name: key.keyRef, address: addressOf(key), label: key.label } : undefined,
+  getNaturalKey: ({ id, baseUrl }) => baseUrl ?? id,
 });
 
 /** By provider: its record is here but its secret is not, as after a restore on another phone. */

@@ -35,6 +35,7 @@ export const servers = defineCollection({
   name: 'servers',
   schema: serverSchema,
   secretOf: ({ tokenRef, baseUrl, name }) => ({ name: tokenRef, address: baseUrl, label: name }),
+  getNaturalKey: ({ baseUrl }) => baseUrl,
   // A backup holds no token.
   restored: (server): Server => ({ ...server, status: 'unauthorized' }),
 });

@@ -69,9 +69,10 @@ export function mapVersions<T, U>({ earlier, later }: Place<T>, turn: (line: Lin
   };
 }
 
-export function mapLine<T, U>(line: Line<T>, turn: (item: T) => U): Line<U> {
-  return line.map((place) => ({
-    item: turn(place.item),
-    ...mapVersions(place, (other) => mapLine(other, turn)),
+/** Applies `mapItem` to the items of every version, keeping the structure of `line`. */
+export function mapLine<T, U>(line: Line<T>, mapItem: (item: T) => U): Line<U> {
+  return line.map((node) => ({
+    item: mapItem(node.item),
+    ...mapVersions(node, (version) => mapLine(version, mapItem)),
   }));
 }

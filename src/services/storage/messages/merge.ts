@@ -2,39 +2,52 @@ import type { Message } from '@consort/engine/transcript';
 
 import { versionsAt, withVersions, type Line } from './branches';
 
+/** Which history supplies the active version where the two diverge. */
+export type MergePreference = 'stored' | 'incoming';
+
 const isPlaceholder = ({ fault }: Message) => fault?.code === 'unreadable';
 
-function newerOf(stored: Message, added: Message): Message {
-  if (isPlaceholder(added) || stored.status === 'streaming') return stored;
-  return isPlaceholder(stored) || (added.endedAt ?? 0) > (stored.endedAt ?? 0) ? added : stored;
+function pickNewerMessage(stored: Message, incoming: Message): Message {
+  if (isPlaceholder(incoming) || stored.status === 'streaming') return stored;
+  if (isPlaceholder(stored)) return incoming;
+  return (incoming.endedAt ?? 0) > (stored.endedAt ?? 0) ? incoming : stored;
 }
 
-const firstId = (line: Line<Message>) => line[0]?.item.id;
+const getFirstMessageId = (line: Line<Message>) => line[0]?.item.id;
 
-/** All the messages of two histories of one chat. Those that were stored keep their identity. */
+/** Returns the union of two histories of one owner. Unchanged messages keep their object identity. */
 export function mergeHistories(
   stored: Line<Message>,
-  added: Line<Message>,
-  show: 'stored' | 'added',
+  incoming: Line<Message>,
+  preference: MergePreference,
 ): Line<Message> {
-  const merged: Line<Message> = [];
-  for (const [at, ours] of stored.entries()) {
-    const theirs = added[at];
-    if (!theirs) return [...merged, ...stored.slice(at)];
-    const forks = ours.earlier ?? ours.later ?? theirs.earlier ?? theirs.later;
-    if (forks || ours.item.id !== theirs.item.id) {
-      return [...merged, ...mergeVersions(stored.slice(at), added.slice(at), show)];
+  const commonPrefix: Line<Message> = [];
+  for (const [index, storedNode] of stored.entries()) {
+    const incomingNode = incoming[index];
+    if (!incomingNode) return [...commonPrefix, ...stored.slice(index)];
+    const hasVersions = [storedNode, incomingNode].some(({ earlier, later }) => earlier ?? later);
+    if (hasVersions || storedNode.item.id !== incomingNode.item.id) {
+      const suffix = mergeVersions(stored.slice(index), incoming.slice(index), preference);
+      return [...commonPrefix, ...suffix];
     }
-    merged.push({ item: newerOf(ours.item, theirs.item) });
+    commonPrefix.push({ item: pickNewerMessage(storedNode.item, incomingNode.item) });
   }
-  return [...merged, ...added.slice(stored.length)];
+  return [...commonPrefix, ...incoming.slice(stored.length)];
 }
 
-function mergeVersions(stored: Line<Message>, added: Line<Message>, show: 'stored' | 'added') {
-  const versions = new Map(versionsAt(stored, 0).all.map((line) => [firstId(line), line]));
-  for (const line of versionsAt(added, 0).all) {
-    versions.set(firstId(line), mergeHistories(versions.get(firstId(line)) ?? [], line, show));
+/** Merges two histories that branch at index 0, matching versions by their first message id. */
+function mergeVersions(
+  stored: Line<Message>,
+  incoming: Line<Message>,
+  preference: MergePreference,
+): Line<Message> {
+  const versions = new Map(
+    versionsAt(stored, 0).all.map((version) => [getFirstMessageId(version), version]),
+  );
+  for (const version of versionsAt(incoming, 0).all) {
+    const id = getFirstMessageId(version);
+    versions.set(id, mergeHistories(versions.get(id) ?? [], version, preference));
   }
-  const shown = [...versions.keys()].indexOf(firstId(show === 'stored' ? stored : added));
-  return withVersions([], 0, [...versions.values()], shown);
+  const activeId = getFirstMessageId(preference === 'stored' ? stored : incoming);
+  return withVersions([], 0, [...versions.values()], [...versions.keys()].indexOf(activeId));
 }

@@ -5,7 +5,7 @@ import type { Matcher } from '../../text-search';
 import { database } from '../database';
 import { parseRecord } from '../lines';
 import { itemsOf, mapVersions, type Line, type Place } from './branches';
-import { mergeHistories } from './merge';
+import { mergeHistories, type MergePreference } from './merge';
 import { hold, withTranscript } from './open-transcript';
 import { TRANSCRIPTS, type Pages } from './pages';
 
@@ -30,57 +30,62 @@ export function findMessages(ownerId: string, { test }: Matcher): Promise<Messag
   });
 }
 
-/** Every stored message, with all versions. */
+/** Returns every stored message of `ownerId`, with all versions. */
 export function readTranscript(ownerId: string): Promise<Line<Message>> {
-  return withTranscript(ownerId, (_, pages) => unfoldPages(pages));
+  return withTranscript(ownerId, (_, pages) => readHistory(pages));
 }
 
 /**
- * Adds a history to what an owner has, in one step, and gives the result. Where the two part ways
- * both are kept, as versions. The change is queued, and not yet saved, when this resolves.
+ * Merges `incoming` into the stored history of `ownerId` in one commit. Where the two diverge, both
+ * are kept as versions. When this resolves, the writes are queued but not yet durable.
  */
-export function mergeTranscript(ownerId: string, added: Line<Message>, show: 'stored' | 'added') {
+export function mergeTranscript(
+  ownerId: string,
+  incoming: Line<Message>,
+  preference: MergePreference,
+): Promise<{ history: Line<Message>; hasChanged: boolean }> {
   return withTranscript(ownerId, async (transcript, pages) => {
-    const stored = await unfoldPages(pages);
-    const messages = mergeHistories(stored, added, show);
-    const known = new Set(itemsOf(stored));
-    const changed = itemsOf(messages).some((message) => !known.has(message));
-    if (changed) {
-      pages.commit(foldIntoPages(messages, pages));
+    const stored = await readHistory(pages);
+    const history = mergeHistories(stored, incoming, preference);
+    const storedMessages = new Set(itemsOf(stored));
+    const hasChanged = itemsOf(history).some((message) => !storedMessages.has(message));
+    if (hasChanged) {
+      pages.commit(writeHistory(history, pages));
       transcript.publish();
     }
-    return { messages, changed };
+    return { history, hasChanged };
   });
 }
 
-async function unfoldPages(pages: Pages): Promise<Line<Message>> {
-  const stored = await pages.peek(itemsOf(pages.outline));
-  const unfold = (line: Line<number>): Line<Message> =>
-    line.flatMap((place) =>
-      (stored.get(place.item) ?? []).map((item, index) => ({
+async function readHistory(pages: Pages): Promise<Line<Message>> {
+  const messagesByPage = await pages.peek(itemsOf(pages.outline));
+  const expandOutline = (outline: Line<number>): Line<Message> =>
+    outline.flatMap((node) =>
+      (messagesByPage.get(node.item) ?? []).map((item, index) => ({
         item,
-        ...(index === 0 && mapVersions(place, unfold)),
+        ...(index === 0 && mapVersions(node, expandOutline)),
       })),
     );
-  return unfold(pages.outline);
+  return expandOutline(pages.outline);
 }
 
-function foldIntoPages(line: Line<Message>, pages: Pages): Line<number> {
-  return stretchesOf(line).flatMap(({ first, items }) => {
-    const versions = mapVersions(first, (other) => foldIntoPages(other, pages));
-    return pages.add(items).map((place, index) => ({ ...place, ...(index === 0 && versions) }));
+/** Writes `history` to new pages and returns the outline that references them. */
+function writeHistory(history: Line<Message>, pages: Pages): Line<number> {
+  return splitAtVersions(history).flatMap(({ firstNode, messages }) => {
+    const versions = mapVersions(firstNode, (version) => writeHistory(version, pages));
+    return pages.add(messages).map((node, index) => ({ ...node, ...(index === 0 && versions) }));
   });
 }
 
-/** Cuts a line before each message that has other versions. */
-function stretchesOf(line: Line<Message>) {
-  const stretches: { first: Place<Message>; items: Message[] }[] = [];
-  for (const place of line) {
-    const current = stretches.at(-1);
-    if (current && !place.earlier && !place.later) current.items.push(place.item);
-    else stretches.push({ first: place, items: [place.item] });
+/** Splits `history` before each message that has other versions. */
+function splitAtVersions(history: Line<Message>) {
+  const segments: { firstNode: Place<Message>; messages: Message[] }[] = [];
+  for (const node of history) {
+    const segment = segments.at(-1);
+    if (segment && !node.earlier && !node.later) segment.messages.push(node.item);
+    else segments.push({ firstNode: node, messages: [node.item] });
   }
-  return stretches;
+  return segments;
 }
 
 export function removeTranscript(ownerId: string): void {

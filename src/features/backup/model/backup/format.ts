@@ -10,12 +10,20 @@ import {
   type Line,
 } from '@/services/storage';
 
-/** A backup is JSON Lines: this header, one entry to a line, and an end that counts the entries. */
-export const HEADER = { app: 'consort', version: 1 } as const;
+/** A backup is JSON Lines: this header, one entry per line, and an `end` entry with their count. */
+export const BACKUP_HEADER = { app: 'consort', version: 1 } as const;
 
-export const headerSchema = z.object({ app: z.literal(HEADER.app), version: z.int().positive() });
+export const MAX_BACKUP_BYTES = 4 * 1024 ** 3;
 
-const storedEntrySchema = z.discriminatedUnion('type', [
+export const headerSchema = z.object({
+  app: z.literal(BACKUP_HEADER.app),
+  version: z.int().positive(),
+});
+
+// The pattern behind `z.base64()` overflows the stack on inputs of a few megabytes.
+const isBase64 = (text: string) => text.length % 4 === 0 && !/[^A-Za-z\d+/=]|=[^=]|===/.test(text);
+
+const serializedEntrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('document'), name: z.string(), value: z.unknown() }),
   z.object({
     type: z.literal('record'),
@@ -26,32 +34,43 @@ const storedEntrySchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('file'),
     id: attachmentSchema.shape.fileId.unwrap(),
-    // The usual pattern for base64 overflows the stack on a file of a few megabytes.
-    base64: z.string().refine((text) => text.length % 4 === 0 && !/[^A-Za-z\d+/=]/.test(text)),
+    base64: z.string().refine(isBase64),
   }),
-  z.object({ type: z.literal('end'), entries: z.int() }),
+  z.object({ type: z.literal('end'), entryCount: z.int() }),
 ]);
 
-export type StoredEntry = z.infer<typeof storedEntrySchema>;
+export type SerializedEntry = z.infer<typeof serializedEntrySchema>;
 
-export type Entry =
-  | Extract<StoredEntry, { type: 'file' | 'end' }>
-  | { type: 'document'; document: Document; value: object }
-  | { type: 'record'; collection: Collection; value: Identified; messages: Line<Message> };
+export type FileEntry = Extract<SerializedEntry, { type: 'file' }>;
 
-export const backedUpRecords = () => declaredRecords().filter(({ backedUp = true }) => backedUp);
+export interface DocumentEntry {
+  type: 'document';
+  document: Document;
+  value: object;
+}
 
-/** Throws unless the line is an entry that this app can store. */
+export interface RecordEntry {
+  type: 'record';
+  collection: Collection;
+  value: Identified;
+  messages: Line<Message>;
+}
+
+type Entry = FileEntry | DocumentEntry | RecordEntry | Extract<SerializedEntry, { type: 'end' }>;
+
+export const getBackedUpStores = () => declaredRecords().filter(({ backedUp = true }) => backedUp);
+
+/** Parses one line and validates its value against the schema of the store that it names. */
 export function parseEntry(line: string): Entry {
-  const entry = storedEntrySchema.parse(JSON.parse(line));
+  const entry = serializedEntrySchema.parse(JSON.parse(line));
   if (entry.type === 'file' || entry.type === 'end') return entry;
-  const records = backedUpRecords().find(({ name }) => name === entry.name);
-  if (entry.type === 'document' && records?.kind === 'document') {
-    return { type: 'document', document: records, value: records.schema.parse(entry.value) };
+  const store = getBackedUpStores().find(({ name }) => name === entry.name);
+  if (entry.type === 'document' && store?.kind === 'document') {
+    return { type: 'document', document: store, value: store.schema.parse(entry.value) };
   }
-  if (entry.type === 'record' && records?.kind === 'collection') {
-    const value = records.schema.parse(entry.value);
-    return { type: 'record', collection: records, value, messages: entry.messages ?? [] };
+  if (entry.type === 'record' && store?.kind === 'collection') {
+    const value = store.schema.parse(entry.value);
+    return { type: 'record', collection: store, value, messages: entry.messages ?? [] };
   }
-  throw new Error(`Nothing is stored under "${entry.name}".`);
+  throw new Error(`No backed-up store accepts type="${entry.type}", name="${entry.name}".`);
 }

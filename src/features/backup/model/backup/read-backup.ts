@@ -1,82 +1,106 @@
 import { z } from 'zod/v4';
 
 import { chunksOf, type PickedFile } from '@/services/files';
+import { parseRecord } from '@/services/storage';
 
-import { FileProblem, looksLikeWideText, looksLikeZip } from '../file-problem';
-import { trackProgress, type Work } from '../work';
-import { HEADER, headerSchema, parseEntry, type Entry } from './format';
+import { FileError } from '../file-error';
+import { hasZipSignature, isWideEncodedJson } from '../file-signatures';
+import { trackProgress, type TaskOptions } from '../progress';
+import { BACKUP_HEADER, headerSchema, MAX_BACKUP_BYTES, parseEntry } from './format';
 
-export const BACKUP_LIMIT = 4 * 1024 ** 3;
-const HEADER_BYTES = 4096;
+const HEADER_PROBE_BYTES = 4096;
+/** The maximum string length in Hermes, so no phone can have written a longer line. */
+const MAX_LINE_LENGTH = 256 * 1024 ** 2;
 
-/** Refuses a file of the wrong kind from its first bytes, however large it is. */
-async function checkHeader(file: PickedFile): Promise<void> {
-  if (file.size > BACKUP_LIMIT) throw new FileProblem('too_large', { limit: BACKUP_LIMIT });
-  if (file.size === 0) throw new FileProblem('empty');
-  const bytes = await file.read(0, Math.min(file.size, HEADER_BYTES));
-  if (looksLikeZip(bytes)) throw new FileProblem('not_backup');
-  if (looksLikeWideText(bytes)) throw new FileProblem('encoding');
-  const start = new TextDecoder().decode(bytes).trimStart();
-  let version;
-  try {
-    ({ version } = headerSchema.parse(JSON.parse(start.split(/[\r\n]/, 1).join())));
-  } catch {
-    if (/"(mapping|chat_messages)"/.test(start)) throw new FileProblem('is_export');
-    throw new FileProblem(/"app":\s*"consort"/.test(start) ? 'damaged' : 'not_backup');
-  }
-  if (version > HEADER.version) throw new FileProblem('newer_version', { version });
+interface TextLine {
+  text: string;
+  lineNumber: number;
+  /** False for the text after the last line feed. */
+  isTerminated: boolean;
 }
 
-async function* linesOf(file: PickedFile, work: Work) {
-  const advance = trackProgress(work, file.size);
+/** Rejects a file of the wrong type or version after reading at most `HEADER_PROBE_BYTES`. */
+async function validateHeader(file: PickedFile): Promise<void> {
+  if (file.size > MAX_BACKUP_BYTES)
+    throw new FileError('too_large', { limitBytes: MAX_BACKUP_BYTES });
+  if (file.size === 0) throw new FileError('empty');
+  const firstBytes = await file.read(0, Math.min(file.size, HEADER_PROBE_BYTES));
+  if (hasZipSignature(firstBytes)) throw new FileError('not_backup');
+  if (isWideEncodedJson(firstBytes)) throw new FileError('encoding');
+
+  const prefix = new TextDecoder().decode(firstBytes).trimStart();
+  const header = parseRecord(prefix.split('\n', 1)[0], headerSchema);
+  if (!header) {
+    if (/"app":\s*"consort"/.test(prefix)) throw new FileError('corrupt');
+    throw new FileError(/"(mapping|chat_messages)"/.test(prefix) ? 'is_export' : 'not_backup');
+  }
+  const { version } = header;
+  if (version > BACKUP_HEADER.version) throw new FileError('newer_version', { version });
+}
+
+async function* readLines(file: PickedFile, options: TaskOptions): AsyncGenerator<TextLine> {
+  const advanceProgress = trackProgress(options, file.size);
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  let unfinished = '';
-  let number = 0;
+  let partialLine = '';
+  let lineCount = 0;
   for await (const chunk of chunksOf(file)) {
-    let pieces;
+    let segments;
     try {
-      pieces = decoder.decode(chunk, { stream: true }).split('\n');
+      segments = decoder.decode(chunk, { stream: true }).split('\n');
     } catch {
-      throw new FileProblem('encoding');
+      throw new FileError('encoding');
     }
-    const last = pieces.pop() ?? '';
-    for (const piece of pieces) {
-      yield { text: unfinished + piece, number: ++number, isWhole: true };
-      unfinished = '';
+    const lastSegment = segments.pop() ?? '';
+    for (const segment of segments) {
+      yield { text: partialLine + segment, lineNumber: ++lineCount, isTerminated: true };
+      partialLine = '';
     }
-    unfinished += last;
-    await advance(chunk.length);
+    if (partialLine.length + lastSegment.length > MAX_LINE_LENGTH) {
+      throw new FileError('invalid_record', { lineNumber: lineCount + 1 });
+    }
+    partialLine += lastSegment;
+    await advanceProgress(chunk.length);
   }
-  yield { text: unfinished, number: number + 1, isWhole: false };
+  yield { text: partialLine, lineNumber: lineCount + 1, isTerminated: false };
 }
 
-/** The entries of a backup, each checked. It throws a FileProblem at the first thing wrong. */
-export async function* readBackup(file: PickedFile, work: Work, rewrite = (line: string) => line) {
-  await checkHeader(file);
-  let pastHeader = false;
-  let count = 0;
-  let promised: number | undefined;
-  for await (const { text, number, isWhole } of linesOf(file, work)) {
-    if (!/\S/.test(text)) continue;
-    if (!pastHeader) {
-      pastHeader = true;
+function parseLine({ text, lineNumber, isTerminated }: TextLine) {
+  try {
+    return parseEntry(text);
+  } catch (error) {
+    if (error instanceof SyntaxError && !isTerminated) throw new FileError('truncated');
+    const fieldPath = error instanceof z.ZodError ? error.issues[0]?.path.join('.') : undefined;
+    throw new FileError('invalid_record', { lineNumber, fieldPath });
+  }
+}
+
+/**
+ * Yields the validated entries of `file`, passing each line through `transformLine` first. Throws
+ * a FileError at the first invalid line, or at the end if any entry is missing.
+ */
+export async function* readBackup(
+  file: PickedFile,
+  options: TaskOptions,
+  transformLine = (text: string) => text,
+) {
+  await validateHeader(file);
+  let isHeader = true;
+  let entryCount = 0;
+  let expectedEntryCount: number | undefined;
+  for await (const line of readLines(file, options)) {
+    if (!/\S/.test(line.text)) continue;
+    if (isHeader) {
+      isHeader = false;
       continue;
     }
-    let entry: Entry;
-    try {
-      entry = parseEntry(rewrite(text));
-    } catch (error) {
-      if (error instanceof SyntaxError && !isWhole) throw new FileProblem('cut');
-      const field = error instanceof z.ZodError ? error.issues[0]?.path.join('.') : undefined;
-      throw new FileProblem('bad_record', { line: number, field });
-    }
+    const entry = parseLine({ ...line, text: transformLine(line.text) });
     if (entry.type === 'end') {
-      promised = entry.entries;
+      expectedEntryCount = entry.entryCount;
     } else {
-      count++;
+      entryCount++;
       yield entry;
     }
   }
-  if (promised === undefined) throw new FileProblem('cut');
-  if (promised !== count) throw new FileProblem('damaged');
+  if (expectedEntryCount === undefined) throw new FileError('truncated');
+  if (expectedEntryCount !== entryCount) throw new FileError('corrupt');
 }

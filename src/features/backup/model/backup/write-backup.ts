@@ -1,58 +1,61 @@
-import { Buffer } from 'buffer';
+import { fromByteArray } from 'base64-js';
 
 import { readFile, shareFile } from '@/services/files';
 import { isUnreadable, readTranscript } from '@/services/storage';
 
-import { trackProgress, type Work } from '../work';
-import { backedUpRecords, HEADER, type StoredEntry } from './format';
+import { trackProgress, type TaskOptions } from '../progress';
+import { BACKUP_HEADER, getBackedUpStores, type SerializedEntry } from './format';
 
-/** Files come before the records that name them, so a restore that is cut short lacks none. */
-async function* entries(work: Work): AsyncGenerator<StoredEntry> {
+/** Each file precedes the first record that references it, so a partial restore is consistent. */
+async function* readEntries(options: TaskOptions): AsyncGenerator<SerializedEntry> {
   const collections = [];
-  for (const records of backedUpRecords()) {
-    if (records.kind === 'collection') collections.push(records);
-    else yield { type: 'document', name: records.name, value: records.get() };
+  for (const store of getBackedUpStores()) {
+    if (store.kind === 'collection') collections.push(store);
+    else yield { type: 'document', name: store.name, value: store.get() };
   }
-  const listed = collections.flatMap((collection) =>
+  const recordRefs = collections.flatMap((collection) =>
     collection.all().map(({ id }) => ({ collection, id })),
   );
-  const advance = trackProgress(work, listed.length);
-  const filesWritten = new Set<string>();
+  const advanceProgress = trackProgress(options, recordRefs.length);
+  const writtenFileIds = new Set<string>();
 
-  for (const { collection, id } of listed) {
-    await advance(1);
+  for (const { collection, id } of recordRefs) {
+    await advanceProgress(1);
     const messages = collection.ownsMessages ? await readTranscript(id) : undefined;
-    const value = collection.get(id);
-    // A placeholder is worth keeping only for the messages that it owns.
-    if (!value || (isUnreadable(value) && !messages?.length)) continue;
-    for (const fileId of collection.filesOf?.(value) ?? []) {
-      const bytes = filesWritten.has(fileId) ? null : await readFile(fileId);
-      filesWritten.add(fileId);
-      if (bytes) yield { type: 'file', id: fileId, base64: Buffer.from(bytes).toString('base64') };
+    const record = collection.get(id);
+    // The placeholder of an unreadable record is backed up only if it owns messages.
+    if (!record || (isUnreadable(record) && !messages?.length)) continue;
+    for (const fileId of collection.filesOf?.(record) ?? []) {
+      if (writtenFileIds.has(fileId)) continue;
+      writtenFileIds.add(fileId);
+      const bytes = await readFile(fileId);
+      if (bytes) yield { type: 'file', id: fileId, base64: fromByteArray(bytes) };
     }
-    yield { type: 'record', name: collection.name, value, messages };
+    yield { type: 'record', name: collection.name, value: record, messages };
   }
 }
 
-async function* lines(work: Work, now: Date): AsyncGenerator<string> {
-  const line = (value: object) => `${JSON.stringify(value)}\n`;
-  let count = 0;
-  yield line({ ...HEADER, createdAt: now.toISOString() });
-  for await (const entry of entries(work)) {
-    count++;
-    yield line(entry);
+const toJsonLine = (value: object) => `${JSON.stringify(value)}\n`;
+
+async function* serializeBackup(options: TaskOptions, createdAt: Date): AsyncGenerator<string> {
+  yield toJsonLine({ ...BACKUP_HEADER, createdAt: createdAt.toISOString() });
+  let entryCount = 0;
+  for await (const entry of readEntries(options)) {
+    entryCount++;
+    yield toJsonLine(entry);
   }
-  yield line({ type: 'end', entries: count } satisfies StoredEntry);
+  yield toJsonLine({ type: 'end', entryCount } satisfies SerializedEntry);
 }
 
-/** Hands the user one file with everything but keys and tokens. */
-export function shareBackup(work: Work, now = new Date()): Promise<void> {
-  const day = [now.getFullYear(), now.getMonth() + 1, now.getDate()]
+/** Writes every backed-up record, message and file to one file and opens the share sheet. */
+export function shareBackup(options: TaskOptions): Promise<void> {
+  const now = new Date();
+  const localDate = [now.getFullYear(), now.getMonth() + 1, now.getDate()]
     .map((part) => String(part).padStart(2, '0'))
     .join('-');
   return shareFile({
-    name: `consort-backup-${day}.jsonl`,
+    name: `consort-backup-${localDate}.jsonl`,
     mediaType: 'application/octet-stream',
-    content: lines(work, now),
+    content: serializeBackup(options, now),
   });
 }

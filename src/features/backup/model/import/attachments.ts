@@ -1,38 +1,45 @@
 import type { Attachment } from '@consort/engine/transcript';
 
-import { decodeText, keepFile, mediaTypeOf } from '@/services/files';
+import { decodeText, detectMediaType, keepFile } from '@/services/files';
 
+import { readAllBytes, type ByteSource } from './byte-source';
 import type { FileBlock } from './conversation';
-import { assetIdOf } from './export-files';
-import { bytesOf, type Source } from './source';
+import { parseAssetId, type AssetIndex } from './export-files';
 
-const ASSET_LIMIT = 25 * 1024 ** 2;
-const UNKNOWN_TYPE = 'application/octet-stream';
-const NOT_TEXT = /\.(pdf|docx?|pptx?|xlsx?|od[tsp]|rtf|epub)$/i;
+const MAX_ASSET_BYTES = 25 * 1024 ** 2;
+const UNKNOWN_MEDIA_TYPE = 'application/octet-stream';
+const BINARY_DOCUMENT_EXTENSION = /\.(pdf|docx?|pptx?|xlsx?|od[tsp]|rtf|epub)$/i;
 
-async function kept(bytes: Uint8Array, name: string, mediaType: string): Promise<Attachment> {
+async function saveAttachment(
+  bytes: Uint8Array,
+  name: string,
+  mediaType: string,
+): Promise<Attachment> {
   return { fileId: await keepFile(bytes), name, mediaType, size: bytes.length };
 }
 
-/** Keeps a file's bytes where the export has them. Otherwise its name stays, marked unavailable. */
-export async function attachmentOf(
-  file: FileBlock,
-  assets: Map<string, Source>,
-): Promise<Attachment> {
-  const asset = assets.get(assetIdOf(file.assetId ?? '') ?? '');
+/** Returns null if `asset` is missing, corrupt or larger than `MAX_ASSET_BYTES`. */
+async function readAsset(asset: ByteSource | undefined): Promise<Uint8Array | null> {
+  if (!asset || asset.size > MAX_ASSET_BYTES) return null;
+  return readAllBytes(asset).catch(() => null);
+}
+
+/** Saves the content of `file`. If the export has none, the attachment has a null `fileId`. */
+export async function importAttachment(file: FileBlock, assets: AssetIndex): Promise<Attachment> {
+  const asset = assets.get(parseAssetId(file.assetId ?? '') ?? '');
   const name = file.name || asset?.name || file.assetId || 'text.txt';
-  if (file.text) {
-    const textName = NOT_TEXT.test(name) ? `${name}.txt` : name;
-    return kept(new TextEncoder().encode(file.text), textName, 'text/plain');
+  if (file.extractedText) {
+    const textFileName = BINARY_DOCUMENT_EXTENSION.test(name) ? `${name}.txt` : name;
+    return saveAttachment(new TextEncoder().encode(file.extractedText), textFileName, 'text/plain');
   }
 
-  const bytes = asset && asset.size <= ASSET_LIMIT && (await bytesOf(asset).catch(() => null));
-  if (!bytes) {
-    return { fileId: null, name, mediaType: file.mediaType ?? UNKNOWN_TYPE, size: file.size ?? 0 };
-  }
-  const sniffed = mediaTypeOf(bytes);
-  const isText = sniffed !== 'application/pdf' && decodeText(bytes) !== null;
-  const mediaType = isText ? 'text/plain' : (sniffed ?? file.mediaType ?? UNKNOWN_TYPE);
+  const declaredType = file.mediaType ?? UNKNOWN_MEDIA_TYPE;
+  const bytes = await readAsset(asset);
+  if (!bytes) return { fileId: null, name, mediaType: declaredType, size: file.size ?? 0 };
+  const detectedType = detectMediaType(bytes);
+  // An uncompressed PDF is also valid UTF-8.
+  const isText = detectedType !== 'application/pdf' && decodeText(bytes) !== null;
+  const mediaType = isText ? 'text/plain' : (detectedType ?? declaredType);
   const extension = isText ? 'txt' : (/\/(\w+)$/.exec(mediaType)?.[1] ?? 'dat');
-  return kept(bytes, name.replace(/\.dat$/, `.${extension}`), mediaType);
+  return saveAttachment(bytes, name.replace(/\.dat$/, `.${extension}`), mediaType);
 }

@@ -1,128 +1,126 @@
-import { jsonObjectSchema, type Json } from '@consort/engine/core';
+import { jsonObjectSchema } from '@consort/engine/core';
 import { z } from 'zod/v4';
 
 import { parseRecord } from '@/services/storage';
 
-import { citationsSchema, withLinks } from './citations';
+import { citationMetadataSchema, replaceCitations } from './citations';
 import {
+  createTextBlocks,
   joinParagraphs,
-  optional,
-  optionalText,
-  optionalTime,
-  textBlock,
   type Block,
   type Conversation,
   type FileBlock,
 } from './conversation';
+import { lenientNumber, lenientString, lenientTimestamp, makeLenient } from './lenient-schemas';
 
 const partSchema = z.object({
-  content_type: optionalText,
-  text: optionalText,
-  asset_pointer: optionalText,
-  size_bytes: optional(z.number()),
+  content_type: lenientString,
+  text: lenientString,
+  asset_pointer: lenientString,
+  size_bytes: lenientNumber,
 });
 
 const contentSchema = z.object({
-  content_type: optionalText,
-  parts: optional(z.array(z.union([z.string(), partSchema]).catch(''))),
-  text: optionalText,
-  result: optionalText,
-  content: optionalText,
-  thoughts: optional(z.array(z.object({ summary: optionalText, content: optionalText }))),
+  content_type: lenientString,
+  parts: makeLenient(z.array(z.union([z.string(), partSchema]).catch(''))),
+  text: lenientString,
+  result: lenientString,
+  content: lenientString,
+  thoughts: makeLenient(z.array(z.object({ summary: lenientString, content: lenientString }))),
 });
 
 const attachmentSchema = z.object({
-  id: optionalText,
-  name: optionalText,
-  mime_type: optionalText,
-  size: optional(z.number()),
+  id: lenientString,
+  name: lenientString,
+  mime_type: lenientString,
+  size: lenientNumber,
 });
 
 const messageSchema = z.object({
-  author: optional(z.object({ role: optionalText, name: optionalText })),
-  recipient: optionalText,
-  create_time: optionalTime,
-  content: optional(contentSchema),
-  metadata: optional(
-    citationsSchema.extend({
-      is_visually_hidden_from_conversation: optional(z.unknown()),
-      model_slug: optionalText,
-      attachments: optional(z.array(attachmentSchema)),
+  author: makeLenient(z.object({ role: lenientString, name: lenientString })),
+  recipient: lenientString,
+  create_time: lenientTimestamp,
+  content: makeLenient(contentSchema),
+  metadata: makeLenient(
+    citationMetadataSchema.extend({
+      is_visually_hidden_from_conversation: z.unknown().optional(),
+      model_slug: lenientString,
+      attachments: makeLenient(z.array(attachmentSchema)),
     }),
   ),
 });
 
+const nodeSchema = z.object({ parent: lenientString, message: messageSchema.nullish() });
+
 const conversationSchema = z.object({
-  id: optionalText,
-  conversation_id: optionalText,
-  title: optionalText,
-  create_time: optionalTime,
-  update_time: optionalTime,
-  default_model_slug: optionalText,
-  current_node: optionalText,
-  mapping: z
-    .record(
-      z.string(),
-      z.object({ parent: optionalText, message: messageSchema.nullish() }).nullable(),
-    )
-    .nullish(),
+  id: lenientString,
+  conversation_id: lenientString,
+  title: lenientString,
+  create_time: lenientTimestamp,
+  update_time: lenientTimestamp,
+  default_model_slug: lenientString,
+  current_node: lenientString,
+  mapping: z.record(z.string(), nodeSchema.nullable()).nullish(),
 });
 
-type ExportedMessage = z.infer<typeof messageSchema>;
+type ChatGptMessage = z.infer<typeof messageSchema>;
 
-/** The user's profile and memories, which must not travel on to another provider. */
-const PRIVATE_CONTEXT = ['user_editable_context', 'model_editable_context'];
-const TOOL_OUTPUT = ['execution_output', 'tether_quote', 'tether_browsing_display'];
+/** These hold the user's profile and memories, which must not be sent to another provider. */
+const PRIVATE_CONTENT_TYPES = ['user_editable_context', 'model_editable_context'];
+const REASONING_CONTENT_TYPES = ['thoughts', 'reasoning_recap'];
+const TOOL_OUTPUT_CONTENT_TYPES = ['execution_output', 'tether_quote', 'tether_browsing_display'];
 
-function isHidden({ author, content, metadata }: ExportedMessage): boolean {
+function isHidden({ author, content, metadata }: ChatGptMessage): boolean {
   return (
     author?.role === 'system' ||
     !!metadata?.is_visually_hidden_from_conversation ||
-    PRIVATE_CONTEXT.includes(content?.content_type ?? '')
+    PRIVATE_CONTENT_TYPES.includes(content?.content_type ?? '')
   );
 }
 
-/** Undefined for content of a kind that keeps its words in no known field. */
-function wordsOf({ content = { parts: [] }, metadata }: ExportedMessage): string | undefined {
-  const { parts, thoughts, text, result } = content;
-  if (thoughts) return joinParagraphs(...thoughts.flatMap((one) => [one.summary, one.content]));
-  if (!parts) return text ?? result ?? content.content;
-  const texts = parts.map((part) =>
-    typeof part === 'string' ? withLinks(part, metadata) : part.text,
+/** Returns undefined if the content has none of the known text fields. */
+function extractText({ content, metadata }: ChatGptMessage): string | undefined {
+  if (!content) return '';
+  const { parts, thoughts } = content;
+  if (thoughts)
+    return joinParagraphs(thoughts.flatMap((thought) => [thought.summary, thought.content]));
+  if (!parts) return content.text ?? content.result ?? content.content;
+  return joinParagraphs(
+    parts.map((part) => (typeof part === 'string' ? replaceCitations(part, metadata) : part.text)),
   );
-  return joinParagraphs(...texts);
 }
 
-function filesOf({ content, metadata }: ExportedMessage): FileBlock[] {
-  const files = new Map<string | undefined, FileBlock>();
+function extractFiles({ content, metadata }: ChatGptMessage): FileBlock[] {
+  const filesById = new Map<string | undefined, FileBlock>();
   for (const part of content?.parts ?? []) {
-    // A recording's words are in its transcription, and few models take the sound.
+    // Audio is skipped: its transcription is a separate part.
     if (typeof part === 'string' || part.content_type?.includes('audio')) continue;
     const assetId = part.asset_pointer?.replace(/^.*:\/\//, '');
-    if (assetId) files.set(assetId, { type: 'file', assetId, size: part.size_bytes });
+    if (assetId) filesById.set(assetId, { type: 'file', assetId, size: part.size_bytes });
   }
   for (const { id, name, mime_type, size } of metadata?.attachments ?? []) {
-    files.set(id ?? name, { type: 'file', assetId: id, name, mediaType: mime_type, size });
+    filesById.set(id ?? name, { type: 'file', assetId: id, name, mediaType: mime_type, size });
   }
-  return [...files.values()];
+  return [...filesById.values()];
 }
 
-const inputOf = (text: string): Json => parseRecord(text, jsonObjectSchema) ?? { input: text };
-
-function blocksOf(message: ExportedMessage, text: string): Block[] {
-  const { author, recipient = 'all', content } = message;
-  const kind = content?.content_type ?? 'text';
-  if (author?.role === 'user') return textBlock('text', text);
-  if (kind === 'thoughts' || kind === 'reasoning_recap') return textBlock('reasoning', text);
-  if (author?.role === 'tool' || TOOL_OUTPUT.includes(kind)) {
-    return text ? [{ type: 'result', name: author?.name, text }] : [];
+function createBlocks(
+  { author, recipient = 'all', content }: ChatGptMessage,
+  text: string,
+): Block[] {
+  const contentType = content?.content_type ?? 'text';
+  if (author?.role === 'user') return createTextBlocks('text', text);
+  if (REASONING_CONTENT_TYPES.includes(contentType)) return createTextBlocks('reasoning', text);
+  if (author?.role === 'tool' || TOOL_OUTPUT_CONTENT_TYPES.includes(contentType)) {
+    return text ? [{ type: 'tool_result', name: author?.name, text }] : [];
   }
-  if (recipient === 'all' && kind !== 'code') return textBlock('text', text);
-  return [{ type: 'call', name: recipient === 'all' ? kind : recipient, input: inputOf(text) }];
+  if (recipient === 'all' && contentType !== 'code') return createTextBlocks('text', text);
+  const input = parseRecord(text, jsonObjectSchema) ?? { input: text };
+  return [{ type: 'tool_call', name: recipient === 'all' ? contentType : recipient, input }];
 }
 
-export function readChatGpt(item: unknown): Conversation {
-  const exported = conversationSchema.parse(item);
+export function parseChatGptConversation(json: unknown): Conversation {
+  const exported = conversationSchema.parse(json);
   const conversation: Conversation = {
     source: 'chatgpt',
     id: exported.conversation_id ?? exported.id,
@@ -130,21 +128,21 @@ export function readChatGpt(item: unknown): Conversation {
     modelLabel: exported.default_model_slug,
     createdAt: exported.create_time,
     updatedAt: exported.update_time,
-    currentId: exported.current_node,
+    currentNodeId: exported.current_node,
     nodes: [],
-    unknownParts: 0,
+    unknownPartCount: 0,
   };
   for (const [id, node] of Object.entries(exported.mapping ?? {})) {
     const message = node?.message && !isHidden(node.message) ? node.message : {};
-    const words = wordsOf(message);
-    if (words === undefined) conversation.unknownParts++;
+    const text = extractText(message);
+    if (text === undefined) conversation.unknownPartCount++;
     conversation.modelLabel = message.metadata?.model_slug ?? conversation.modelLabel;
     conversation.nodes.push({
       id,
       parentId: node?.parent,
       role: message.author?.role === 'user' ? 'user' : 'assistant',
-      time: message.create_time,
-      blocks: [...blocksOf(message, words ?? ''), ...filesOf(message)],
+      createdAt: message.create_time,
+      blocks: [...createBlocks(message, text ?? ''), ...extractFiles(message)],
     });
   }
   return conversation;

@@ -1,153 +1,156 @@
-import { isJsonObject } from '@consort/engine/core';
-
+import { getChat, removeChats, type Chat } from '@/features/chats';
 import type { PickedFile } from '@/services/files';
+import { saved } from '@/services/storage';
 
-import { HEADER } from '../backup/format';
-import { FileProblem } from '../file-problem';
-import { trackProgress, type Work } from '../work';
-import { readChatGpt } from './chatgpt';
-import { readClaude } from './claude';
-import { gather, unpack } from './export-files';
-import { jsonItems, UNUSABLE } from './json-items';
-import type { Source } from './source';
+import { FileError } from '../file-error';
+import { trackProgress, type AdvanceProgress, type TaskOptions } from '../progress';
+import type { ByteSource } from './byte-source';
 import {
-  hasNewTurns,
-  planChat,
-  storeChat,
-  type ChatStore,
-  type PlannedChat,
-} from './store-conversation';
+  findMissingShards,
+  indexAssets,
+  listExportFiles,
+  type AssetIndex,
+  type ExportFiles,
+} from './export-files';
+import { readConversations, type ParsedChat } from './read-conversations';
+import { findNewTurns, saveChat } from './save-chat';
 
-/** A list that starts with this many things that are no conversation is some other file. */
-const STRANGERS_LIMIT = 1_000;
+/** `unknownParts` counts message parts. The other fields count conversations. */
+const ZERO_COUNTS = { imported: 0, duplicate: 0, empty: 0, failed: 0, unknownParts: 0 };
 
-const noCounts = () => ({ imported: 0, alreadyHere: 0, empty: 0, failed: 0, unknownParts: 0 });
+type ImportCounts = typeof ZERO_COUNTS;
 
-type Counts = ReturnType<typeof noCounts>;
+interface RejectedFile {
+  fileName: string;
+  error: FileError;
+}
 
-export interface ImportResult extends Counts {
-  /** Nothing is imported from a file that has a problem. */
-  problems: { file: string; problem: FileProblem }[];
+export interface ImportResult {
+  counts: ImportCounts;
+  /** Nothing is imported from a rejected file. */
+  rejectedFiles: RejectedFile[];
   missingShards: string[];
-  cancelled: boolean;
+  isCancelled: boolean;
 }
 
-interface Run {
-  chats: ChatStore;
-  assets: Map<string, Source>;
+interface ImportContext {
+  assets: AssetIndex;
   signal: AbortSignal;
-  advance: (bytes: number) => Promise<void>;
+  advanceProgress: AdvanceProgress;
 }
 
-/** Both apps name their file alike, so only its content tells them apart. */
-function readerFor(item: unknown) {
-  if (!isJsonObject(item)) return undefined;
-  if ('data_files' in item) throw new FileProblem('links_only');
-  if (item.app === HEADER.app) throw new FileProblem('is_backup');
-  if ('chat_messages' in item) return readClaude;
-  return 'mapping' in item || 'current_node' in item ? readChatGpt : undefined;
+/** Removes the chats in `createdChats`, except those that the user has changed in the meantime. */
+async function rollBackChats(createdChats: Chat[]): Promise<void> {
+  removeChats(...createdChats.filter((chat) => getChat(chat.id) === chat).map(({ id }) => id));
+  await saved();
 }
 
-function tryToPlan(item: unknown, read = readChatGpt): PlannedChat | undefined {
+/** Commits one conversation at a time, and rolls them back if `file` turns out to be invalid. */
+async function importFile(
+  file: ByteSource,
+  { assets, signal, advanceProgress }: ImportContext,
+): Promise<ImportCounts> {
+  const counts = { ...ZERO_COUNTS };
+  const createdChats = [];
+  // An update of an existing chat cannot be rolled back, so it waits until the file is validated.
+  const deferredUpdates = [];
+
+  async function commitChat(chat: ParsedChat): Promise<Chat> {
+    const savedChat = await saveChat(chat, assets);
+    counts.imported++;
+    counts.unknownParts += chat.conversation.unknownPartCount;
+    return savedChat;
+  }
+
   try {
-    return item === UNUSABLE ? undefined : planChat(read(item));
-  } catch {
-    return undefined;
-  }
-}
-
-/** Each conversation of a list, or undefined for one that cannot be read. */
-async function* conversationsIn(list: Source, advance: Run['advance']) {
-  async function* chunks() {
-    for await (const chunk of list.chunks()) {
-      yield chunk;
-      await advance(chunk.length);
+    for await (const chat of readConversations(file, advanceProgress)) {
+      if (!chat) {
+        counts.failed++;
+      } else if (chat.turns.length === 0) {
+        counts.empty++;
+      } else if (!getChat(chat.id)) {
+        createdChats.push(await commitChat(chat));
+      } else if ((await findNewTurns(chat)).length > 0) {
+        deferredUpdates.push(chat);
+      } else {
+        counts.duplicate++;
+      }
+      await advanceProgress(0);
     }
-  }
-  let [count, recognised] = [0, false];
-  for await (const item of jsonItems(chunks())) {
-    const read = readerFor(item);
-    recognised ||= read !== undefined;
-    if (++count > STRANGERS_LIMIT && !recognised) break;
-    yield tryToPlan(item, read);
-  }
-  if (!recognised) throw new FileProblem(count === 0 ? 'no_chats' : 'not_export');
-}
-
-/** Commits one conversation at a time, and takes them all back if the list turns out to be bad. */
-async function importList(list: Source, { chats, assets, signal, advance }: Run): Promise<Counts> {
-  const counts = noCounts();
-  const added = [];
-  // A change to a chat that is already here cannot be taken back, so it waits for the list's end.
-  const grown = [];
-  try {
-    for await (const chat of conversationsIn(list, advance)) {
-      if (!chat) counts.failed++;
-      else if (chat.turns.length === 0) counts.empty++;
-      else if (!chats.getChat(chat.id)) {
-        await store(chat);
-        added.push(chat.id);
-      } else if (await hasNewTurns(chat)) grown.push(chat);
-      else counts.alreadyHere++;
-      await advance(0);
-    }
-    for (const chat of grown) await store(chat);
+    for (const chat of deferredUpdates) await commitChat(chat);
   } catch (error) {
     if (signal.aborted) return counts;
-    if (error instanceof FileProblem) chats.removeChats(...added);
+    if (error instanceof FileError) await rollBackChats(createdChats);
     throw error;
   }
   return counts;
-
-  async function store(chat: PlannedChat) {
-    await storeChat(chat, assets, chats);
-    counts.imported++;
-    counts.unknownParts += chat.conversation.unknownParts;
-  }
 }
 
-/** Imports ChatGPT's and Claude's exports. Cancelling keeps the chats that are already in. */
+function sumCounts(countsByFile: ImportCounts[]): ImportCounts {
+  const total = { ...ZERO_COUNTS };
+  for (const counts of countsByFile) {
+    for (const field of Object.keys(total) as (keyof ImportCounts)[]) total[field] += counts[field];
+  }
+  return total;
+}
+
+/** An export includes JSON files without conversations. Those are reported only as a last resort. */
+function selectReportedFiles(
+  rejectedFiles: RejectedFile[],
+  hasValidFile: boolean,
+  pickedFiles: PickedFile[],
+): RejectedFile[] {
+  const ignoredCodes = hasValidFile ? ['not_export', 'no_chats'] : ['not_export'];
+  const reportedFiles = rejectedFiles.filter(({ error }) => !ignoredCodes.includes(error.code));
+  if (hasValidFile || reportedFiles.length > 0) return reportedFiles;
+  const fileName = pickedFiles.map(({ name }) => name).join(', ');
+  return [{ fileName, error: new FileError('not_export') }];
+}
+
+/** Imports ChatGPT and Claude exports. Aborting keeps the chats that were already committed. */
 export async function importChats(
-  files: PickedFile[],
-  chats: ChatStore,
-  work: Work,
+  pickedFiles: PickedFile[],
+  options: TaskOptions,
 ): Promise<ImportResult> {
-  const problems: ImportResult['problems'] = [];
-  const noteProblem = (file: string) => (problem: unknown) => {
-    if (!(problem instanceof FileProblem)) throw problem;
-    problems.push({ file, problem });
-    return undefined;
+  const { signal } = options;
+  const rejectedFiles: RejectedFile[] = [];
+
+  function rejectFile(fileName: string, error: unknown): void {
+    if (!(error instanceof FileError)) throw error;
+    rejectedFiles.push({ fileName, error });
+  }
+
+  const listings: ExportFiles[] = [];
+  for (const file of pickedFiles) {
+    try {
+      listings.push(await listExportFiles(file));
+    } catch (error) {
+      rejectFile(file.name, error);
+    }
+  }
+  const allFiles = listings.flatMap((listing) => listing.allFiles);
+  const candidateFiles = listings.flatMap((listing) => listing.candidateFiles);
+  const totalBytes = candidateFiles.reduce((sum, { size }) => sum + size, 0);
+  const context = {
+    assets: await indexAssets(allFiles),
+    signal,
+    advanceProgress: trackProgress(options, totalBytes),
   };
 
-  const unpacked = await Promise.all(
-    files.map((file) => unpack(file).catch(noteProblem(file.name))),
-  );
-  const { lists, assets, missingShards } = await gather(
-    unpacked.flatMap((file) => file?.all ?? []),
-    unpacked.flatMap((file) => file?.lists ?? []),
-  );
-  const advance = trackProgress(
-    work,
-    lists.reduce((sum, { size }) => sum + size, 0),
-  );
-  const run = { chats, assets, signal: work.signal, advance };
-
-  const totals = noCounts();
-  let anyRead = false;
-  for (const list of lists) {
-    if (work.signal.aborted) break;
-    const counts = await importList(list, run).catch(noteProblem(list.name));
-    anyRead ||= counts !== undefined;
-    for (const key of Object.keys(totals) as (keyof Counts)[]) totals[key] += counts?.[key] ?? 0;
+  const countsByFile: ImportCounts[] = [];
+  for (const file of candidateFiles) {
+    try {
+      countsByFile.push(await importFile(file, context));
+    } catch (error) {
+      rejectFile(file.name, error);
+    }
+    if (signal.aborted) break;
   }
 
-  // An export has other files beside its conversations, which matter only if nothing else does.
-  const telling = problems.filter(({ problem }) => problem.reason !== 'not_export');
-  const shown = telling.filter(({ problem }) => !anyRead || problem.reason !== 'no_chats');
-  const cancelled = work.signal.aborted;
-  if (!anyRead && !cancelled && shown.length === 0) {
-    const file = files.map(({ name }) => name).join(', ');
-    shown.push({ file, problem: new FileProblem('not_export') });
-  }
-  return { ...totals, problems: shown, missingShards, cancelled };
+  return {
+    counts: sumCounts(countsByFile),
+    rejectedFiles: selectReportedFiles(rejectedFiles, countsByFile.length > 0, pickedFiles),
+    missingShards: await findMissingShards(allFiles),
+    isCancelled: signal.aborted,
+  };
 }

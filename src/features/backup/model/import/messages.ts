@@ -1,15 +1,13 @@
 import { createMessage, type Message, type Step } from '@consort/engine/transcript';
 
-import type { Block, Node } from './conversation';
+import type { MessageNode, ToolResultBlock } from './conversation';
 
-type Result = Extract<Block, { type: 'result' }>;
-
-/** These steps have no target and no call id, so they can neither be run nor sent to a model. */
-function stepsOf({ id, blocks }: Node, at: number): Step[] {
+/** Imported steps have no `targetId` or `callId`, so they are never executed or sent to a model. */
+function createSteps({ id, blocks }: MessageNode, timestamp: number): Step[] {
   const steps: Step[] = [];
-  const unanswered: { callId: string | undefined; step: Step }[] = [];
+  const pendingCalls: { callId: string | undefined; step: Step }[] = [];
 
-  function add(type: Step['type'], fields: Partial<Step>): Step {
+  function addStep(type: Step['type'], fields: Partial<Step>): Step {
     const seq = steps.length;
     const step: Step = {
       id: `${id}-${seq}`,
@@ -21,33 +19,34 @@ function stepsOf({ id, blocks }: Node, at: number): Step[] {
       input: null,
       output: null,
       status: 'ok',
-      startedAt: at,
-      endedAt: at,
+      startedAt: timestamp,
+      endedAt: timestamp,
       ...fields,
     };
     steps.push(step);
     return step;
   }
 
-  /** By id where both sides have one, and otherwise in order. */
-  function takeCallFor(result: Result): Step | undefined {
+  /** Matches by call id. If either side has none, matches the oldest call of the same tool. */
+  function takePendingCall(result: ToolResultBlock): Step | undefined {
     const call =
-      unanswered.find(({ callId }) => callId && callId === result.id) ??
-      unanswered.find(
-        ({ callId, step }) => !(callId && result.id) && step.name === (result.name ?? step.name),
+      pendingCalls.find(({ callId }) => callId && callId === result.callId) ??
+      pendingCalls.find(
+        ({ callId, step }) =>
+          (!callId || !result.callId) && (!result.name || result.name === step.name),
       );
-    if (call) unanswered.splice(unanswered.indexOf(call), 1);
+    if (call) pendingCalls.splice(pendingCalls.indexOf(call), 1);
     return call?.step;
   }
 
   for (const block of blocks) {
     if (block.type === 'reasoning') {
-      add('reasoning', { output: [{ type: 'text', text: block.text }] });
-    } else if (block.type === 'call') {
-      const step = add('tool_call', { name: block.name, input: block.input });
-      unanswered.push({ callId: block.id, step });
-    } else if (block.type === 'result') {
-      const step = takeCallFor(block) ?? add('tool_result', { name: block.name });
+      addStep('reasoning', { output: [{ type: 'text', text: block.text }] });
+    } else if (block.type === 'tool_call') {
+      const step = addStep('tool_call', { name: block.name, input: block.input });
+      pendingCalls.push({ callId: block.callId, step });
+    } else if (block.type === 'tool_result') {
+      const step = takePendingCall(block) ?? addStep('tool_result', { name: block.name });
       step.output = [{ type: 'text', text: block.text }];
       if (block.isError) Object.assign(step, { status: 'failed', failure: 'error' });
     }
@@ -55,8 +54,8 @@ function stepsOf({ id, blocks }: Node, at: number): Step[] {
   return steps;
 }
 
-export function messageOf(
-  turn: Node,
+export function convertToMessage(
+  turn: MessageNode,
   fields: Pick<Message, 'ownerId' | 'attachments' | 'createdAt'>,
 ): Message {
   const { id, role, blocks } = turn;
@@ -66,6 +65,9 @@ export function messageOf(
     role,
     content: blocks.flatMap((block) => (block.type === 'text' ? block.text : [])).join('\n\n'),
     status: 'done',
-    ...(role === 'assistant' && { endReason: 'answered', steps: stepsOf(turn, fields.createdAt) }),
+    ...(role === 'assistant' && {
+      endReason: 'answered',
+      steps: createSteps(turn, fields.createdAt),
+    }),
   });
 }

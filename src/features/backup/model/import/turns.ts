@@ -1,73 +1,105 @@
 import type { Line } from '@/services/storage';
 
-import type { Conversation, Node } from './conversation';
+import type { Conversation, MessageNode } from './conversation';
 
-/** Versions inside versions that are not shown. People do not get near this. */
-const NESTING_LIMIT = 30;
+/** Bounds the recursion into inactive branches of inactive branches. Deeper ones are dropped. */
+const MAX_BRANCH_DEPTH = 30;
 
-type Children = Map<string | undefined, Node[]>;
+/** Root nodes are listed under `undefined`. */
+type ChildrenByParentId = Map<string | undefined, MessageNode[]>;
 
-const byTime = (a: Node, b: Node) => (a.time ?? 0) - (b.time ?? 0);
+const compareByTime = (a: MessageNode, b: MessageNode) => (a.createdAt ?? 0) - (b.createdAt ?? 0);
 
-/** The ids from the last node that the user saw up to the first, stopping at a cycle. */
-function shownPath({ nodes, currentId }: Conversation, byId: Map<string, Node>): Set<string> {
-  const parents = new Set(nodes.map(({ parentId }) => parentId));
-  const leaves = nodes.filter(({ id }) => !parents.has(id)).sort(byTime);
+/** Returns the node ids of the active branch from leaf to root, stopping at a cycle. */
+function findActivePath(
+  { nodes, currentNodeId }: Conversation,
+  nodesById: Map<string, MessageNode>,
+): Set<string> {
+  const parentIds = new Set(nodes.map(({ parentId }) => parentId));
+  const leaves = nodes.filter(({ id }) => !parentIds.has(id)).sort(compareByTime);
   const path = new Set<string>();
-  let node = byId.get(currentId ?? '') ?? leaves.at(-1) ?? nodes.at(-1);
-  for (; node && !path.has(node.id); node = byId.get(node.parentId ?? '')) path.add(node.id);
+  let node = nodesById.get(currentNodeId ?? '') ?? leaves.at(-1) ?? nodes.at(-1);
+  while (node && !path.has(node.id)) {
+    path.add(node.id);
+    node = nodesById.get(node.parentId ?? '');
+  }
   return path;
 }
 
-/** A node's children, with those of hidden and blank ones in their place. */
-function visibleChildren(children: Children, id: string | undefined): Node[] {
-  const found = [];
-  const waiting = [id];
-  for (const parentId of waiting) {
-    for (const child of children.get(parentId) ?? []) {
-      if (child.blocks.length > 0) found.push(child);
-      else waiting.push(child.id);
-    }
-  }
-  return found.sort(byTime);
-}
-
-/**
- * A conversation's turns in the order of their links, with edits and retries as versions. The
- * nodes of one reply, such as its thoughts, calls and answer, become one turn.
- */
-export function turnsOf(conversation: Conversation): Line<Node> {
-  const byId = new Map(conversation.nodes.map((node) => [node.id, node]));
-  const path = shownPath(conversation, byId);
-  const top = [...path].at(-1);
-  const children: Children = new Map();
-  for (const node of byId.values()) {
-    // Making the path's top a root cuts the one cycle that could be reached.
-    const parentId = node.id !== top && byId.has(node.parentId ?? '') ? node.parentId : undefined;
+/** Detaching `rootId` from its parent breaks the only cycle that is reachable from a root. */
+function groupByParent(
+  nodesById: Map<string, MessageNode>,
+  rootId: string | undefined,
+): ChildrenByParentId {
+  const children: ChildrenByParentId = new Map();
+  for (const node of nodesById.values()) {
+    const isRoot = node.id === rootId || !nodesById.has(node.parentId ?? '');
+    const parentId = isRoot ? undefined : node.parentId;
     const siblings = children.get(parentId) ?? [];
     siblings.push(node);
     children.set(parentId, siblings);
   }
+  return children;
+}
 
-  function lineFrom(first: Node[], nesting: number): Line<Node> {
-    const line: Line<Node> = [];
-    for (let choices = first; ;) {
-      const node = choices.find(({ id }) => path.has(id)) ?? choices.at(-1);
-      if (!node) return line;
-      const previous = line.at(-1)?.item;
-      if (choices.length === 1 && node.role === 'assistant' && previous?.role === 'assistant') {
-        previous.blocks.push(...node.blocks);
-      } else {
-        const at = choices.indexOf(node);
-        const [earlier, later] = [choices.slice(0, at), choices.slice(at + 1)].map((others) =>
-          others.length > 0 && nesting < NESTING_LIMIT
-            ? others.map((other) => lineFrom([other], nesting + 1))
-            : undefined,
-        );
-        line.push({ item: { ...node, blocks: [...node.blocks] }, earlier, later });
-      }
-      choices = node.id === conversation.currentId ? [] : visibleChildren(children, node.id);
+/** Returns the children of `parentId`, replacing each hidden or blank node with its own children. */
+function findVisibleChildren(
+  children: ChildrenByParentId,
+  parentId: string | undefined,
+): MessageNode[] {
+  const visibleNodes = [];
+  const queue = [parentId];
+  for (const id of queue) {
+    for (const child of children.get(id) ?? []) {
+      if (child.blocks.length > 0) visibleNodes.push(child);
+      else queue.push(child.id);
     }
   }
-  return lineFrom(visibleChildren(children, undefined), 0);
+  return visibleNodes.sort(compareByTime);
+}
+
+/**
+ * Orders the nodes of `conversation` by their parent links. Edits and retries become versions.
+ * Consecutive assistant nodes, such as reasoning, tool calls and the answer, merge into one turn.
+ */
+export function buildTurns(conversation: Conversation): Line<MessageNode> {
+  const nodesById = new Map(conversation.nodes.map((node) => [node.id, node]));
+  const activePath = findActivePath(conversation, nodesById);
+  const children = groupByParent(nodesById, [...activePath].at(-1));
+
+  function buildVersions(
+    firstNodes: MessageNode[],
+    depth: number,
+  ): Line<MessageNode>[] | undefined {
+    if (firstNodes.length === 0 || depth > MAX_BRANCH_DEPTH) return undefined;
+    return firstNodes.map((node) => buildBranch([node], depth));
+  }
+
+  function buildBranch(firstSiblings: MessageNode[], depth: number): Line<MessageNode> {
+    const turns: Line<MessageNode> = [];
+    let siblings = firstSiblings;
+    while (true) {
+      const node = siblings.find(({ id }) => activePath.has(id)) ?? siblings.at(-1);
+      if (!node) return turns;
+      const previousTurn = turns.at(-1)?.item;
+      if (
+        siblings.length === 1 &&
+        node.role === 'assistant' &&
+        previousTurn?.role === 'assistant'
+      ) {
+        previousTurn.blocks.push(...node.blocks);
+      } else {
+        const index = siblings.indexOf(node);
+        turns.push({
+          item: { ...node, blocks: [...node.blocks] },
+          earlier: buildVersions(siblings.slice(0, index), depth + 1),
+          later: buildVersions(siblings.slice(index + 1), depth + 1),
+        });
+      }
+      if (node.id === conversation.currentNodeId) return turns;
+      siblings = findVisibleChildren(children, node.id);
+    }
+  }
+
+  return buildBranch(findVisibleChildren(children, undefined), 0);
 }

@@ -1,124 +1,65 @@
+import { buf as updateCrc32 } from 'crc-32';
 import { Inflate } from 'fflate';
 
 import { chunksOf, type PickedFile } from '@/services/files';
 
-import { FileProblem } from '../file-problem';
-import type { Source } from './source';
+import { FileError } from '../file-error';
+import type { ByteSource } from './byte-source';
+import { locateEntryData, readZipDirectory, type ZipEntry } from './zip-directory';
 
-// A zip is read from the directory at its end. A reader that starts at the front has to guess where
-// each entry ends, and is misled by the documents in an export that are zips themselves.
+const METHOD_STORED = 0;
+const METHOD_DEFLATE = 8;
+/** Deflate expands by a factor of at most 1,032, so this bounds the output of one step. */
+const INFLATE_INPUT_BYTES = 16 * 1024;
 
-const SIGNATURES = { end: 0x06054b50, zip64Locator: 0x07064b50, entry: 0x02014b50 };
-/** The end record, its longest comment, and the Zip64 locator before it. */
-const TAIL_BYTES = 22 + 0xffff + 20;
-const DIRECTORY_LIMIT = 64 * 1024 ** 2;
-const SEE_ZIP64 = 0xffffffff;
-const [STORED, DEFLATED] = [0, 8];
-/** Deflate expands at most a thousandfold, so this bounds what one step takes of memory. */
-const INFLATE_STEP = 32 * 1024;
+async function* inflateChunks(compressedChunks: AsyncIterable<Uint8Array>) {
+  const outputChunks: Uint8Array[] = [];
+  const inflater = new Inflate((chunk) => outputChunks.push(chunk));
 
-interface ZipEntry {
-  method: number;
-  encrypted: boolean;
-  size: number;
-  packedSize: number;
-  offset: number;
-}
-
-async function readFields(file: PickedFile, offset: number, length: number) {
-  const bytes = await file.read(offset, length);
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  const u32 = (at: number) => view.getUint32(at, true);
-  return {
-    bytes,
-    u16: (at: number) => view.getUint16(at, true),
-    u32,
-    u64: (at: number) => u32(at) + u32(at + 4) * 2 ** 32,
-  };
-}
-
-type Fields = Awaited<ReturnType<typeof readFields>>;
-
-async function readDirectory(file: PickedFile): Promise<Fields> {
-  const length = Math.min(file.size, TAIL_BYTES);
-  const tail = await readFields(file, file.size - length, length);
-  let end = length - 22;
-  while (end >= 0 && tail.u32(end) !== SIGNATURES.end) end--;
-  if (end < 0) throw new FileProblem('cut');
-
-  let [size, offset] = [tail.u32(end + 12), tail.u32(end + 16)];
-  if (end >= 20 && tail.u32(end - 20) === SIGNATURES.zip64Locator) {
-    const wide = await readFields(file, tail.u64(end - 12), 56);
-    [size, offset] = [wide.u64(40), wide.u64(48)];
-  }
-  if (size > DIRECTORY_LIMIT) throw new FileProblem('damaged');
-  return readFields(file, offset, size);
-}
-
-function entryAt({ u16, u32, u64 }: Fields, at: number): ZipEntry {
-  if (u32(at) !== SIGNATURES.entry) throw new FileProblem('damaged');
-  let extra = at + 46 + u16(at + 28);
-  const extraEnd = extra + u16(at + 30);
-  while (extra < extraEnd && u16(extra) !== 1) extra += 4 + u16(extra + 2);
-  // The Zip64 field holds, in this order, those of the three that did not fit.
-  let wideFields = 0;
-  const read = (field: number) =>
-    u32(at + field) === SEE_ZIP64 ? u64(extra + 4 + 8 * wideFields++) : u32(at + field);
-  const [size, packedSize, offset] = [read(24), read(20), read(42)];
-  return { method: u16(at + 10), encrypted: (u16(at + 8) & 1) === 1, size, packedSize, offset };
-}
-
-async function* inflate(packed: AsyncIterable<Uint8Array>) {
-  const output: Uint8Array[] = [];
-  const inflater = new Inflate((chunk) => output.push(chunk));
-  const push = (bytes: Uint8Array, isLast: boolean) => {
+  function inflateBytes(bytes: Uint8Array, isFinal: boolean): Uint8Array[] {
     try {
-      inflater.push(bytes, isLast);
+      inflater.push(bytes, isFinal);
     } catch {
-      throw new FileProblem('damaged');
+      throw new FileError('corrupt');
     }
-    return output.splice(0);
-  };
-  for await (const chunk of packed) {
-    for (let at = 0; at < chunk.length; at += INFLATE_STEP) {
-      yield* push(chunk.subarray(at, at + INFLATE_STEP), false);
+    return outputChunks.splice(0);
+  }
+
+  for await (const chunk of compressedChunks) {
+    for (let offset = 0; offset < chunk.length; offset += INFLATE_INPUT_BYTES) {
+      yield* inflateBytes(chunk.subarray(offset, offset + INFLATE_INPUT_BYTES), false);
     }
   }
-  yield* push(new Uint8Array(), true);
+  yield* inflateBytes(new Uint8Array(), true);
 }
 
-async function* contentOf(file: PickedFile, entry: ZipEntry) {
-  const { method, encrypted, size, packedSize, offset } = entry;
-  if (encrypted || (method !== STORED && method !== DEFLATED)) throw new FileProblem('locked_zip');
-  if (offset + 30 + packedSize > file.size) throw new FileProblem('damaged');
-  const header = await readFields(file, offset, 30);
-  const start = offset + 30 + header.u16(26) + header.u16(28);
-  const packed = chunksOf(file, start, start + packedSize);
-  let length = 0;
-  for await (const chunk of method === STORED ? packed : inflate(packed)) {
-    length += chunk.length;
-    if (length > size) break;
+/** Yields the content of `entry`, and throws at the end unless its size and checksum match. */
+async function* readEntry(file: PickedFile, entry: ZipEntry) {
+  const { compressionMethod, isEncrypted, size, crc32 } = entry;
+  if (isEncrypted || ![METHOD_STORED, METHOD_DEFLATE].includes(compressionMethod)) {
+    throw new FileError('unsupported_zip');
+  }
+  const { start, end } = await locateEntryData(file, entry);
+  const rawChunks = chunksOf(file, start, end);
+  const chunks = compressionMethod === METHOD_STORED ? rawChunks : inflateChunks(rawChunks);
+  let byteCount = 0;
+  let checksum = 0;
+  for await (const chunk of chunks) {
+    byteCount += chunk.length;
+    if (byteCount > size) break;
+    checksum = updateCrc32(chunk, checksum);
     if (chunk.length > 0) yield chunk;
   }
-  if (length !== size) throw new FileProblem('damaged');
+  if (byteCount !== size || checksum >>> 0 !== crc32) throw new FileError('corrupt');
 }
 
-/** The files in a zip. None is read until its chunks are asked for. */
-export async function listZip(file: PickedFile): Promise<Source[]> {
-  const sources = [];
-  const decoder = new TextDecoder();
-  try {
-    const directory = await readDirectory(file);
-    const { bytes, u16 } = directory;
-    for (let at = 0; at < bytes.length; at += 46 + u16(at + 28) + u16(at + 30) + u16(at + 32)) {
-      const entry = entryAt(directory, at);
-      const path = decoder.decode(bytes.subarray(at + 46, at + 46 + u16(at + 28)));
-      const name = path.split(/[/\\]/).at(-1) ?? '';
-      sources.push({ name, size: entry.size, chunks: () => contentOf(file, entry) });
-    }
-  } catch (error) {
-    throw error instanceof RangeError ? new FileProblem('damaged') : error;
-  }
-  // Folders have no name, and macOS adds a `._` twin of every file.
+/** Lists the files in a zip without reading their content. */
+export async function listZipFiles(file: PickedFile): Promise<ByteSource[]> {
+  const sources = (await readZipDirectory(file)).map((entry) => ({
+    name: entry.path.split(/[/\\]/).at(-1) ?? '',
+    size: entry.size,
+    readChunks: () => readEntry(file, entry),
+  }));
+  // Directory entries have an empty base name, and macOS adds an AppleDouble file for each file.
   return sources.filter(({ name }) => name !== '' && !name.startsWith('._'));
 }
