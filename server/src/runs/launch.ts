@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 
-import { DBOS, type DBOSConfig } from '@dbos-inc/dbos-sdk';
+import { DBOS } from '@dbos-inc/dbos-sdk';
 
 import type { Models } from '../models';
 import { repeat } from '../repeat';
 import type { Services } from '../services';
+import { launchDbos } from './dbos';
 import { createDispatcher } from './dispatch';
 import { endRun } from './end-run';
 import { followRun } from './follow';
@@ -20,27 +21,6 @@ const BEAT_MS = 1000;
 const SWEEP_MS = 15_000;
 /** How long a stopping server lets the calls under way finish, so that their outcome is known. */
 const DRAIN_MS = 3000;
-
-function dbosConfig({ id, settings, log }: Replica): DBOSConfig {
-  return {
-    name: 'consort',
-    systemDatabaseUrl: settings.databaseUrl,
-    executorID: id,
-    // Left to DBOS this is a hash of the code, and an upgrade would strand the runs under way.
-    applicationVersion: '1',
-    // Without it, a replica that freezes inside a transaction blocks the takeover of its runs.
-    systemDatabaseIdleTransactionTimeoutMs: 3000,
-    useListenNotify: false,
-    // What DBOS warns of is routine here: a takeover, a cancel, or an outage that is logged once.
-    logger: {
-      debug: () => {},
-      info: (entry) => log.debug(String(entry)),
-      warn: (entry) => log.debug(String(entry)),
-      error: (err) =>
-        log.error({ err: typeof err === 'string' ? new Error(err) : err }, 'DBOS failed'),
-    },
-  };
-}
 
 export async function launchRunner(
   services: Services,
@@ -78,8 +58,7 @@ export async function launchRunner(
   const worker = createWorker(replica, runner, onSuccess);
   const dispatch = createDispatcher(replica, worker);
 
-  DBOS.setConfig(dbosConfig(replica));
-  await DBOS.launch();
+  await launchDbos(replica);
   const timers = [
     repeat(BEAT_MS, () => beat(replica, worker.writers()), log),
     repeat(BEAT_MS, createReaper(replica, worker), log),
