@@ -1,9 +1,5 @@
 import type { AgentCard, SendMessageRequest } from '@a2a-js/sdk';
-import {
-  A2AError,
-  PushNotificationNotSupportedError,
-  UnsupportedOperationError,
-} from '@a2a-js/sdk/errors';
+import { PushNotificationNotSupportedError, UnsupportedOperationError } from '@a2a-js/sdk/errors';
 import type { A2ARequestHandler } from '@a2a-js/sdk/server';
 
 /** The part of A2A that differs between a hosted agent and a relayed one. */
@@ -22,25 +18,26 @@ function withoutPush(request: SendMessageRequest): SendMessageRequest {
 }
 
 /**
- * The SDK would answer any error with its own words and HTTP 200. `onFailure` gets those that are
- * not A2A's, such as a lost database, so that they can be answered as on every other route.
+ * The SDK converts every error into an HTTP 200 response that quotes its message. `onError` gets
+ * each error of `service` first, so that a database outage can be answered with 503.
  */
-export function requestHandler(
+export function createRequestHandler(
   card: AgentCard,
   service: AgentService,
-  onFailure: (error: unknown) => void,
+  onError: (error: unknown) => void,
 ): A2ARequestHandler {
-  function report(error: unknown): never {
-    if (!(error instanceof A2AError)) onFailure(error);
+  function reportError(error: unknown): never {
+    onError(error);
     throw error;
   }
   return {
     getAgentCard: () => Promise.resolve(card),
-    sendMessage: (request, call) => service.sendMessage(withoutPush(request), call).catch(report),
+    sendMessage: (request, call) =>
+      service.sendMessage(withoutPush(request), call).catch(reportError),
     sendMessageStream: (request, call) => service.sendMessageStream(withoutPush(request), call),
-    getTask: (request, call) => service.getTask(request, call).catch(report),
-    listTasks: (request, call) => service.listTasks(request, call).catch(report),
-    cancelTask: (request, call) => service.cancelTask(request, call).catch(report),
+    getTask: (request, call) => service.getTask(request, call).catch(reportError),
+    listTasks: (request, call) => service.listTasks(request, call).catch(reportError),
+    cancelTask: (request, call) => service.cancelTask(request, call).catch(reportError),
     resubscribe: (request, call) => service.resubscribe(request, call),
     getAuthenticatedExtendedAgentCard: () =>
       Promise.reject(new UnsupportedOperationError('The agent has no extended card.')),

@@ -30,11 +30,11 @@ async function* streamTask(
   });
   yield { payload: { $case: 'task', value: taskOf(task) } };
   let spokeAt = Date.now();
-  for await (const news of runner.follow(task.id, signal)) {
-    const { run, events } = news;
+  for await (const runUpdate of runner.follow(task.id, signal)) {
+    const { run, events } = runUpdate;
     if (events.length > 0) {
       spokeAt = Date.now();
-      yield update(progressOf(news));
+      yield update(progressOf(runUpdate));
     }
     for (const artifact of artifactsOf(run)) {
       const value = { ...place, artifact, append: false, lastChunk: true };

@@ -1,20 +1,30 @@
 import type { AgentCard } from '@a2a-js/sdk';
 import { LegacyJsonRpcTransportHandler } from '@a2a-js/sdk/compat/v0_3/server';
-import { A2A_ERROR_CODE, A2AError, ContentTypeNotSupportedError } from '@a2a-js/sdk/errors';
+import {
+  A2A_ERROR_CODE,
+  A2AError,
+  ContentTypeNotSupportedError,
+  RequestMalformedError,
+} from '@a2a-js/sdk/errors';
 import { JsonRpcTransportHandler, ServerCallContext, validateVersion } from '@a2a-js/sdk/server';
 import { Fault } from '@consort/engine/core';
 import { untilAborted } from '@consort/engine/net';
 import { streamSSE } from 'hono/streaming';
 import { z } from 'zod/v4';
 
+import { isRefusedValue } from '../database';
 import type { RequestContext } from '../http';
 import { LEGACY_VERSION } from './card';
-import { requestHandler, type AgentService } from './handler';
+import { createRequestHandler, type AgentService } from './handler';
 
 const envelopeSchema = z.looseObject({
   jsonrpc: z.literal('2.0'),
   id: z.union([z.string(), z.int()]).nullable().default(null),
   method: z.string().min(1),
+});
+
+const internalErrorSchema = z.object({
+  error: z.object({ code: z.literal(A2A_ERROR_CODE.INTERNAL_ERROR) }),
 });
 
 const JSON_TYPE = /^application\/(a2a\+)?json\b/i;
@@ -29,7 +39,7 @@ function sendStream(
   c: RequestContext,
   first: unknown,
   rest: AsyncGenerator<unknown, void>,
-  refusalOf: (error: unknown) => object,
+  createErrorResponse: (error: unknown) => object,
 ): Response {
   // Without this, nginx holds the events back.
   c.header('x-accel-buffering', 'no');
@@ -42,37 +52,39 @@ function sendStream(
       for await (const response of rest) await send(response);
     } catch (error) {
       const shown = error instanceof A2AError ? error : new A2AError('The stream broke off.');
-      await send(refusalOf(shown)).catch(() => undefined);
+      await send(createErrorResponse(shown)).catch(() => undefined);
     } finally {
       await rest.return();
     }
   });
 }
 
-/** Answers one JSON-RPC request of A2A 1.0 or 0.3, with JSON or with a stream of events. */
-export async function answerJsonRpc(
+function rejectBody(c: RequestContext, code: number, message: string): Response {
+  return c.json({ jsonrpc: '2.0', id: null, error: { code, message } });
+}
+
+/** Handles one JSON-RPC request of A2A 1.0 or 0.3, with a JSON or event-stream response. */
+export async function handleJsonRpc(
   c: RequestContext,
   { version, card, service }: Call,
 ): Promise<Response> {
-  const unread = (code: number, message: string) =>
-    c.json({ jsonrpc: '2.0', id: null, error: { code, message } });
   const body: unknown = await c.req.json().catch(() => undefined);
-  if (body === undefined) return unread(A2A_ERROR_CODE.PARSE_ERROR, 'The body is not JSON.');
+  if (body === undefined) return rejectBody(c, A2A_ERROR_CODE.PARSE_ERROR, 'The body is not JSON.');
   const { data: request } = envelopeSchema.safeParse(body);
   if (!request)
-    return unread(A2A_ERROR_CODE.INVALID_REQUEST, 'The body is not a JSON-RPC 2.0 request.');
+    return rejectBody(c, A2A_ERROR_CODE.INVALID_REQUEST, 'The body is not a JSON-RPC 2.0 request.');
 
-  const legacy = version === LEGACY_VERSION;
-  const refusalOf = (error: unknown) => ({
+  const isLegacy = version === LEGACY_VERSION;
+  const createErrorResponse = (error: unknown) => ({
     jsonrpc: '2.0',
     id: request.id,
-    error: legacy
+    error: isLegacy
       ? LegacyJsonRpcTransportHandler.mapToLegacyJSONRPCError(error)
       : JsonRpcTransportHandler.mapToJSONRPCError(error),
   });
-  const failures: unknown[] = [];
-  const handler = requestHandler(card, service, (error) => failures.push(error));
-  const transport = legacy
+  const serviceErrors: unknown[] = [];
+  const handler = createRequestHandler(card, service, (error) => serviceErrors.push(error));
+  const transport = isLegacy
     ? new LegacyJsonRpcTransportHandler(handler)
     : new JsonRpcTransportHandler(handler);
   try {
@@ -83,14 +95,20 @@ export async function answerJsonRpc(
       request,
       new ServerCallContext({ requestedVersion: version }),
     );
-    if (failures.length > 0) throw failures[0];
+    if (serviceErrors.length > 0) throw serviceErrors[0];
+    // An internal error that `service` did not throw is the SDK failing to decode `params`.
+    if (internalErrorSchema.safeParse(result).success)
+      throw new RequestMalformedError(`params is not valid for ${request.method}.`);
     if ('jsonrpc' in result) return Response.json(result);
-    // A stream that is refused before its first event is answered like any other call.
+    // An error before the first event gets a JSON response instead of a stream.
     const first = await result.next();
-    if (first.done) throw new Fault('dropped', 'The agent ended its stream without a word.');
-    return sendStream(c, first.value, result, refusalOf);
-  } catch (error) {
-    if (error instanceof A2AError) return Response.json(refusalOf(error));
+    if (first.done) throw new Fault('dropped', 'The agent closed its stream before any event.');
+    return sendStream(c, first.value, result, createErrorResponse);
+  } catch (thrown) {
+    const error = isRefusedValue(thrown)
+      ? new RequestMalformedError('A value in params is out of range or has a NUL character.')
+      : thrown;
+    if (error instanceof A2AError) return Response.json(createErrorResponse(error));
     throw error;
   }
 }

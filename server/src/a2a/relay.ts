@@ -50,20 +50,26 @@ export function relayService(
     }
   }
 
-  /** The agent's own errors go back as they came. After any other, it may have got the request. */
-  async function passOn(thrown: unknown): Promise<never> {
+  /**
+   * Rethrows an A2A error with its code, but not its free-form `data`, which could quote the token.
+   * Any other error becomes `dropped`, because the agent may have received the request.
+   */
+  async function rethrowError(thrown: unknown): Promise<never> {
     const error =
       thrown instanceof Error && thrown.cause instanceof A2AError ? thrown.cause : thrown;
     if (error instanceof A2AError)
-      throw Object.assign(error, { message: redact(error.message, [agent.token]) });
-    const words = await noteFailure(error);
+      throw Object.assign(error, {
+        message: redact(error.message, [agent.token]),
+        data: undefined,
+      });
+    const message = await noteFailure(error);
     throw faultRecordOf(error).code === 'unauthorized'
-      ? neverSent(words)
-      : new Fault('dropped', words);
+      ? neverSent(message)
+      : new Fault('dropped', message);
   }
 
   async function ask<Answer>(call: (client: Client) => Promise<Answer>): Promise<Answer> {
-    const answer = await call(await open()).catch(passOn);
+    const answer = await call(await open()).catch(rethrowError);
     await agents.reportContact(agent.id);
     return answer;
   }
@@ -75,7 +81,7 @@ export function relayService(
       yield* call(client);
       await agents.reportContact(agent.id);
     } catch (error) {
-      await passOn(error);
+      await rethrowError(error);
     } finally {
       markIdle();
     }

@@ -6,7 +6,7 @@ import type { Runner } from '../runs';
 import type { Services } from '../services';
 import { cardOf, LEGACY_VERSION } from './card';
 import { hostedService } from './hosted';
-import { answerJsonRpc } from './json-rpc';
+import { handleJsonRpc } from './json-rpc';
 import { DEPTH_HEADER, relayService } from './relay';
 
 /** A client that names no version speaks 0.3. A patch number does not count. */
@@ -30,7 +30,7 @@ export function a2aRoutes({ db, agents, publicUrl }: Services, runner: Runner): 
     const agent = await agents.get(c.req.param('id'));
     const { signal } = c.req.raw;
     const depth = Number(c.req.header(DEPTH_HEADER)) || 0;
-    return answerJsonRpc(c, {
+    return handleJsonRpc(c, {
       version: versionOf(c),
       card: AgentCard.fromJSON(cardOf(agent, urlOf(agent.id), A2A_PROTOCOL_VERSION)),
       service:

@@ -3,7 +3,7 @@ import type { RunStatus } from '@consort/engine/jobs';
 import { eventsToMetadata } from '@consort/engine/participants';
 import { isCall } from '@consort/engine/transcript';
 
-import type { Run, RunNews, RunProgress } from '../runs';
+import type { Run, RunUpdate, RunProgress } from '../runs';
 
 export const STATE_OF: Record<RunStatus, TaskState> = {
   queued: TaskState.TASK_STATE_SUBMITTED,
@@ -37,7 +37,7 @@ export function statusOf(run: RunProgress): TaskStatus {
 }
 
 /** Any client can show the text. Consort's own draws the agent's steps from the metadata. */
-export function progressOf({ run, events: numbered }: RunNews): TaskStatus {
+export function progressOf({ run, events: numbered }: RunUpdate): TaskStatus {
   const events = numbered.map(({ event }) => event);
   const tools = events.flatMap((event) =>
     event.type === 'step-start' && isCall(event.step) ? (event.step.name ?? []) : [],

@@ -1,5 +1,5 @@
 import type { Replica } from './replica';
-import { readNews, type RunNews } from './store';
+import { readRunUpdate, type RunUpdate } from './store';
 import { throughOutage } from './through-outage';
 
 /** How often to look for what another replica stored. This one's own changes are told at once. */
@@ -10,7 +10,7 @@ export async function* followRun(
   { db, changes }: Replica,
   id: string,
   signal: AbortSignal,
-): AsyncGenerator<RunNews, void> {
+): AsyncGenerator<RunUpdate, void> {
   let wake = () => {};
   const notice = () => wake();
   const poll = setInterval(notice, POLL_MS);
@@ -18,11 +18,11 @@ export async function* followRun(
   try {
     for (let after = 0; !signal.aborted;) {
       const woken = new Promise<void>((resolve) => (wake = resolve));
-      const news = await throughOutage(() => readNews(db, id, after), signal);
-      if (!news) return;
-      yield news;
-      if (news.run.endedAt !== null) return;
-      after = news.events.at(-1)?.seq ?? after;
+      const update = await throughOutage(() => readRunUpdate(db, id, after), signal);
+      if (!update) return;
+      yield update;
+      if (update.run.endedAt !== null) return;
+      after = update.events.at(-1)?.seq ?? after;
       await woken;
     }
   } finally {

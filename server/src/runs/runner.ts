@@ -1,4 +1,4 @@
-import type { RunNews } from './store';
+import type { RunUpdate } from './store';
 import type { NewRun } from './tables';
 
 /** Durable runs. Every call works from any replica, wherever the run is. */
@@ -7,7 +7,7 @@ export interface Runner {
   submit(run: NewRun): Promise<void>;
   /** Starts queued runs, oldest first, while there is room. */
   dispatch(): Promise<void>;
-  follow(id: string, signal: AbortSignal): AsyncGenerator<RunNews, void>;
+  follow(id: string, signal: AbortSignal): AsyncGenerator<RunUpdate, void>;
   /** Also cancels the runs that it delegated to. A run that has ended stays as it is. */
   cancel(id: string): Promise<void>;
   remove(id: string): Promise<void>;

@@ -48,19 +48,31 @@ async function readEvents(db: Database, id: string, after: number) {
     .filter(({ seq }) => seq > after);
 }
 
-export interface RunNews {
+export interface RunUpdate {
   run: RunProgress;
   events: { seq: number; event: TranscriptEvent }[];
 }
 
-/** The run is read first, so one that has ended comes with all of its events. */
-export async function readNews(
+/** Signatures and encrypted reasoning belong to the server's provider key, so no client gets them. */
+function omitProviderState(event: TranscriptEvent): TranscriptEvent {
+  if (event.type !== 'round-end') return event;
+  const { state, ...publicEvent } = event;
+  return publicEvent;
+}
+
+/** Reads the run before its events after `afterSeq`, so an ended run comes with all of them. */
+export async function readRunUpdate(
   db: Database,
   id: string,
-  after: number,
-): Promise<RunNews | undefined> {
+  afterSeq: number,
+): Promise<RunUpdate | undefined> {
   const [run] = await db.select(PROGRESS_COLUMNS).from(runs).where(eq(runs.id, id));
-  return run && { run, events: run.lastSeq > after ? await readEvents(db, id, after) : [] };
+  if (!run) return undefined;
+  const events = run.lastSeq > afterSeq ? await readEvents(db, id, afterSeq) : [];
+  return {
+    run,
+    events: events.map(({ seq, event }) => ({ seq, event: omitProviderState(event) })),
+  };
 }
 
 export function emptyReply({ id, startedAt }: Pick<Run, 'id' | 'startedAt'>): Message {

@@ -8,10 +8,13 @@ import type { Services } from '../services';
 import { prepareJob } from '../tasks';
 import { schedules } from './tables';
 
+/** A catch-up run at start-up has to wait for its tool servers to start. */
+const LOOKUP_TIMEOUT_MS = 120_000;
+
 type Schedule = typeof schedules.$inferSelect;
 
 /** Whichever replica first moves the schedule on queues its run, in the same transaction. */
-function fire(db: Database, schedule: Schedule, work: JobWork): Promise<void> {
+function fireSchedule(db: Database, schedule: Schedule, work: JobWork): Promise<void> {
   const { jobId, name } = schedule;
   return db.transaction(async (tx) => {
     // A replica that freezes here must not keep the schedule locked.
@@ -40,11 +43,11 @@ export async function fireDueSchedules(
   const due = await db.select().from(schedules).where(lte(schedules.nextRunAt, Date.now()));
   await Promise.all(
     due.map(async (schedule) => {
-      await fire(
-        db,
-        schedule,
-        await prepareJob(services, models, { ...schedule, ...schedule.task }),
-      );
+      const request = { ...schedule, ...schedule.task };
+      const work = await prepareJob(services, models, request, {
+        lookupTimeoutMs: LOOKUP_TIMEOUT_MS,
+      });
+      await fireSchedule(db, schedule, work);
       await runner.dispatch();
     }),
   );

@@ -98,7 +98,7 @@ export function scheduleRoutes(services: Services, models: Models): Router {
     const request = c.req.valid('json');
     const problem = validateSchedule(request, Date.now());
     if (problem) throw new Fault('invalid', PROBLEMS[problem.code]);
-    requireRunnable(await prepareJob(services, models, request));
+    requireRunnable(await prepareJob(services, models, request, { allowUnavailableTargets: true }));
     return c.json(await save(db, c.req.valid('param').jobId, request), 200);
   });
   routes.openapi(deleteRoute, async (c) => {

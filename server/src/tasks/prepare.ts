@@ -1,73 +1,79 @@
 import { Fault, faultRecordOf, type FaultRecord } from '@consort/engine/core';
-import {
-  fillJob,
-  isTimeZone,
-  JOB_STEP_LIMIT,
-  validateJob,
-  type JobTarget,
-} from '@consort/engine/jobs';
+import { fillJob, isTimeZone, JOB_STEP_LIMIT, validateJob } from '@consort/engine/jobs';
 import type { TaskRequest } from '@consort/protocol';
+import { and, eq, gt, max } from 'drizzle-orm';
 
+import type { Database } from '../database';
 import type { Models } from '../models';
-import { findOutline, type JobWork } from '../runs';
+import { runs, type JobWork } from '../runs';
 import type { Services } from '../services';
+import { resolveTargets } from './resolve-targets';
 import { describeProblem } from './wording';
 
-const PROBLEMS_NAMED = 5;
+const MAX_REPORTED_PROBLEMS = 5;
+/** Below the app's 15 s request timeout, so that no run starts after the app has given up. */
+const DEFAULT_LOOKUP_TIMEOUT_MS = 10_000;
 
-/** A target that is only down is taken to accept anything, so that it is not called missing. */
-async function findTargets(services: Services, { steps }: TaskRequest['job']) {
-  const down = new Set<string>();
-  const lookups = steps.slice(0, JOB_STEP_LIMIT).map(({ targetType: kind, targetId: id }) =>
-    findOutline(services, kind, id).catch((error: unknown): JobTarget[] => {
-      if (!(error instanceof Fault)) throw error;
-      if (error.code === 'not_found') return [];
-      down.add(`${id} cannot be used now: ${error.message}`);
-      return [{ id, kind, inputSchema: {} }];
-    }),
-  );
-  return { targets: (await Promise.all(lookups)).flat(), down };
+interface PrepareOptions {
+  lookupTimeoutMs?: number;
+  /** Accepts a target that exists but is down, for a job that will not run until later. */
+  allowUnavailableTargets?: boolean;
 }
 
-/** A list that is only unavailable stops no job. A key that is refused does. */
-async function findModels(models: Models, provider: string) {
+/** Returns an empty list if the provider is unavailable, which does not block the job. */
+async function listProviderModels(models: Models, provider: string) {
   try {
-    return { listed: await models.provider(provider).listModels(), keyRefused: false };
+    return { providerModels: await models.provider(provider).listModels(), isKeyRejected: false };
   } catch (error) {
-    return { listed: [], keyRefused: faultRecordOf(error).code === 'key_rejected' };
+    return { providerModels: [], isKeyRejected: faultRecordOf(error).code === 'key_rejected' };
   }
 }
 
-/** Fills a job in and checks it against this server, at no cost. `refusal` says what is wrong. */
+/** The request's `lastSuccessAt` is stale if the app has not yet fetched a scheduled run. */
+async function getLastSuccessAt(db: Database, { jobId, lastSuccessAt }: TaskRequest) {
+  if (!jobId) return lastSuccessAt;
+  const isNewer = gt(runs.startedAt, lastSuccessAt ?? 0);
+  const [latest] = await db
+    .select({ startedAt: max(runs.startedAt) })
+    .from(runs)
+    .where(and(eq(runs.jobId, jobId), eq(runs.status, 'succeeded'), isNewer));
+  return latest?.startedAt ?? lastSuccessAt;
+}
+
+/** Fills the job's placeholders and validates it with no billed call. Problems go in `refusal`. */
 export async function prepareJob(
   services: Services,
   models: Models,
   request: TaskRequest,
+  { lookupTimeoutMs = DEFAULT_LOOKUP_TIMEOUT_MS, allowUnavailableTargets }: PrepareOptions = {},
 ): Promise<JobWork> {
   const now = Date.now();
-  const { job, inputs = {}, timeZone = 'UTC', lastSuccessAt = now } = request;
+  const { job, inputs = {}, timeZone = 'UTC' } = request;
   if (!isTimeZone(timeZone)) throw new Fault('invalid', `There is no time zone "${timeZone}".`);
-  const [{ targets, down }, { listed, keyRefused }] = await Promise.all([
-    findTargets(services, job),
-    findModels(models, job.provider),
-  ]);
+  const steps = job.steps.slice(0, JOB_STEP_LIMIT);
+  const [{ targets, unavailableReasons }, { providerModels, isKeyRejected }, lastSuccessAt = now] =
+    await Promise.all([
+      resolveTargets(services, models, steps, lookupTimeoutMs),
+      listProviderModels(models, job.provider),
+      getLastSuccessAt(services.db, request),
+    ]);
   const notes = (request.notes ?? []).map((note, index) => ({ id: `note-${index}`, ...note }));
   const values = { now, timeZone, lastSuccessAt, inputs };
   const { providers } = models;
   const problems = [
-    ...(keyRefused ? [`${job.provider} refuses the server's key.`] : []),
-    ...validateJob(job, { providers, models: listed, targets, notes, values }).map((problem) =>
-      describeProblem(problem, job),
+    ...(isKeyRejected ? [`${job.provider} refuses the server's key.`] : []),
+    ...validateJob(job, { providers, models: providerModels, targets, notes, values }).map(
+      (problem) => describeProblem(problem, job),
     ),
-    ...down,
+    ...(allowUnavailableTargets ? [] : unavailableReasons),
   ];
   const refusal: FaultRecord = {
-    code: keyRefused || !providers.includes(job.provider) ? 'key_missing' : 'invalid',
-    detail: problems.slice(0, PROBLEMS_NAMED).join(' '),
+    code: isKeyRejected || !providers.includes(job.provider) ? 'key_missing' : 'invalid',
+    detail: problems.slice(0, MAX_REPORTED_PROBLEMS).join(' '),
   };
   return {
     kind: 'job',
-    job: fillJob({ ...job, steps: job.steps.slice(0, JOB_STEP_LIMIT) }, values, targets),
+    job: fillJob({ ...job, steps }, values, targets),
     notes,
     timeZone,
     ...(problems.length > 0 && { refusal }),

@@ -20,7 +20,7 @@ import {
   findRun,
   NEWEST_FIRST,
   pageOf,
-  readNews,
+  readRunUpdate,
   runs,
   SUMMARY_COLUMNS,
   type Runner,
@@ -85,16 +85,16 @@ async function requireTask(db: Database, id: string): Promise<string> {
 }
 
 async function readTask(db: Database, id: string, after: number): Promise<Task> {
-  const news = await readNews(db, id, after);
-  if (!news || news.run.agentId) throw noSuchTask();
-  const { result, agentId, contextId, lastSeq, ...summary } = news.run;
+  const update = await readRunUpdate(db, id, after);
+  if (!update || update.run.agentId) throw noSuchTask();
+  const { result, agentId, contextId, lastSeq, ...summary } = update.run;
   const work = after === 0 ? (await findRun(db, id))?.work : undefined;
   return {
     ...summary,
     resultText: result?.text ?? null,
     error: result?.error ?? null,
     ...(work?.kind === 'job' && { ran: { job: work.job, notes: work.notes } }),
-    events: news.events,
+    events: update.events,
   };
 }
 
