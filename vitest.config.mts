@@ -1,9 +1,11 @@
 import { fileURLToPath } from 'node:url';
 
+import markdownPackage from 'react-native-markdown-renderer/package.json' with { type: 'json' };
 import { defineConfig, type Plugin } from 'vitest/config';
 
 const NATIVE_PACKAGE = /^(@?react-native|@?expo|@gorhom|@legendapp|lucide-react-native)/;
 const DRAWING = /\/src\/(ui\/index\.ts|.*\.tsx)$/;
+const MARKDOWN_LIBRARY = markdownPackage.name;
 const EMPTY = '\0without-screens';
 
 /**
@@ -13,7 +15,14 @@ const EMPTY = '\0without-screens';
 const withoutScreens: Plugin = {
   name: 'without-screens',
   enforce: 'pre',
-  resolveId: (id) => (NATIVE_PACKAGE.test(id) ? EMPTY : null),
+  resolveId(id, importer) {
+    // The markdown library exports its parser beside style sheets that it creates at import, so
+    // its ES module build runs on react-native-web.
+    if (id === MARKDOWN_LIBRARY) return this.resolve(`${id}/${markdownPackage.module}`, importer);
+    if (id === 'react-native' && importer?.includes(MARKDOWN_LIBRARY))
+      return this.resolve('react-native-web', importer);
+    return NATIVE_PACKAGE.test(id) ? EMPTY : null;
+  },
   load: (id) => (id === EMPTY || DRAWING.test(id) ? 'export {};' : null),
 };
 
@@ -23,6 +32,7 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    server: { deps: { inline: [MARKDOWN_LIBRARY] } },
     projects: [
       {
         extends: true,

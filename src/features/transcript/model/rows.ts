@@ -2,7 +2,7 @@ import { segmentsOf, type Message, type Shortening, type Step } from '@consort/e
 import { shallow } from 'zustand/shallow';
 
 import type { Block } from './markdown/blocks';
-import { createMarkdownReader, type MarkdownReader } from './markdown/document';
+import { createMarkdownParser, type MarkdownParser } from './markdown/document';
 import type { References } from './markdown/parser';
 
 /**
@@ -20,7 +20,7 @@ type RowContent =
 
 function contentsOf(
   message: Message,
-  readerOf: (key: string) => MarkdownReader,
+  readerOf: (key: string) => MarkdownParser,
 ): [key: string, content: RowContent][] {
   if (message.role === 'user') return [['request', { type: 'request', message }]];
 
@@ -69,13 +69,13 @@ export type MessageReader = (message: Message) => Row[];
 
 /** Reads one message again and again as it grows. A row that stays the same keeps its identity. */
 export function createMessageReader(): MessageReader {
-  const readers: Record<string, MarkdownReader> = {};
+  const readers: Record<string, MarkdownParser> = {};
   let last: Message | undefined;
   let rows: Row[] = [];
 
   function read(message: Message): [string, RowContent][] {
     try {
-      return contentsOf(message, (key) => (readers[key] ??= createMarkdownReader()));
+      return contentsOf(message, (key) => (readers[key] ??= createMarkdownParser()));
     } catch {
       // This runs for the whole list at once, outside any one row's error boundary.
       return [['unreadable', { type: 'unreadable', message }]];

@@ -58,7 +58,7 @@ const BlockView = memo(function BlockView({ block, live }: { block: Block; live:
     case 'code':
       return <CodeBlock code={block.code} language={block.language} live={live} />;
     case 'math':
-      return <FormulaBlock tex={block.tex} closed={block.closed} />;
+      return <FormulaBlock tex={block.tex} live={live} />;
     case 'table':
       return <Table block={block} live={live} />;
     case 'rule':

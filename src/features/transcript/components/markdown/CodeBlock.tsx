@@ -9,6 +9,7 @@ import { highlight, joinLines, type CodePiece } from '../../model/markdown/highl
 import { runsOf } from '../../model/runs';
 import { Portions } from '../Portions';
 import { Sideways } from './Sideways';
+import { useCodeBackground } from './use-prose-styles';
 
 const LINES_PER_RUN = 25;
 const RUNS_PER_PORTION = 40;
@@ -51,21 +52,22 @@ const Lines = memo(function Lines({ content }: { content: string | CodePiece[] }
 interface Props {
   code: string;
   language: string;
-  /** Code is coloured once it is whole. */
+  /** The code is still streaming, so it is not highlighted yet. */
   live?: boolean;
 }
 
 export function CodeBlock({ code, language, live }: Props) {
   const styles = useStyles();
+  const background = useCodeBackground();
   const runs = useMemo((): (string | CodePiece[])[] => {
-    const coloured = live ? undefined : highlight(code, language);
-    return coloured
-      ? runsOf(coloured, LINES_PER_RUN).map(joinLines)
+    const highlightedLines = live ? undefined : highlight(code, language);
+    return highlightedLines
+      ? runsOf(highlightedLines, LINES_PER_RUN).map(joinLines)
       : runsOf(code.split('\n'), LINES_PER_RUN).map((lines) => lines.join('\n'));
   }, [code, language, live]);
 
   return (
-    <View style={styles.block}>
+    <View style={[styles.block, background]}>
       <Header language={language} code={useLatest(code)} />
       <Portions items={runs} portion={RUNS_PER_PORTION} live={live}>
         {(shown) => (
@@ -81,7 +83,7 @@ export function CodeBlock({ code, language, live }: Props) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  block: { overflow: 'hidden', borderRadius: radius.lg, backgroundColor: colors.fill },
+  block: { overflow: 'hidden', borderRadius: radius.lg },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,14 +9,14 @@ import { VoiceContext } from './contexts';
 import { Sideways } from './Sideways';
 import { useProseStyles } from './use-prose-styles';
 
-/** TeX's letters are smaller than the system font's at the same size. */
-const ENLARGEMENT = 1.1;
-/** A formula in a line cannot wrap or scroll, so a long one shrinks to this share of the screen. */
-const WIDEST_INLINE = 0.72;
+/** TeX glyphs are smaller than the system font's at the same font size. */
+const GLYPH_SCALE = 1.1;
+/** An inline formula cannot wrap or scroll, so it shrinks to this fraction of the window width. */
+const MAX_INLINE_WIDTH_RATIO = 0.72;
 
-function Source({ tex }: { tex: string }) {
-  const prose = useProseStyles();
-  return <Text style={[prose.quiet, prose.code]}>{tex}</Text>;
+function TexSource({ tex }: { tex: string }) {
+  const proseStyles = useProseStyles();
+  return <Text style={[proseStyles.quiet, proseStyles.code]}>{tex}</Text>;
 }
 
 export const Formula = memo(function Formula({
@@ -28,13 +28,13 @@ export const Formula = memo(function Formula({
 }) {
   const colors = useColors();
   const voice = use(VoiceContext);
-  const screen = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const drawing = useDrawing(tex, display);
-  if (!drawing) return <Source tex={tex} />;
+  if (!drawing) return <TexSource tex={tex} />;
 
-  const fullEm =
-    typeScale[voice === 'main' ? 'body' : 'label'].fontSize * screen.fontScale * ENLARGEMENT;
-  const em = display ? fullEm : Math.min(fullEm, (screen.width * WIDEST_INLINE) / drawing.width);
+  const fontSize = typeScale[voice === 'main' ? 'body' : 'label'].fontSize * fontScale;
+  const maxWidth = display ? Infinity : windowWidth * MAX_INLINE_WIDTH_RATIO;
+  const em = Math.min(fontSize * GLYPH_SCALE, maxWidth / drawing.width);
   return (
     <View
       accessible
@@ -42,20 +42,22 @@ export const Formula = memo(function Formula({
       aria-label={tex}
       style={!display && { transform: [{ translateY: drawing.depth * em }] }}
     >
+      {/* The native view truncates a fractional size, which would shrink a short formula. */}
       <SvgXml
         xml={drawing.svg}
-        width={drawing.width * em}
-        height={drawing.height * em}
+        width={Math.ceil(drawing.width * em)}
+        height={Math.ceil(drawing.height * em)}
         color={voice === 'quiet' ? colors.muted : colors.text}
       />
     </View>
   );
 });
 
-export function FormulaBlock({ tex, closed }: { tex: string; closed: boolean }) {
+/** A display formula. While `live`, its TeX may be incomplete, so it is not typeset. */
+export function FormulaBlock({ tex, live }: { tex: string; live?: boolean }) {
   return (
     <Sideways contentContainerStyle={styles.block}>
-      {closed ? <Formula tex={tex} display /> : <Source tex={tex} />}
+      {live ? <TexSource tex={tex} /> : <Formula tex={tex} display />}
     </Sideways>
   );
 }

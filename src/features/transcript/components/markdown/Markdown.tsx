@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
-import { createMarkdownReader } from '../../model/markdown/document';
+import { createMarkdownParser } from '../../model/markdown/document';
 import { PlainText } from '../PlainText';
 import { Portions } from '../Portions';
 import { BLOCK_GAP, Blocks } from './Blocks';
@@ -16,8 +16,8 @@ interface Props {
 }
 
 function Document({ text, streaming = false }: Props) {
-  const [read] = useState(createMarkdownReader);
-  const { runs, references } = read(text, streaming);
+  const [parseMarkdown] = useState(createMarkdownParser);
+  const { runs, references } = parseMarkdown(text, streaming);
   return (
     <View style={styles.document}>
       <Portions items={runs} portion={RUNS_PER_PORTION} live={streaming}>

@@ -1,73 +1,78 @@
 import { openURL } from 'expo-linking';
-import { memo, use, Fragment } from 'react';
+import { Fragment, memo, use } from 'react';
 import { StyleSheet, Text, View, type TextProps, type ViewProps } from 'react-native';
 
 import { showFault, space } from '@/ui';
 
 import { isRightToLeft } from '../../model/markdown/direction';
-import { passagesOf, type Span } from '../../model/markdown/spans';
-
+import { parseInline, type Span } from '../../model/markdown/spans';
 import { RemoteImage } from '../files/RemoteImage';
 import { ReferencesContext, VoiceContext } from './contexts';
-import { Formula } from './Formula';
-import { useProseStyles } from './use-prose-styles';
+import { Formula, FormulaBlock } from './Formula';
+import { useCodeBackground, useProseStyles } from './use-prose-styles';
 
 interface Props extends Pick<TextProps, 'style' | 'role' | 'aria-level'> {
   source: string;
   live?: boolean;
 }
 
-function drawSpan(span: Span, key: number, styles: ReturnType<typeof useProseStyles>) {
-  if (span.type === 'math') return <Formula key={key} tex={span.tex} />;
-  const { text, bold, italic, struck, code, href } = span;
-  if (!bold && !italic && !struck && !code && !href) return text;
-  return (
-    <Text
-      key={key}
-      style={[
-        bold && styles.bold,
-        italic && styles.italic,
-        code && styles.code,
-        !!href && styles.link,
-        struck && styles.struck,
-      ]}
-      {...(href && { role: 'link', onPress: () => void openURL(href).catch(showFault) })}
-    >
-      {text}
-    </Text>
-  );
-}
-
-/** The words of one paragraph, heading or cell. */
+/** The inline content of one paragraph, heading or table cell. */
 export const Prose = memo(function Prose({ source, live, style, ...props }: Props) {
-  const prose = useProseStyles();
-  const voice = [prose[use(VoiceContext)], isRightToLeft(source) && prose.rightToLeft];
+  const proseStyles = useProseStyles();
+  const codeBackground = useCodeBackground();
+  const baseStyle = [
+    proseStyles[use(VoiceContext)],
+    isRightToLeft(source) && proseStyles.rightToLeft,
+  ];
   const inCell = props.role === 'cell' || props.role === 'columnheader';
-  const passages = passagesOf(source, { references: use(ReferencesContext), live, inCell });
-  const draw = (spans: Span[]) => spans.map((span, index) => drawSpan(span, index, prose));
+  const passages = parseInline(source, { references: use(ReferencesContext), live, inCell });
+
+  function renderSpan(span: Span, index: number) {
+    if (span.type === 'math') return <Formula key={index} tex={span.tex} />;
+    const { text, bold, italic, struck, code, href } = span;
+    if (!bold && !italic && !struck && !code && !href) return text;
+    return (
+      <Text
+        key={index}
+        style={[
+          bold && proseStyles.bold,
+          italic && proseStyles.italic,
+          code && [proseStyles.code, codeBackground],
+          !!href && proseStyles.link,
+          struck && proseStyles.struck,
+        ]}
+        {...(href && { role: 'link', onPress: () => void openURL(href).catch(showFault) })}
+      >
+        {text}
+      </Text>
+    );
+  }
 
   const [first] = passages;
-  if (first && !first.image) {
+  if (first && !first.embed) {
     return (
-      <Text selectable {...props} style={[voice, style]}>
-        {draw(first.spans)}
+      <Text selectable {...props} style={[baseStyle, style]}>
+        {first.spans.map(renderSpan)}
       </Text>
     );
   }
   return (
-    <View {...props} style={[styles.withImages, inCell && (style as ViewProps['style'])]}>
-      {passages.map(({ spans, image }, index) => (
+    <View {...props} style={[styles.withEmbeds, inCell && (style as ViewProps['style'])]}>
+      {passages.map(({ spans, embed }, index) => (
         <Fragment key={index}>
           {spans.length > 0 && (
-            <Text selectable style={[voice, !inCell && style]}>
-              {draw(spans)}
+            <Text selectable style={[baseStyle, !inCell && style]}>
+              {spans.map(renderSpan)}
             </Text>
           )}
-          {image && <RemoteImage {...image} />}
+          {embed?.type === 'image' && (
+            <RemoteImage address={embed.address} description={embed.description} />
+          )}
+          {embed?.type === 'math' && <FormulaBlock tex={embed.tex} />}
         </Fragment>
       ))}
     </View>
   );
 });
 
-const styles = StyleSheet.create({ withImages: { gap: space.sm } });
+const styles = StyleSheet.create({ withEmbeds: { gap: space.sm } });

@@ -7,4 +7,7 @@ export type Voice = 'main' | 'compact' | 'quiet';
 
 export const VoiceContext = createContext<Voice>('main');
 
+/** Whether the markdown is on a filled surface, such as the user's bubble. */
+export const FilledSurfaceContext = createContext(false);
+
 export const ReferencesContext = createContext<References>({});

@@ -1,4 +1,8 @@
+import { use } from 'react';
+
 import { makeStyles, radius, typeScale } from '@/ui';
+
+import { FilledSurfaceContext } from './contexts';
 
 /** Whole styles, colour included: a long reply has thousands of texts, and composing each is slow. */
 export const useProseStyles = makeStyles((colors) => ({
@@ -12,8 +16,15 @@ export const useProseStyles = makeStyles((colors) => ({
     fontFamily: typeScale.code.fontFamily,
     fontSize: typeScale.label.fontSize,
     borderRadius: radius.xs / 2,
-    backgroundColor: colors.fill,
   },
+  codeOnPage: { backgroundColor: colors.fill },
+  codeOnFill: { backgroundColor: colors.card },
   link: { color: colors.link, textDecorationLine: 'underline' },
   rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
 }));
+
+/** Returns a background style for code that contrasts with the surrounding surface. */
+export function useCodeBackground() {
+  const styles = useProseStyles();
+  return use(FilledSurfaceContext) ? styles.codeOnFill : styles.codeOnPage;
+}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Cluster, CopyButton, makeStyles, radius, space } from '@/ui';
 
 import { useHost } from '../../hooks/use-host';
+import { FilledSurfaceContext } from '../markdown/contexts';
 import { Markdown } from '../markdown/Markdown';
 import { Attachments } from './Attachments';
 import { NoteChip } from './NoteChip';
@@ -28,7 +29,9 @@ export function Request({ message }: { message: Message }) {
         )}
         {!!content && (
           <View style={styles.bubble}>
-            <Markdown text={content} />
+            <FilledSurfaceContext value>
+              <Markdown text={content} />
+            </FilledSurfaceContext>
           </View>
         )}
         <View style={styles.actions}>

@@ -21,7 +21,7 @@ export type Block =
   | { type: 'paragraph'; text: string }
   | { type: 'heading'; level: number; text: string }
   | { type: 'code'; language: string; code: string }
-  | { type: 'math'; tex: string; closed: boolean }
+  | { type: 'math'; tex: string }
   | { type: 'quote'; blocks: Block[] }
   /** A long list is several of these, each but the first `continued`. */
   | { type: 'list'; items: ListItem[]; depth: number; continued: boolean }
@@ -30,10 +30,10 @@ export type Block =
 
 export type BlockOf<Type> = Extract<Block, { type: Type }>;
 
-const textOf = (node: ASTNode) => node.children[0]?.content ?? '';
+const getInlineSource = (node: ASTNode) => (node.children[0] ?? node).content;
 
 function itemOf(node: ASTNode, depth: number): ListItem {
-  const blocks = blocksOf(node.children, depth + 1);
+  const blocks = convertNodes(node.children, depth + 1);
   const [first, ...rest] = blocks;
   const box = first?.type === 'paragraph' && TASK_BOX.exec(first.text);
   if (!box) return { blocks };
@@ -62,38 +62,39 @@ function tableOf(node: ASTNode): Block {
   const alignments = (rows[0]?.children ?? []).map(({ attributes }) =>
     (['left', 'center', 'right'] as const).find((side) => attributes.style?.endsWith(side)),
   );
-  return { type: 'table', alignments, rows: rows.map((row) => row.children.map(textOf)) };
+  return { type: 'table', alignments, rows: rows.map((row) => row.children.map(getInlineSource)) };
 }
 
-/** The library's tree as plain data with no keys, so that an unchanged block compares as equal. */
-export function blocksOf(nodes: ASTNode[], depth = 0): Block[] {
+function convertCode(node: ASTNode): Block {
+  const language = /[\w+#-]+/.exec(node.sourceInfo)?.[0].toLowerCase() ?? '';
+  const code = node.content.replace(/\n$/, '');
+  return language === 'math' ? { type: 'math', tex: code } : { type: 'code', language, code };
+}
+
+/** Converts the library's AST to plain data without keys, so that unchanged blocks compare equal. */
+export function convertNodes(nodes: ASTNode[], depth = 0): Block[] {
   return nodes.flatMap((node): Block | Block[] => {
     switch (node.sourceType) {
-      case 'paragraph_open':
-        return textRunsOf(textOf(node), LONGEST_PARAGRAPH).map((text) => ({
+      case 'inline':
+        return textRunsOf(getInlineSource(node), LONGEST_PARAGRAPH).map((text) => ({
           type: 'paragraph',
           text,
         }));
       case 'heading_open':
-        return { type: 'heading', level: Number(node.type.at(-1)), text: textOf(node) };
+        return { type: 'heading', level: Number(node.type.at(-1)), text: getInlineSource(node) };
       case 'fence':
       case 'code_block':
-        return {
-          type: 'code',
-          language: /[\w+#-]+/.exec(node.sourceInfo)?.[0].toLowerCase() ?? '',
-          code: node.content.replace(/\n$/, ''),
-        };
+        return convertCode(node);
       case 'math':
-      case 'open_math':
-        return { type: 'math', tex: node.content, closed: node.sourceType === 'math' };
+        return { type: 'math', tex: node.content };
       case 'table_open':
         return tableOf(node);
       case 'hr':
         return { type: 'rule' };
       default:
-        if (depth >= DEEPEST) return blocksOf(node.children, depth);
+        if (depth >= DEEPEST) return convertNodes(node.children, depth);
         return node.type === 'blockquote'
-          ? { type: 'quote', blocks: blocksOf(node.children, depth + 1) }
+          ? { type: 'quote', blocks: convertNodes(node.children, depth + 1) }
           : listsOf(node, depth);
     }
   });

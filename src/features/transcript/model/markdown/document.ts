@@ -2,95 +2,109 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { tokensToAST } from 'react-native-markdown-renderer';
 
 import { runsOf } from '../runs';
-import { blocksOf, type Block } from './blocks';
+import { convertNodes, type Block } from './blocks';
 import { blockParser, type References } from './parser';
 
 const BLOCKS_PER_RUN = 6;
 
 /** A last line that could still become a list item, rule, fence, heading or formula. */
-const ONLY_MARKERS = /^(?:[\s\-=*_+#>`~$\\]+|\s*\d+\.?|\|\s*)$/;
+const MARKER_ONLY_LINE = /^(?:[\s\-=*_+#>`~$\\]+|\s*\d+\.?|\|\s*)$/;
+const TERMINATED_LINE = /[^\r\n]*(?:\r\n?|\n)/gy;
+const BLANK_LINE = /^[ \t]*[\r\n]/;
 
 export interface MarkdownDocument {
   runs: Block[][];
   references: References;
 }
 
-/** The start of a growing text, which nothing that follows can change. */
-interface Settled {
+/** The start of a streaming text, whose blocks no appended text can change. */
+interface StablePrefix {
   text: string;
-  blocks: Block[];
+  blockCount: number;
   references: References;
 }
 
-const NOTHING_SETTLED: Settled = { text: '', blocks: [], references: {} };
+const EMPTY_PREFIX: StablePrefix = { text: '', blockCount: 0, references: {} };
 
-function withoutOpenMarkers(text: string): string {
-  const lastLine = text.lastIndexOf('\n') + 1;
-  return ONLY_MARKERS.test(text.slice(lastLine)) ? text.slice(0, lastLine) : text;
+function removeMarkerOnlyLine(text: string): string {
+  const lastLineOffset = text.lastIndexOf('\n') + 1;
+  return MARKER_ONLY_LINE.test(text.slice(lastLineOffset)) ? text.slice(0, lastLineOffset) : text;
 }
 
-function parse(text: string, known: References) {
-  const references = { ...known };
-  const tokens = blockParser.parse(text, { references });
+/** Paragraphs and body cells only wrap one inline token, and each AST node is slow to create. */
+const isWrapperTag = (tag: string) => tag === 'p' || tag === 'td';
+
+function parseNodes(text: string, knownReferences: References) {
+  const references = { ...knownReferences };
+  const tokens = blockParser.parse(text, { references }).filter(({ tag }) => !isWrapperTag(tag));
   const nodes = tokensToAST(tokens as unknown as Parameters<typeof tokensToAST>[0]);
-  return {
-    nodes,
-    references,
-    firstLines: nodes.map((node) => tokens[node.tokenIndex]?.map?.[0] ?? 0),
-  };
+  const startLines = nodes.map((node) => tokens[node.tokenIndex]?.map?.[0] ?? 0);
+  return { nodes, references, startLines };
 }
 
 /**
- * Reads what follows the settled text, and settles more of it: all that precedes a blank line and
- * two more blocks. The last block alone is not enough, since it may yet join the one before it.
+ * Finds the text that precedes a blank line and two more nodes. One more node is not enough,
+ * because the last node can still merge with the one before it.
  */
-function readOn(settled: Settled, text: string) {
-  const tail = withoutOpenMarkers(text.slice(settled.text.length));
-  const { nodes, references, firstLines } = parse(tail, settled.references);
-  const lines = nodes.length > 2 ? (tail.match(/[^\r\n]*(?:\r\n?|\n)/g) ?? []) : [];
-  const cut = firstLines
+function findStableText(text: string, startLines: number[]) {
+  if (startLines.length <= 2) return undefined;
+  const lines = text.match(TERMINATED_LINE) ?? [];
+  const nodeCount = startLines
     .slice(0, -1)
-    .findLastIndex((line) => /^[ \t]*[\r\n]/.test(lines[line - 1] ?? ''));
-  if (cut <= 0) return { settled, references, blocks: [...settled.blocks, ...blocksOf(nodes)] };
+    .findLastIndex((line) => BLANK_LINE.test(lines[line - 1] ?? ''));
+  if (nodeCount <= 0) return undefined;
+  return { nodeCount, text: lines.slice(0, startLines[nodeCount]).join('') };
+}
 
-  const added = lines.slice(0, firstLines[cut]).join('');
-  const blocks = [...settled.blocks, ...blocksOf(nodes.slice(0, cut))];
+/** Parses the part of `text` after `prefix`, and returns its blocks and the extended prefix. */
+function parseTail(text: string, prefix: StablePrefix) {
+  const tail = removeMarkerOnlyLine(text.slice(prefix.text.length));
+  const { nodes, references, startLines } = parseNodes(tail, prefix.references);
+  const stable = findStableText(tail, startLines);
+  if (!stable) return { blocks: convertNodes(nodes), references, nextPrefix: prefix };
+
+  const stableBlocks = convertNodes(nodes.slice(0, stable.nodeCount));
   return {
-    settled: {
-      text: text.slice(0, settled.text.length + added.length),
-      blocks,
-      // A definition further on may be half written, and the first reading of a label wins.
-      references: added.includes(']:')
-        ? parse(added, settled.references).references
-        : settled.references,
-    },
+    blocks: [...stableBlocks, ...convertNodes(nodes.slice(stable.nodeCount))],
     references,
-    blocks: [...blocks, ...blocksOf(nodes.slice(cut))],
+    nextPrefix: {
+      text: text.slice(0, prefix.text.length + stable.text.length),
+      blockCount: prefix.blockCount + stableBlocks.length,
+      // The first definition of a label wins, so an incomplete one in the tail must not be kept.
+      references: stable.text.includes(']:')
+        ? parseNodes(stable.text, prefix.references).references
+        : prefix.references,
+    },
   };
 }
 
-function readWhole(text: string) {
-  const { nodes, references } = parse(text, {});
-  return { settled: NOTHING_SETTLED, references, blocks: blocksOf(nodes) };
+function parseWholeText(text: string) {
+  const { nodes, references } = parseNodes(text, {});
+  return { blocks: convertNodes(nodes), references, nextPrefix: EMPTY_PREFIX };
 }
 
-export type MarkdownReader = (text: string, streaming: boolean) => MarkdownDocument;
+export type MarkdownParser = (text: string, streaming: boolean) => MarkdownDocument;
 
-/** Reads one text again and again as it changes. Whatever stays the same keeps its identity. */
-export function createMarkdownReader(): MarkdownReader {
-  let settled = NOTHING_SETTLED;
-  let last: { text: string; streaming: boolean; result: MarkdownDocument } | undefined;
+/** Creates an incremental parser for one changing text. Unchanged blocks keep their identity. */
+export function createMarkdownParser(): MarkdownParser {
+  let prefix = EMPTY_PREFIX;
+  let previousInput = { text: '', streaming: false };
+  let document: MarkdownDocument = { runs: [], references: {} };
 
   return (text, streaming) => {
-    if (last?.text === text && last.streaming === streaming) return last.result;
-    const grew = text.slice(0, settled.text.length) === settled.text;
-    const read = streaming ? readOn(grew ? settled : NOTHING_SETTLED, text) : readWhole(text);
-    const result = replaceEqualDeep(last?.result, {
-      runs: runsOf(read.blocks, BLOCKS_PER_RUN),
-      references: read.references,
+    if (text === previousInput.text && streaming === previousInput.streaming) return document;
+    if (!streaming || text.slice(0, prefix.text.length) !== prefix.text) prefix = EMPTY_PREFIX;
+
+    const prefixBlocks = document.runs.flat().slice(0, prefix.blockCount);
+    const { blocks, references, nextPrefix } = streaming
+      ? parseTail(text, prefix)
+      : parseWholeText(text);
+    document = replaceEqualDeep(document, {
+      runs: runsOf([...prefixBlocks, ...blocks], BLOCKS_PER_RUN),
+      references,
     });
-    settled = read.settled;
-    last = { text, streaming, result };
-    return result;
+    prefix = nextPrefix;
+    previousInput = { text, streaming };
+    return document;
   };
 }

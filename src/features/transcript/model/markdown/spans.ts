@@ -3,7 +3,7 @@ import remend from 'remend';
 import { canOpen } from '../links';
 import { inlineParser, type References } from './parser';
 
-export interface TextSpan {
+interface TextSpan {
   type: 'text';
   text: string;
   bold?: boolean;
@@ -13,22 +13,42 @@ export interface TextSpan {
   href?: string;
 }
 
-export type Span = TextSpan | { type: 'math'; tex: string };
-
-/** Words up to an image, which cannot be drawn inside a line. */
-export interface Passage {
-  spans: Span[];
-  image?: { address: string; description: string };
+interface MathSpan {
+  type: 'math';
+  tex: string;
 }
 
-const MAY_HOLD_MARKUP = /[\n*_~`[<&\\$@]|:\/\//;
-const LINE_BREAK_TAG = /<br ?\/?>/gi;
+export type Span = TextSpan | MathSpan;
 
-/** Closes what is half written. A last dollar sign waits for what tells a price from a formula. */
-function repair(source: string): string {
-  return remend(source.replace(/\${1,2}$/, ''), {
+/** Inline content that is too large for a line of text, so it is rendered between lines. */
+export type Embed = MathSpan | { type: 'image'; address: string; description: string };
+
+/** The spans that precede an embed, or the end of the block. */
+interface Passage {
+  spans: Span[];
+  embed?: Embed;
+}
+
+const POSSIBLE_MARKUP = /[\n*_~`[<&\\$@]|:\/\//;
+const LINE_BREAK_TAG = /<br ?\/?>/gi;
+/** Only the next character tells whether these open emphasis, start a price or end a formula. */
+const TRAILING_DELIMITERS = /[*$]{1,5}$/;
+/** These lines are a paragraph until the table's delimiter row is complete. */
+const INCOMPLETE_TABLE_HEADER = /(?:^|\n)\|.*(?:\n\|.*)?$/;
+
+/** Native text has a fixed line height, and cannot wrap or scroll an inline view. */
+const TALL_FORMULA = /\\(?:begin|[cd]frac|displaystyle|limits|overbrace|underbrace)(?![a-z])/;
+const MAX_INLINE_TEX_LENGTH = 100;
+
+const isEmbeddedFormula = (tex: string) =>
+  tex.length > MAX_INLINE_TEX_LENGTH || TALL_FORMULA.test(tex);
+
+/** Closes or hides the unterminated markup at the end of a streaming `source`. */
+function repairMarkup(source: string): string {
+  return remend(source.replace(INCOMPLETE_TABLE_HEADER, '').replace(TRAILING_DELIMITERS, ''), {
     linkMode: 'text-only',
     pendingInlineMarkers: true,
+    cjkAutolinkBoundary: true,
     katex: false,
     htmlTags: false,
     setextHeadings: false,
@@ -36,51 +56,60 @@ function repair(source: string): string {
   });
 }
 
-interface Reading {
+interface InlineOptions {
   references: References;
-  /** More of it is on its way. */
+  /** The block is still streaming. */
   live?: boolean;
-  /** A table's cell, where `<br>` is the only way to break a line. */
+  /** The source is a table cell, where `<br>` is the only way to break a line. */
   inCell?: boolean;
 }
 
-/** A block's words as flat spans, so that no depth of markup nests what is drawn. */
-export function passagesOf(source: string, { references, live, inCell }: Reading): Passage[] {
-  if (!MAY_HOLD_MARKUP.test(source)) return [{ spans: [{ type: 'text', text: source }] }];
+/** Parses a block's text into flat spans, so that nested markup never nests rendered elements. */
+export function parseInline(
+  source: string,
+  { references, live, inCell }: InlineOptions,
+): Passage[] {
+  const markup = live ? repairMarkup(source) : source;
+  if (!POSSIBLE_MARKUP.test(markup)) return [{ spans: [{ type: 'text', text: markup }] }];
 
   const passages: Passage[] = [];
   let spans: Span[] = [];
   let href: string | undefined;
-  const open = { strong: 0, em: 0, s: 0 };
-  const addText = (text: string, code = false) => {
-    if (text)
-      spans.push({
-        type: 'text',
-        text,
-        bold: open.strong > 0,
-        italic: open.em > 0,
-        struck: open.s > 0,
-        code,
-        href,
-      });
-  };
+  const depths = { strong: 0, em: 0, s: 0 };
 
-  for (const token of inlineParser.parseInline(live ? repair(source) : source, { references })[0]
-    ?.children ?? []) {
+  function addText(content: string, code = false) {
+    const text = spans.length === 0 && !code ? content.trimStart() : content;
+    if (!text) return;
+    spans.push({
+      type: 'text',
+      text,
+      bold: depths.strong > 0,
+      italic: depths.em > 0,
+      struck: depths.s > 0,
+      code,
+      href,
+    });
+  }
+
+  function addEmbed(embed: Embed) {
+    const lastVisibleIndex = spans.findLastIndex(
+      (span) => span.type === 'math' || span.text.trim(),
+    );
+    passages.push({ spans: spans.slice(0, lastVisibleIndex + 1), embed });
+    spans = [];
+  }
+
+  for (const token of inlineParser.parseInline(markup, { references })[0]?.children ?? []) {
     const { type, tag, content } = token;
-    if (tag === 'strong' || tag === 'em' || tag === 's') open[tag] += token.nesting;
+    if (tag === 'strong' || tag === 'em' || tag === 's') depths[tag] += token.nesting;
     else if (tag === 'a') href = [token.attrGet('href') ?? ''].find(canOpen);
-    else if (tag === 'br') addText(spans.length > 0 ? '\n' : '');
+    else if (tag === 'br') addText('\n');
     else if (tag === 'code') addText(content, true);
-    else if (type === 'math') spans.push({ type: 'math', tex: content });
-    else if (type === 'image') {
-      const end = spans.findLastIndex((span) => span.type === 'math' || span.text.trim());
-      passages.push({
-        spans: spans.slice(0, end + 1),
-        image: { address: token.attrGet('src') ?? '', description: content },
-      });
-      spans = [];
-    } else addText(inCell ? content.replace(LINE_BREAK_TAG, '\n') : content);
+    else if (tag === 'img')
+      addEmbed({ type: 'image', address: token.attrGet('src') ?? '', description: content });
+    else if (type === 'math' && isEmbeddedFormula(content)) addEmbed({ type, tex: content });
+    else if (type === 'math') spans.push({ type, tex: content });
+    else addText(inCell ? content.replace(LINE_BREAK_TAG, '\n') : content);
   }
   return spans.length > 0 || passages.length === 0 ? [...passages, { spans }] : passages;
 }

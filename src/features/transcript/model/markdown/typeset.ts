@@ -52,13 +52,39 @@ const withRules = (svg: string) =>
   svg.replace(/data-(?:line|frame)="\w+"/g, 'stroke-width="70" fill="none"');
 
 const withoutWebAttributes = (svg: string) =>
-  svg.replace(/ (?:data-[\w-]+|style|class|id|role|focusable|href)="[^"]*"/g, '');
+  svg.replace(/ (?:data-[\w-]+|style|class|role|focusable|href)="[^"]*"/g, '');
 
-/** Nothing, for what is not TeX or is too large to draw. */
+/**
+ * MathJax clips stretched brackets and arrows with nested `<svg>` elements, whose `x` and `y`
+ * react-native-svg ignores. Replaces each one inside `root` with an equivalent clipped group.
+ */
+function replaceNestedViewports(root: LiteElement): void {
+  for (const viewport of adaptor.tags(root, 'svg').filter((element) => element !== root)) {
+    const { x = 0, y = 0, viewBox } = viewport.attributes;
+    const bounds = String(viewBox).split(' ').map(Number);
+    const [left = 0, top = 0, width, height] = bounds;
+    const id = `clip${bounds.join('_')}`;
+    const clipPath = adaptor.node('clipPath', { id }, [
+      adaptor.node('rect', { x: left, y: top, width, height }),
+    ]);
+    const transform = `translate(${Number(x) - left},${Number(y) - top})`;
+    const group = adaptor.node('g', { transform }, [
+      adaptor.node('defs', {}, [clipPath]),
+      adaptor.node('g', { 'clip-path': `url(#${id})` }, adaptor.childNodes(viewport)),
+    ]);
+    adaptor.replace(group, viewport);
+  }
+}
+
+/** Returns undefined when `tex` is invalid or its drawing would be too large. */
 export function typeset(tex: string, display: boolean): Drawing | undefined {
   if (tex.length > LONGEST_FORMULA) return undefined;
   try {
-    const svg = adaptor.innerHTML(typesetter.convert(tex, { display }) as LiteElement);
+    const root = adaptor.firstChild(
+      typesetter.convert(tex, { display }) as LiteElement,
+    ) as LiteElement;
+    replaceNestedViewports(root);
+    const svg = adaptor.outerHTML(root);
     const [, top = 0, width = 0, height = 0] = (/^<svg[^>]* viewBox="([^"]+)"/.exec(svg)?.[1] ?? '')
       .split(' ')
       .map((units) => Number(units) / UNITS_PER_EM);
