@@ -4,103 +4,108 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
 import { hold, type ChatRequest } from '../../../dev/stand-ins/provider';
 import { relayDatabase } from '../../support/database-relay';
+import { pollValue } from '../../support/poll';
 import type { RealServer } from '../../support/real-server';
 import {
-  addClerk,
-  append,
-  ask,
-  createWorkshop,
-  ended,
-  jobWith,
-  look,
-  replyOf,
-  submit,
-  type Workshop,
-} from '../../support/workshop';
-import { soon } from './soon';
+  addClerkAgent,
+  createAppendStep,
+  createAgentStep,
+  createRunFixture,
+  waitForTaskEnd,
+  createJob,
+  createReadStep,
+  foldReply,
+  submitJob,
+  type RunFixture,
+} from '../../support/run-fixture';
 
 vi.setConfig({ testTimeout: 180_000 });
 
-/** Where a run is when its server is hit. Five of the twenty are at each. */
-const PLACES = ['reading', 'writing', 'delegating', 'answering'];
-const RUNS = Array.from({ length: 20 }, (_, n) => ({ name: `run-${n}`, place: PLACES[n % 4] }));
+/** The phase that a run is in when the fault is injected. Five of the 20 runs are in each. */
+const PHASES = ['reading', 'writing', 'delegating', 'answering'];
+const RUNS = Array.from({ length: 20 }, (_, n) => ({ name: `run-${n}`, phase: PHASES[n % 4] }));
 
-let shop: Workshop;
+let fixture: RunFixture;
 beforeEach(async () => {
-  shop = await createWorkshop();
+  fixture = await createRunFixture();
 });
-afterEach(() => shop.close());
+afterEach(() => fixture.close());
 
-function whoAsks({ system, messages }: ChatRequest) {
+function identifyRequest({ system, messages }: ChatRequest) {
   const name = /run-\d+/.exec(messages[0]!.text)![0];
   const round = messages.filter(({ role }) => role === 'tool').length;
   return { name, round, clerk: system.includes('You are the clerk.') };
 }
 
-/** Starts twenty runs and waits until each is held at its place. Gives what lets them go on. */
-async function startTwenty(server: RealServer) {
-  const clerk = await addClerk(server);
+/** Starts `RUNS` and waits until each is paused in its `phase`. */
+async function startPausedRuns(server: RealServer) {
+  const clerk = await addClerkAgent(server);
   const midAnswer = hold();
-  const toCut = new Set(RUNS.filter(({ place }) => place === 'answering').map(({ name }) => name));
-  shop.stops.arm(...RUNS.map(({ name, place }) => `${name} ${place}`));
-  shop.provider.script(async (request) => {
-    const { name, round, clerk } = whoAsks(request);
+  const runsToPauseMidAnswer = new Set(
+    RUNS.filter(({ phase }) => phase === 'answering').map(({ name }) => name),
+  );
+  fixture.breakpoints.set(...RUNS.map(({ name, phase }) => `${name} ${phase}`));
+  fixture.provider.script(async (request) => {
+    const { name, round, clerk } = identifyRequest(request);
     if (clerk && round === 0)
       return { calls: [{ tool: 'append', args: { line: `${name} by clerk` } }] };
-    if (clerk) return shop.stops.pass(`${name} delegating`).then(() => 'Entered.');
-    if (round === 4) return { text: ['All ', ...(toCut.delete(name) ? [midAnswer] : []), 'done.'] };
+    if (clerk) return fixture.breakpoints.pauseAt(`${name} delegating`).then(() => 'Entered.');
+    if (round === 4)
+      return { text: ['All ', ...(runsToPauseMidAnswer.delete(name) ? [midAnswer] : []), 'done.'] };
   });
   const tasks = await Promise.all(
     RUNS.map(({ name }) => {
       const steps = [
-        append(`${name} first`),
-        look(`${name} reading`),
-        append(`${name} writing`),
-        ask(clerk, name),
+        createAppendStep(`${name} first`),
+        createReadStep(`${name} reading`),
+        createAppendStep(`${name} writing`),
+        createAgentStep(clerk, name),
       ];
-      return submit(server, jobWith(steps, { prompt: name }));
+      return submitJob(server, createJob(steps, { prompt: name }));
     }),
   );
-  await soon(shop.stops.reached).toHaveLength(15);
-  for (const { id } of tasks.filter((_, n) => RUNS[n]!.place === 'answering'))
-    await soon(async () => replyOf(await server.client.task(id)).content).toBe('All ');
-  const goOn = () => {
-    shop.stops.release();
+  await pollValue(fixture.breakpoints.getHits).toHaveLength(15);
+  for (const { id } of tasks.filter((_, n) => RUNS[n]!.phase === 'answering'))
+    await pollValue(async () => foldReply(await server.client.task(id)).content).toBe('All ');
+  const resumeRuns = () => {
+    fixture.breakpoints.releaseAll();
     midAnswer.release();
   };
-  return { tasks, goOn };
+  return { tasks, resumeRuns };
 }
 
-/** Only the step under way at the interruption is tried again, and not if it writes. */
+/** Asserts that only the interrupted step was retried, and not if it writes. */
 async function expectAllFinish(
   server: RealServer,
   tasks: Task[],
   { interrupted }: { interrupted: boolean },
 ) {
-  const finished = await Promise.all(tasks.map((task) => ended(server, task, 500)));
+  const finished = await Promise.all(tasks.map((task) => waitForTaskEnd(server, task, 500)));
   for (const [n, task] of finished.entries()) {
     const { name } = RUNS[n]!;
-    const place = interrupted ? RUNS[n]!.place : undefined;
-    const own = (lines: string[]) => lines.filter((line) => line.startsWith(`${name} `));
-    const roundsOf = (clerk: boolean) =>
-      shop.provider.requests
-        .map(whoAsks)
-        .flatMap((asked) => (asked.name === name && asked.clerk === clerk ? asked.round : []));
-    const { content, steps } = replyOf(task);
+    const phase = interrupted ? RUNS[n]!.phase : undefined;
+    const filterLines = (lines: string[]) => lines.filter((line) => line.startsWith(`${name} `));
+    const getRounds = (clerk: boolean) =>
+      fixture.provider.requests
+        .map(identifyRequest)
+        .flatMap((request) =>
+          request.name === name && request.clerk === clerk ? request.round : [],
+        );
+    const { content, steps } = foldReply(task);
     const calls = steps.filter(isCall);
 
-    expect(own(shop.linesOf('append'))).toEqual([
+    expect(filterLines(fixture.getLines('append'))).toEqual([
       `${name} first`,
       `${name} writing`,
       `${name} by clerk`,
     ]);
-    expect(own(shop.linesOf('look'))).toHaveLength(place === 'reading' ? 2 : 1);
-    expect(roundsOf(false)).toEqual(place === 'answering' ? [0, 1, 2, 3, 4, 4] : [0, 1, 2, 3, 4]);
-    expect(roundsOf(true)).toEqual(place === 'delegating' ? [0, 1, 1] : [0, 1]);
+    expect(filterLines(fixture.getLines('read'))).toHaveLength(phase === 'reading' ? 2 : 1);
+    expect(getRounds(false)).toEqual(phase === 'answering' ? [0, 1, 2, 3, 4, 4] : [0, 1, 2, 3, 4]);
+    expect(getRounds(true)).toEqual(phase === 'delegating' ? [0, 1, 1] : [0, 1]);
     expect(calls.map((call) => call.failure ?? call.status)).toEqual([
       'ok',
       'ok',
-      place === 'writing' ? 'outcome_unknown' : 'ok',
+      phase === 'writing' ? 'outcome_unknown' : 'ok',
       'ok',
     ]);
     expect(calls[3]!.thread?.messages).toMatchObject([
@@ -108,92 +113,127 @@ async function expectAllFinish(
     ]);
     expect(content).toBe('All done.');
     expect(task).toMatchObject({
-      status: place === 'writing' ? 'failed' : 'succeeded',
+      status: phase === 'writing' ? 'failed' : 'succeeded',
       resultText: 'All done.',
     });
   }
-  expect(shop.provider.refusals).toEqual([]);
+  expect(fixture.provider.refusals).toEqual([]);
   return finished;
 }
 
 it('finishes 20 of 20 runs after kill -9 and a restart', async () => {
-  const server = await shop.site.start();
-  const { tasks } = await startTwenty(server);
+  const server = await fixture.site.start();
+  const { tasks } = await startPausedRuns(server);
   await server.restart();
   await expectAllFinish(server, tasks, { interrupted: true });
 });
 
 it('finishes 20 of 20 runs after one of two replicas is killed for good', async () => {
-  const doomed = await shop.site.start();
-  const { tasks } = await startTwenty(doomed);
-  const survivor = await shop.site.start();
-  await doomed.kill();
+  const killed = await fixture.site.start();
+  const { tasks } = await startPausedRuns(killed);
+  const survivor = await fixture.site.start();
+  await killed.kill();
   await expectAllFinish(survivor, tasks, { interrupted: true });
 });
 
 it('takes over from a frozen replica, which changes nothing when it wakes', async () => {
-  const frozen = await shop.site.start();
-  const { tasks, goOn } = await startTwenty(frozen);
-  const other = await shop.site.start();
+  const frozen = await fixture.site.start();
+  const { tasks, resumeRuns } = await startPausedRuns(frozen);
+  const other = await fixture.site.start();
   frozen.signal('SIGSTOP');
   const before = await expectAllFinish(other, tasks, { interrupted: true });
 
-  goOn();
+  resumeRuns();
   frozen.signal('SIGCONT');
-  const later = await submit(frozen, jobWith([], { prompt: 'run-20' }));
-  expect((await ended(frozen, later)).status).toBe('succeeded');
+  const later = await submitJob(frozen, createJob([], { prompt: 'run-20' }));
+  expect((await waitForTaskEnd(frozen, later)).status).toBe('succeeded');
   const after = await expectAllFinish(frozen, tasks, { interrupted: true });
   expect(after.map(({ events }) => events)).toEqual(before.map(({ events }) => events));
 });
 
 it('loses and repeats nothing when the database goes away and comes back', async () => {
-  const relay = await relayDatabase(shop.site.databaseUrl);
-  const server = await shop.site.start({ DATABASE_URL: relay.url });
-  const { tasks, goOn } = await startTwenty(server);
+  const relay = await relayDatabase(fixture.site.databaseUrl);
+  const server = await fixture.site.start({ DATABASE_URL: relay.url });
+  const { tasks, resumeRuns } = await startPausedRuns(server);
   relay.cut();
-  goOn();
-  await soon(() => shop.provider.openConnections).toBe(0);
+  resumeRuns();
+  await pollValue(() => fixture.provider.openConnections).toBe(0);
   expect((await server.fetch(`/v1/tasks/${tasks[0]!.id}`)).status).toBe(503);
-  await soon(server.output).toContain('Background work failed');
+  await pollValue(server.output).toContain('Background work failed');
   relay.restore();
   await expectAllFinish(server, tasks, { interrupted: false }).finally(() => relay.close());
 });
 
+it('matches the recorded results of parallel calls to their steps after a restart', async () => {
+  const server = await fixture.site.start();
+  const lines = ['slow', 'fast', 'interrupted'];
+  fixture.breakpoints.set('slow', 'interrupted');
+  fixture.provider.script({ calls: lines.map((line) => ({ tool: 'read', args: { line } })) });
+  const task = await submitJob(server, createJob(lines.map((line) => createReadStep(line))));
+  const listRecordedCalls = () =>
+    fixture.runQuery("select from dbos.operation_outputs where function_name like 'call-%'");
+  await pollValue(fixture.breakpoints.getHits).toHaveLength(2);
+  await pollValue(listRecordedCalls).toHaveLength(1);
+  fixture.breakpoints.release('slow');
+  await pollValue(listRecordedCalls).toHaveLength(2);
+
+  await server.stop();
+  await server.restart();
+  await waitForTaskEnd(server, task);
+  expect(fixture.provider.requests.at(-1)!.messages.at(-1)!.results).toMatchObject(
+    lines.map((line) => ({ text: expect.stringContaining(`Got ${line}`) })),
+  );
+  expect(fixture.getLines('read').toSorted()).toEqual([
+    'fast',
+    'interrupted',
+    'interrupted',
+    'slow',
+  ]);
+});
+
 it('lets a write finish when asked to stop, and goes on at the next start', async () => {
-  const server = await shop.site.start();
-  shop.stops.arm('first');
-  const task = await submit(server, jobWith([append('first'), append('second')]));
-  await soon(shop.stops.reached).toEqual(['first']);
+  const server = await fixture.site.start();
+  fixture.breakpoints.set('first');
+  const task = await submitJob(
+    server,
+    createJob([createAppendStep('first'), createAppendStep('second')]),
+  );
+  await pollValue(fixture.breakpoints.getHits).toEqual(['first']);
   const stopped = server.stop();
-  await soon(server.output).toContain('Letting the calls under way finish');
-  shop.stops.release();
+  await pollValue(server.output).toContain('Letting the calls under way finish');
+  fixture.breakpoints.releaseAll();
   expect(await stopped).toBe(0);
-  expect(shop.linesOf('append')).toEqual(['first']);
+  expect(fixture.getLines('append')).toEqual(['first']);
 
   await server.restart();
-  expect((await ended(server, task)).status).toBe('succeeded');
-  expect(shop.linesOf('append')).toEqual(['first', 'second']);
+  expect((await waitForTaskEnd(server, task)).status).toBe('succeeded');
+  expect(fixture.getLines('append')).toEqual(['first', 'second']);
 });
 
 it('does not resume a run that was cancelled, is overdue or keeps being interrupted', async () => {
-  const server = await shop.site.start();
+  const server = await fixture.site.start();
   const lines = ['cancelled', 'overdue', 'crashing'];
-  shop.stops.arm(...lines);
+  fixture.breakpoints.set(...lines);
   const tasks = await Promise.all(
-    lines.map((line) => submit(server, jobWith([look(line), append(line)]))),
+    lines.map((line) =>
+      submitJob(server, createJob([createReadStep(line), createAppendStep(line)])),
+    ),
   );
   const [cancelled, overdue, crashing] = tasks.map(({ id }) => id);
-  await soon(shop.stops.reached).toHaveLength(3);
+  await pollValue(fixture.breakpoints.getHits).toHaveLength(3);
   await server.kill();
-  await shop.query('update runs set started_at = started_at - 7 * 3600000 where id = $1', overdue);
-  await shop.query('update runs set takeovers = 5 where id = $1', crashing);
+  await fixture.runQuery(
+    'update runs set started_at = started_at - 7 * 3600000 where id = $1',
+    overdue,
+  );
+  await fixture.runQuery('update runs set takeovers = 5 where id = $1', crashing);
 
   await server.restart();
   await server.client.cancelTask(cancelled!);
-  expect(await Promise.all(tasks.map((task) => ended(server, task)))).toMatchObject([
+  expect(await Promise.all(tasks.map((task) => waitForTaskEnd(server, task)))).toMatchObject([
     { status: 'cancelled' },
     { status: 'failed', error: expect.stringContaining('6 hours') },
     { status: 'failed', error: expect.stringContaining('interrupted too often') },
   ]);
-  expect(shop.outside.toolCalls).toHaveLength(3);
+  expect(fixture.upstream.toolCalls).toHaveLength(3);
 });
