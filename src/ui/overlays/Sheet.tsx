@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useId, useState } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { countOpenSheet } from './open-sheets';
@@ -11,35 +11,46 @@ import { SheetPanel, SLIDE_MS, type SheetProps } from './SheetPanel';
  */
 export function Sheet(props: SheetProps) {
   const { open, onClose } = props;
-  const [showing, setShowing] = useState(open);
-  if (open && !showing) setShowing(true);
+  const sheetId = useId();
+  const [isMounted, setIsMounted] = useState(open);
+  const [wasOpen, setWasOpen] = useState(open);
+  const [openCount, setOpenCount] = useState(0);
+  if (open !== wasOpen) {
+    setWasOpen(open);
+    if (open) {
+      setIsMounted(true);
+      setOpenCount(openCount + 1);
+    }
+  }
 
-  const onBack = useEffectEvent(() => {
+  const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;
   });
 
   useEffect(() => {
     if (!open) {
-      const timer = setTimeout(() => setShowing(false), SLIDE_MS);
+      const timer = setTimeout(() => setIsMounted(false), SLIDE_MS);
       return () => clearTimeout(timer);
     }
     Keyboard.dismiss();
-    const back =
+    const backSubscription =
       Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', () => onBack())
+        ? BackHandler.addEventListener('hardwareBackPress', () => handleBackPress())
         : undefined;
     const uncount = countOpenSheet();
     return () => {
-      back?.remove();
+      backSubscription?.remove();
       uncount();
     };
   }, [open]);
 
-  if (!showing) return null;
+  if (!isMounted) return null;
+  // The portal host renders its nodes as an unkeyed array. Without a key for each opening, a new
+  // sheet would reuse the instance of one that is animating out, and close with it.
   return (
     <Portal>
-      <SheetPanel {...props} />
+      <SheetPanel key={`${sheetId}-${openCount}`} {...props} />
     </Portal>
   );
 }

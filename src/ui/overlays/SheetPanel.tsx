@@ -37,8 +37,7 @@ export function SheetPanel({ open, onClose, title, subtitle, tall, children }: S
   const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
 
   useEffect(() => {
-    if (open) sheet.current?.snapToIndex(0);
-    else sheet.current?.close();
+    if (!open) sheet.current?.close();
   }, [open]);
 
   const header = (
