@@ -5,6 +5,7 @@ import { startProviderStandIn } from '../../dev/stand-ins/provider';
 import { TEST_KEY } from '../../dev/test-logins';
 import { watchContacts } from './contacts';
 import { lookAt } from './look';
+import { waitForWritesBeforeNavigation } from './pending-writes';
 import { serveWebBuild } from './web-build';
 
 interface Fixtures {
@@ -26,6 +27,10 @@ export const test = base.extend<Fixtures, { appUrl: string }>({
     { scope: 'worker' },
   ],
   baseURL: ({ appUrl }, use) => use(appUrl),
+  page: async ({ page }, use) => {
+    await waitForWritesBeforeNavigation(page);
+    await use(page);
+  },
   contacts: async ({ context, appUrl }, use) => {
     const contacts = watchContacts(context);
     await use(contacts);
