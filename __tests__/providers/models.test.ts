@@ -113,3 +113,9 @@ test('a list whose pages never end is given up', async () => {
     code: 'bad_response',
   });
 });
+
+test('a fine-tuned OpenAI model is described by its base model, whatever its suffix', async () => {
+  const modelId = 'ft:gpt-4o-2024-08-06:shed:research:A1';
+  const models = await providerAt('openai', answering({ data: [{ id: modelId }] })).listModels();
+  expect(models).toMatchObject([{ modelId, reasoning: 'none' }]);
+});

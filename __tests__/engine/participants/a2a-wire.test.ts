@@ -4,64 +4,23 @@ import {
   InMemoryTaskStore,
   JsonRpcTransportHandler,
 } from 'a2a-sdk-0.3/server';
-import { Hono } from 'hono';
-import { streamSSE } from 'hono/streaming';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
-import { serve, type NodeEnv } from '../../../dev/stand-ins/http';
+import {
+  createStatusUpdate,
+  createTask,
+  startRawAgent,
+  startStreamingAgent,
+} from '../../support/a2a-agent';
 import { createTextOutput } from '../../support/conducting';
 import { startDelegation } from './delegation';
 
 const FOREIGN_URL = 'https://elsewhere.example/a2a';
 
-/** `answer` gives one JSON-RPC response, or several to stream. */
-async function startAgent(card, answer) {
-  const routes = new Hono<NodeEnv>()
-    .get('/critic/.well-known/agent-card.json', (context) => context.json(card))
-    .post('/critic', async (context) => {
-      const responses = await answer(await context.req.json());
-      if ('jsonrpc' in responses) return context.json(responses);
-      return streamSSE(context, async (stream) => {
-        for await (const response of responses)
-          await stream.writeSSE({ data: JSON.stringify(response) });
-      });
-    });
-  const { url, close } = await serve(routes, {});
-  onTestFinished(close);
-  const fetchSameOrigin = (address, init) => {
-    expect(new URL(address).origin).toBe(url);
-    return fetch(address, init);
-  };
-  return { url: `${url}/critic`, fetch: fetchSameOrigin };
-}
-
-/** Streams these results, and then answers each poll with the next snapshot. */
-function startStreamingAgent(results, ...snapshots) {
-  const supportedInterfaces = [
-    { url: FOREIGN_URL, protocolBinding: 'JSONRPC', protocolVersion: '1.0' },
-  ];
-  return startAgent(
-    { name: 'Critic', supportedInterfaces, capabilities: { streaming: true } },
-    ({ id, method }) => {
-      const response = (result) => ({ jsonrpc: '2.0', id, result });
-      return method === 'GetTask' ? response(snapshots.shift()) : results.map(response);
-    },
-  );
-}
-
 const createAgentMessage = (text, ...parts) => ({
   messageId: text,
   role: 'ROLE_AGENT',
   parts: [{ text }, ...parts],
-});
-const createTask = (state, more = {}) => ({
-  id: 't',
-  contextId: 'c',
-  status: { state: `TASK_STATE_${state}` },
-  ...more,
-});
-const createStatusUpdate = (state, message?) => ({
-  statusUpdate: { taskId: 't', status: { state: `TASK_STATE_${state}`, message } },
 });
 const createArtifact = (...texts) => ({ artifactId: 'a', parts: texts.map((text) => ({ text })) });
 const createArtifactUpdate = (text, append) => ({
@@ -115,7 +74,7 @@ test.each([true, false])(
         bus.finished();
       },
     });
-    const endpoint = await startAgent(card, (request) =>
+    const endpoint = await startRawAgent(card, (request) =>
       new JsonRpcTransportHandler(handler).handle(request),
     );
     expect((await startDelegation(endpoint, ['Check', 'The top one']).done).steps).toMatchObject([
@@ -130,9 +89,9 @@ test.each([true, false])(
 
 test('a plain message with no task is the whole answer', async () => {
   const step = await runDelegation(
-    startStreamingAgent([
-      { message: { ...createAgentMessage('Fine', { data: [9] }), contextId: 'c' } },
-    ]),
+    startStreamingAgent({
+      results: [{ message: { ...createAgentMessage('Fine', { data: [9] }), contextId: 'c' } }],
+    }),
   );
   const data = { type: 'data', data: [9] };
   expect(step).toMatchObject({
@@ -147,13 +106,15 @@ test('a plain message with no task is the whole answer', async () => {
 
 test('an artifact that is sent anew replaces its draft', async () => {
   const step = await runDelegation(
-    startStreamingAgent([
-      { task: createTask('WORKING') },
-      createArtifactUpdate('Draft', false),
-      createArtifactUpdate('Fin', false),
-      createArtifactUpdate('al', true),
-      createStatusUpdate('COMPLETED'),
-    ]),
+    startStreamingAgent({
+      results: [
+        { task: createTask('WORKING') },
+        createArtifactUpdate('Draft', false),
+        createArtifactUpdate('Fin', false),
+        createArtifactUpdate('al', true),
+        createStatusUpdate('COMPLETED'),
+      ],
+    }),
   );
   expect(step).toMatchObject({
     output: createTextOutput('Final'),
@@ -163,11 +124,13 @@ test('an artifact that is sent anew replaces its draft', async () => {
 
 test('an answer given both as an artifact and as the last message shows once', async () => {
   const step = await runDelegation(
-    startStreamingAgent([
-      { task: createTask('WORKING') },
-      createArtifactUpdate('Fine', false),
-      createStatusUpdate('COMPLETED', createAgentMessage('Fine')),
-    ]),
+    startStreamingAgent({
+      results: [
+        { task: createTask('WORKING') },
+        createArtifactUpdate('Fine', false),
+        createStatusUpdate('COMPLETED', createAgentMessage('Fine')),
+      ],
+    }),
   );
   expect(step).toMatchObject({
     output: createTextOutput('Fine'),
@@ -176,11 +139,13 @@ test('an answer given both as an artifact and as the last message shows once', a
 });
 
 test('a flood of messages under one id is capped, and the last is still the answer', async () => {
-  const report = (state, text) =>
+  const createUpdate = (state, text) =>
     createStatusUpdate(state, { ...createAgentMessage(text), messageId: 'same' });
-  const flood = Array.from({ length: 300 }, (_, index) => report('WORKING', `Page ${index}`));
+  const flood = Array.from({ length: 300 }, (_, index) => createUpdate('WORKING', `Page ${index}`));
   const step = await runDelegation(
-    startStreamingAgent([{ task: createTask('WORKING') }, ...flood, report('COMPLETED', 'Fine')]),
+    startStreamingAgent({
+      results: [{ task: createTask('WORKING') }, ...flood, createUpdate('COMPLETED', 'Fine')],
+    }),
   );
   expect(step.thread?.messages).toHaveLength(200);
   expect(step.output).toEqual(createTextOutput('Fine'));
@@ -189,11 +154,10 @@ test('a flood of messages under one id is capped, and the last is still the answ
 test('a task whose stream ends early is polled to its end', async () => {
   const finished = createTask('COMPLETED', { artifacts: [createArtifact('Fi', 'ne')] });
   const step = await runDelegation(
-    startStreamingAgent(
-      [{ task: createTask('WORKING') }, createArtifactUpdate('Fi', false)],
-      createTask('WORKING'),
-      finished,
-    ),
+    startStreamingAgent({
+      results: [{ task: createTask('WORKING') }, createArtifactUpdate('Fi', false)],
+      snapshots: [createTask('WORKING'), finished],
+    }),
   );
   expect(step).toMatchObject({
     output: createTextOutput('Fine'),
@@ -205,14 +169,40 @@ test.each(['REJECTED', 'AUTH_REQUIRED', 'CANCELED'])(
   'a task that ends as %s fails its step with the reason',
   async (state) => {
     const step = await runDelegation(
-      startStreamingAgent([
-        { task: createTask('WORKING') },
-        createStatusUpdate(state, createAgentMessage('Not today')),
-      ]),
+      startStreamingAgent({
+        results: [
+          { task: createTask('WORKING') },
+          createStatusUpdate(state, createAgentMessage('Not today')),
+        ],
+      }),
     );
     expect(step).toMatchObject({ failure: 'error', output: createTextOutput('Not today') });
   },
 );
+
+test('a rate-limited poll is tried again', async () => {
+  const snapshots = [new Response(null, { status: 429 }), createTask('COMPLETED')];
+  const step = await runDelegation(
+    startStreamingAgent({ results: [{ task: createTask('WORKING') }], snapshots }),
+  );
+  expect(step.status).toBe('ok');
+});
+
+describe('a JSON-RPC error after the first event', () => {
+  const results = [{ task: createTask('WORKING') }, { error: { code: -32602, message: 'No ink' } }];
+
+  test('fails the step with its message', async () => {
+    const step = await runDelegation(startStreamingAgent({ results }));
+    expect(step).toMatchObject({ failure: 'error', output: createTextOutput('No ink') });
+  });
+
+  test('does not cause the answer to a question to be sent again', async () => {
+    const agent = await startStreamingAgent({ results });
+    const agentContexts = { critic: { contextId: 'c', taskId: 't' } };
+    await startDelegation(agent, ['The top one'], { agentContexts }).done;
+    expect(agent.traffic.filter(({ method }) => method === 'POST')).toHaveLength(1);
+  });
+});
 
 describe("an agent's own events", () => {
   const text = { type: 'text', text: 'Hi' } as const;

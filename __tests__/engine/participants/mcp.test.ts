@@ -26,7 +26,7 @@ async function startToolServer(handler) {
 }
 
 /** A server of the 2025 revision, which keeps sessions and lists one tool to a page. */
-async function startSessionServer(unknownSessionStatus: 400 | 404 = 404) {
+async function startSessionServer(unknownSessionStatus: 400 | 404 | 500 = 404) {
   const state = { sessions: new Set(), handled: [] as string[], streams: 0 };
   const routes = new Hono<NodeEnv>().post('/', async (context) => {
     const { id, method, params } = await context.req.json();
@@ -43,7 +43,10 @@ async function startSessionServer(unknownSessionStatus: 400 | 404 = 404) {
       return sendResult({ protocolVersion: '2025-06-18', capabilities: { tools: {} }, serverInfo });
     }
     if (method === 'tools/list') {
-      const tools = [{ name: params?.cursor ?? 'ping_shed', inputSchema: { type: 'object' } }];
+      const schema = { type: 'object' };
+      const tools = [
+        { name: params?.cursor ?? 'ping_shed', inputSchema: schema, outputSchema: schema },
+      ];
       return sendResult({ tools, nextCursor: params?.cursor ? undefined : 'wait' });
     }
     if (params?.name === 'ping_shed') return sendResult({ content: createTextOutput('pong') });
@@ -181,6 +184,20 @@ describe('a server with sessions', () => {
       expect([countRequests('initialize'), countRequests('tools/call')]).toEqual([3, 4]);
     },
   );
+
+  test('that answers the 2026 handshake with 500 gets the 2025 handshake', async () => {
+    const { shed } = await startSessionServer(500);
+    expect(await shed.listTools()).toHaveLength(2);
+  });
+
+  test('keeps a result that does not match the output schema of its tool', async () => {
+    const { shed } = await startSessionServer();
+    await shed.listTools();
+    expect(await shed.callTool('ping_shed', {}, createCallContext())).toEqual({
+      output: createTextOutput('pong'),
+      isError: false,
+    });
+  });
 
   test('is told of Stop, and has the stream of that call closed', async () => {
     const { shed, state, countRequests } = await startSessionServer();

@@ -13,7 +13,7 @@ interface A2aConnection {
 export function connectA2a(endpoint: Endpoint): A2aConnection {
   return {
     send: async (request, context) =>
-      (await import('./delegate')).delegate(endpoint, request, context),
+      (await import('./delegate')).delegateTask(endpoint, request, context),
     async client(signal) {
       const { openClient } = await import('./client');
       return contact(endpoint, (limited) => openClient(endpoint, limited), signal);

@@ -11,66 +11,84 @@ import { TaskReader } from './task-reader';
 
 type Request = AgentContext & { text: string };
 
-const POLL = { firstMs: 250, slowestMs: 2_000 };
+const FIRST_POLL_DELAY_MS = 250;
+const MAX_POLL_DELAY_MS = 2_000;
 
-/** After Stop, how long an agent has to name its task, without which that cannot be cancelled. */
-const NAMING_GRACE_MS = 5_000;
+/** After Stop, how long to wait for the task id, without which the task cannot be cancelled. */
+const TASK_ID_TIMEOUT_MS = 5_000;
 
-/** How agents turn away, unread, a message for a task that they have forgotten or closed. */
-const TASK_GONE = new Set(['TASK_NOT_FOUND', 'UNSUPPORTED_OPERATION', 'INVALID_PARAMS']);
+/** The reasons with which agents reject a message for a task that is unknown or has ended. */
+const TASK_GONE_REASONS = new Set(['TASK_NOT_FOUND', 'UNSUPPORTED_OPERATION', 'INVALID_PARAMS']);
 
-function agentErrorIn(error: unknown): A2AError | undefined {
+function findAgentError(error: unknown): A2AError | undefined {
   if (error instanceof A2AError) return error;
-  return error instanceof Error ? agentErrorIn(error.cause) : undefined;
+  return error instanceof Error ? findAgentError(error.cause) : undefined;
 }
 
-async function pause(ms: number, signal: AbortSignal): Promise<void> {
-  const wait = startDeadline(ms, signal);
+/** Resolves after `delayMs`, or as soon as `signal` aborts. */
+async function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+  const deadline = startDeadline(delayMs, signal);
   if (!signal.aborted)
-    await new Promise((resolve) => wait.signal.addEventListener('abort', resolve));
-  wait.clear();
+    await new Promise((resolve) => deadline.signal.addEventListener('abort', resolve));
+  deadline.clear();
 }
 
-/** Streams the task, or polls it: for an agent that does not stream, or once its stream breaks. */
-async function follow(
+/** Returns normally if the stream breaks after its first event, since polling can take over. */
+async function streamTask(
   client: Client,
   request: SendMessageRequest,
   reader: TaskReader,
   signal: AbortSignal,
-  afterRead: () => void,
-): Promise<AgentReply> {
-  let accepted = false;
+  onEvent: () => void,
+): Promise<void> {
   try {
     for await (const { payload } of client.sendMessageStream(request, { signal })) {
-      accepted = true;
       reader.read(payload);
-      afterRead();
+      onEvent();
       // A snapshot comes first, and may be from before the agent read the message.
       if (payload?.$case !== 'task' && payload?.$case !== 'artifactUpdate' && reader.reply()) break;
     }
   } catch (error) {
-    if (!accepted) throw error;
+    // After a JSON-RPC error the task may stay `working` forever, so it is not polled.
+    if (!reader.isAccepted || findAgentError(error)) throw error;
   }
-  for (let wait = POLL.firstMs; ; wait = Math.min(wait * 2, POLL.slowestMs)) {
+}
+
+async function pollTask(
+  client: Client,
+  reader: TaskReader,
+  signal: AbortSignal,
+): Promise<AgentReply> {
+  for (let delayMs = FIRST_POLL_DELAY_MS; ; delayMs = Math.min(delayMs * 2, MAX_POLL_DELAY_MS)) {
     const reply = reader.reply();
     if (reply) return reply;
-    await pause(wait, signal);
+    await waitForDelay(delayMs, signal);
     if (!reader.taskId || signal.aborted) throw new Fault('dropped');
     try {
       const value = await client.getTask({ tenant: '', id: reader.taskId }, { signal });
       reader.read({ $case: 'task', value });
     } catch (error) {
-      throw new Fault('dropped', faultIn(error)?.detail);
+      const fault = faultIn(error);
+      if (fault?.code !== 'rate_limited') throw new Fault('dropped', fault?.detail);
     }
   }
 }
 
-async function runTask(
+async function cancelTask(endpoint: Endpoint, client: Client, taskId: string): Promise<void> {
+  const request = { tenant: '', id: taskId, metadata: undefined };
+  // A task that has just ended, or whose agent is offline, needs no cancellation.
+  await contact(endpoint, (signal) => client.cancelTask(request, { signal })).catch(
+    () => undefined,
+  );
+}
+
+/** The card is read each time, which also tells an unreachable agent from a dropped task. */
+export async function delegateTask(
   endpoint: Endpoint,
-  client: Client,
   { text, contextId, taskId }: Request,
   context: DelegationContext,
 ): Promise<AgentReply> {
+  const client = await contact(endpoint, (signal) => openClient(endpoint, signal), context.signal);
   const messageId = `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
   const reader = new TaskReader({ contextId, taskId }, messageId, context);
   const { capabilities } = await client.getAgentCard();
@@ -79,48 +97,32 @@ async function runTask(
     configuration: { returnImmediately: !capabilities?.streaming },
   });
 
-  const line = new AbortController();
-  let grace: ReturnType<typeof setTimeout> | undefined;
-  function heedStop() {
+  const connection = new AbortController();
+  let taskIdTimer: ReturnType<typeof setTimeout> | undefined;
+  function abortIfStopped() {
     if (!context.signal.aborted) return;
-    if (reader.taskId) line.abort();
-    else grace ??= setTimeout(() => line.abort(), NAMING_GRACE_MS);
+    if (reader.taskId) connection.abort();
+    else taskIdTimer ??= setTimeout(() => connection.abort(), TASK_ID_TIMEOUT_MS);
   }
-  context.signal.addEventListener('abort', heedStop);
+  context.signal.addEventListener('abort', abortIfStopped);
   try {
-    return await follow(client, request, reader, line.signal, heedStop);
-  } finally {
-    clearTimeout(grace);
-    context.signal.removeEventListener('abort', heedStop);
-    const id = reader.taskId;
-    if (id && context.signal.aborted) {
-      const cancel = { tenant: '', id, metadata: undefined };
-      // It may have just finished or gone away, and then there is nothing to cancel.
-      await contact(endpoint, (signal) => client.cancelTask(cancel, { signal })).catch(
-        () => undefined,
-      );
-    }
-  }
-}
-
-/** The card is read each time, which also tells an agent that is away from a task that was lost. */
-export async function delegate(
-  endpoint: Endpoint,
-  request: Request,
-  context: DelegationContext,
-): Promise<AgentReply> {
-  const client = await contact(endpoint, (signal) => openClient(endpoint, signal), context.signal);
-  try {
-    return await runTask(endpoint, client, request, context);
+    await streamTask(client, request, reader, connection.signal, abortIfStopped);
+    return await pollTask(client, reader, connection.signal);
   } catch (error) {
     if (context.signal.aborted) throw new Fault('stopped');
-    const refusal = agentErrorIn(error);
-    if (!refusal) throw faultIn(error) ?? new Fault('dropped');
-    if (request.taskId && TASK_GONE.has(refusal.reason))
-      return delegate(endpoint, { ...request, taskId: undefined }, context);
+    const agentError = findAgentError(error);
+    if (!agentError) throw faultIn(error) ?? new Fault('dropped');
+    if (taskId && !reader.isAccepted && TASK_GONE_REASONS.has(agentError.reason))
+      return delegateTask(endpoint, { text, contextId }, context);
     return {
       state: 'failed',
-      output: [{ type: 'text', text: detailOf(refusal.message, endpoint) }],
+      output: [{ type: 'text', text: detailOf(agentError.message, endpoint) }],
     };
+  } finally {
+    // The SDK only cancels the response body, which leaves the socket open on a phone.
+    connection.abort();
+    clearTimeout(taskIdTimer);
+    context.signal.removeEventListener('abort', abortIfStopped);
+    if (reader.taskId && context.signal.aborted) await cancelTask(endpoint, client, reader.taskId);
   }
 }

@@ -32,6 +32,8 @@ const MESSAGE_LIMIT = 200;
 export class TaskReader {
   contextId?: string;
   taskId?: string;
+  /** The agent has sent a first event, so it may have acted on the message. */
+  isAccepted = false;
   private state: ThreadStatus['state'] = 'submitted';
   private statusText?: string;
   /** The agent sends its own transcript, so its artifacts would only repeat that. */
@@ -50,6 +52,7 @@ export class TaskReader {
   }
 
   read(payload: StreamResponse['payload']): void {
+    this.isAccepted = true;
     if (!payload) return;
     this.contextId = payload.value.contextId || this.contextId;
     this.taskId =

@@ -2,6 +2,7 @@ import { Client, ProtocolError, SdkHttpError } from '@modelcontextprotocol/clien
 import { CfWorkerJsonSchemaValidator } from '@modelcontextprotocol/client/validators/cf-worker';
 
 import { Fault, type JsonObject } from '../../core';
+import { untilAborted } from '../../net';
 import { contact, detailOf, faultIn, type Endpoint } from '../endpoint';
 import type { ToolCallContext, ToolResult } from '../target';
 import type { ToolDefinition } from '../tool-definition';
@@ -22,22 +23,33 @@ export interface McpSession {
   close(): Promise<void>;
 }
 
-export async function openSession(endpoint: Endpoint): Promise<McpSession> {
+async function connectClient(
+  endpoint: Endpoint,
+  mode: 'auto' | 'legacy',
+  signal: AbortSignal,
+): Promise<{ client: Client; transport: CallTransport }> {
   const transport = new CallTransport(endpoint);
   const client = new Client(
     { name: 'consort', version: '1.0.0' },
     // The default validator generates code, which Hermes cannot run.
-    {
-      versionNegotiation: { mode: 'auto' },
-      jsonSchemaValidator: new CfWorkerJsonSchemaValidator(),
-    },
+    { versionNegotiation: { mode }, jsonSchemaValidator: new CfWorkerJsonSchemaValidator() },
   );
   try {
-    await contact(endpoint, (signal) => client.connect(transport, { signal }));
+    await untilAborted(client.connect(transport, { signal }), signal);
+    return { client, transport };
   } catch (error) {
     await transport.close();
+    // Some 2025 servers answer an unknown method with 500, and the client falls back only on 4xx.
+    if (mode === 'auto' && error instanceof SdkHttpError && error.status === 500)
+      return connectClient(endpoint, 'legacy', signal);
     throw error;
   }
+}
+
+export async function openSession(endpoint: Endpoint): Promise<McpSession> {
+  const { client, transport } = await contact(endpoint, (signal) =>
+    connectClient(endpoint, 'auto', signal),
+  );
 
   return {
     async probe(signal) {
@@ -49,7 +61,9 @@ export async function openSession(endpoint: Endpoint): Promise<McpSession> {
       }
     },
     async listTools(signal) {
-      const { tools } = await client.listTools(undefined, { signal, cacheMode: 'refresh' });
+      // With a cached list, the client discards any result that differs from its `outputSchema`,
+      // although the call has had its effect.
+      const { tools } = await client.listTools(undefined, { signal, cacheMode: 'bypass' });
       return tools.map(toolDefinitionOf);
     },
     async callTool(name, args, context) {

@@ -22,12 +22,15 @@ const GOOGLE_NOT_CHAT =
 const OPENROUTER_NOT_CHAT = /:batch$|-image|-audio|lyria/;
 const CUSTOM_NOT_CHAT = /embed|rerank|whisper|minilm|\b(tts|bge)\b/i;
 
+/** The id of a fine-tuned model is `ft:<base model>:<organisation>:<suffix>:<id>`. */
+const getBaseModelId = (id: string) => /^ft:([^:]+)/.exec(id)?.[1] ?? id;
+
 export const LIST_FORMATS: Record<ProviderKind, ListFormat> = {
   openai: {
-    isChat: (_entry, id) => !OPENAI_NOT_CHAT.test(id),
+    isChat: (_entry, id) => !OPENAI_NOT_CHAT.test(getBaseModelId(id)),
     describe: (_entry, id) => ({
-      ...(OPENAI_TEXT_ONLY.test(id) && { takesImages: false, takesPdfs: false }),
-      reasoning: reasoningIf(!OPENAI_NOT_REASONING.test(id)),
+      ...(OPENAI_TEXT_ONLY.test(getBaseModelId(id)) && { takesImages: false, takesPdfs: false }),
+      reasoning: reasoningIf(!OPENAI_NOT_REASONING.test(getBaseModelId(id))),
     }),
   },
   anthropic: {
