@@ -7,6 +7,7 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 import { restrictedEverywhere, restrictedInPackages, zones } from './eslint.boundaries.mjs';
+import { missingGlobals, missingProperties, missingSyntax } from './eslint.phone.mjs';
 
 const root = import.meta.dirname;
 
@@ -53,7 +54,9 @@ export default defineConfig(
     rules: {
       'import-x/no-nodejs-modules': ['error', { allow: ['buffer'] }],
       'no-console': 'error',
-      'no-restricted-globals': ['error', '__DEV__', 'process', 'Buffer', 'window', 'document'],
+      'no-restricted-globals': ['error', '__DEV__', 'process', 'Buffer', ...missingGlobals],
+      'no-restricted-properties': ['error', ...missingProperties],
+      'no-restricted-syntax': ['error', ...missingSyntax],
     },
   },
   {
@@ -72,6 +75,7 @@ export default defineConfig(
     rules: {
       'no-restricted-syntax': [
         'error',
+        ...missingSyntax,
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Take colours from the theme.',
