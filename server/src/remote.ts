@@ -1,5 +1,6 @@
 import { Fault, type FaultCode } from '@consort/engine/core';
-import { cleanSecret, parseAddress } from '@consort/engine/net';
+import { cleanSecret } from '@consort/engine/net';
+import { parseRemoteAddress } from '@consort/protocol';
 
 import { messageOf } from './problems';
 
@@ -17,11 +18,10 @@ export function describeContactFailure(error: unknown): string {
   return (error instanceof Fault && CONTACT_FAILURES[error.code]) || messageOf(error);
 }
 
-/** The address of a remote agent or tool server, as typed. Some need their last slash or a query. */
-export function readRemoteUrl(typed: string): string {
-  const [, base = '', tail = ''] = /^([^?#]*?)(\/?(?:\?[^#]*)?)(?:#.*)?$/s.exec(typed.trim()) ?? [];
-  const address = parseAddress(base);
-  if (!('problem' in address)) return address.baseUrl + tail;
+/** Returns the normalized URL of a remote agent or tool server, or throws an `invalid` Fault. */
+export function readRemoteUrl(input: string): string {
+  const address = parseRemoteAddress(input);
+  if (!('problem' in address)) return address.url;
   throw new Fault(
     'invalid',
     address.problem === 'credentials'

@@ -16,6 +16,7 @@ export {
   type ServerInfo,
 } from './info';
 export { pairingLink } from './pairing';
+export { parseRemoteAddress } from './remote-address';
 export type { CompanionAccess } from './request';
 export { scheduleListSchema, scheduleRequestSchema, scheduleSchema } from './schedules';
 export type { Schedule, ScheduleRequest } from './schedules';

@@ -1,6 +1,14 @@
-import type { Agent, CompanionClient, ServerInfo, ToolServer } from '@consort/protocol';
+import { Fault } from '@consort/engine/core';
+import {
+  API_VERSION,
+  type Agent,
+  type CompanionClient,
+  type ServerInfo,
+  type ToolServer,
+} from '@consort/protocol';
 import { replaceEqualDeep } from '@tanstack/react-query';
 
+import { i18n } from '@/i18n';
 import type { Collection } from '@/services/storage';
 
 import { revokeOrphanedGrants } from './grants';
@@ -18,8 +26,12 @@ export async function fetchInventory(
   client: CompanionClient,
   signal?: AbortSignal,
 ): Promise<Inventory> {
-  // One call first, so that a wrong token is tried once.
+  // Requested alone first, so that an invalid token causes one rejected request instead of three.
   const info = await client.info(signal);
+  if (info.apiVersion !== API_VERSION) {
+    const messageKey = info.apiVersion > API_VERSION ? 'form.appTooOld' : 'form.serverTooOld';
+    throw new Fault('bad_response', i18n.t(messageKey, { ns: 'servers' }));
+  }
   const [agents, toolServers] = await Promise.all([
     client.agents(signal),
     client.toolServers(signal),

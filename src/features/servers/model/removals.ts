@@ -5,7 +5,7 @@ import { askToConfirm } from '@/ui';
 
 import { removeAgent, removeToolServer } from './administration';
 import type { Server, StoredAgent, StoredToolServer } from './records';
-import { forgetServer } from './server-changes';
+import { removeServer } from './server-changes';
 
 const t = i18n.getFixedT(null, ['servers', 'common']);
 
@@ -56,6 +56,6 @@ export async function askToRemoveServer({ id, name }: Server): Promise<boolean> 
       confirmLabel: t('remove.anyway'),
       danger: true,
     }));
-  if (confirmed) await forgetServer(id);
+  if (confirmed) await removeServer(id);
   return confirmed;
 }

@@ -1,7 +1,7 @@
 import { Fault } from '@consort/engine/core';
-import { API_VERSION, createCompanionClient } from '@consort/protocol';
+import { createCompanionClient } from '@consort/protocol';
 
-import { i18n } from '@/i18n';
+import { sameOrigin } from '@/features/access';
 import { appFetch } from '@/services/network';
 import { queryClient } from '@/services/query';
 import { readSecret, removeSecret, saveSecret } from '@/services/secrets';
@@ -9,47 +9,45 @@ import { saved } from '@/services/storage';
 
 import { refusals } from './call-server';
 import { disconnect } from './connections';
+import { revokeServerGrants } from './grants';
 import { serverKey } from './ids';
 import { fetchInventory, keepOnly, storeInventory } from './inventory';
 import { servers, type Server } from './records';
 
-const tokenRefOf = (serverId: string) => `server.${serverId}`;
+const getTokenRef = (serverId: string) => `server.${serverId}`;
 
-async function testConnection(baseUrl: string, token: string) {
-  const client = createCompanionClient({ baseUrl, token, fetch: appFetch });
-  const { apiVersion } = await client.info();
-  if (apiVersion !== API_VERSION) {
-    throw new Fault(
-      'bad_response',
-      i18n.t(apiVersion > API_VERSION ? 'form.appTooOld' : 'form.serverTooOld', { ns: 'servers' }),
-    );
-  }
-  return fetchInventory(client);
+/** Returns `reportedName`, with the host appended if another saved server already has that name. */
+function getDefaultName(serverId: string, baseUrl: string, reportedName: string): string {
+  const isTaken = servers.all().some(({ id, name }) => id !== serverId && name === reportedName);
+  return isTaken ? `${reportedName} (${new URL(baseUrl).host})` : reportedName;
 }
 
 /**
- * Tests the connection, and only then saves it. With no token typed, a server keeps the one that
- * it has, unless it has moved to another origin. With no name, it is called what it calls itself.
+ * Tests the connection and saves the server only if the test passes. A null `newToken` reuses the
+ * saved token, provided that `baseUrl` has the origin that the token was saved for.
  */
 export async function saveServer(
   { id, name, baseUrl }: Pick<Server, 'id' | 'name' | 'baseUrl'>,
-  typed: string | null,
+  newToken: string | null,
 ): Promise<void> {
-  const tokenRef = tokenRefOf(id);
-  const token = typed ?? (await readSecret(tokenRef, baseUrl));
+  const tokenRef = getTokenRef(id);
+  const token = newToken ?? (await readSecret(tokenRef, baseUrl));
   if (!token) throw new Fault('unauthorized');
-  const inventory = await testConnection(baseUrl, token);
+  const inventory = await fetchInventory(
+    createCompanionClient({ baseUrl, token, fetch: appFetch }),
+  );
 
   await saveSecret(tokenRef, baseUrl, token);
   disconnect(id);
-  const { info } = inventory;
+  // Another origin can serve different tools under the same ids.
+  if (!sameOrigin(baseUrl, servers.get(id)?.baseUrl)) revokeServerGrants(id);
   servers.put({
     id,
-    name: name || info.name,
+    name: name || getDefaultName(id, baseUrl, inventory.info.name),
     baseUrl,
     tokenRef,
     status: 'reachable',
-    providers: info.providers,
+    providers: inventory.info.providers,
     lastCheckedAt: Date.now(),
   });
   refusals.setState({ [id]: false });
@@ -58,11 +56,12 @@ export async function saveServer(
   await saved();
 }
 
-/** Forgets a server on this phone. Nothing on the server changes. */
-export async function forgetServer(serverId: string): Promise<void> {
-  await removeSecret(tokenRefOf(serverId));
+/** Deletes a server's token and records from this device. It sends no request to the server. */
+export async function removeServer(serverId: string): Promise<void> {
+  await removeSecret(getTokenRef(serverId));
   disconnect(serverId);
   keepOnly(serverId, { agents: [], toolServers: [] });
   servers.remove(serverId);
   queryClient.removeQueries({ queryKey: serverKey(serverId) });
+  await saved();
 }

@@ -10,6 +10,7 @@ import {
 } from '@/features/access';
 import { i18n } from '@/i18n';
 
+import { readPairingLink } from './pairing';
 import { servers, type Server } from './records';
 
 export function serverAt(typed: string): Server | undefined {
@@ -45,4 +46,14 @@ export function serverFormSchema(serverId: string) {
         });
       }
     });
+}
+
+/** Accepts a token, or a pairing link for the origin of `baseUrl`, whose token it extracts. */
+export function createServerTokenSchema(baseUrl: string) {
+  return secretField
+    .refine(
+      (input) => sameOrigin(readPairingLink(input)?.url ?? baseUrl, baseUrl),
+      i18n.t('token.otherServer', { ns: 'servers' }),
+    )
+    .transform((input) => readPairingLink(input)?.token ?? input);
 }

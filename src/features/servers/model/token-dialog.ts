@@ -1,34 +1,38 @@
+import type { z } from 'zod/v4';
+
 import { secretField } from '@/features/access';
 import { i18n } from '@/i18n';
 import { askForText } from '@/ui';
 
 import { servers } from './records';
 import { saveServer } from './server-changes';
+import { createServerTokenSchema } from './server-form';
 
 const t = i18n.getFixedT(null, 'servers');
 
-/** Asks for a token until `save` takes one. Gives false if the user gives up. */
+/** Keeps a token dialog open until `saveToken` succeeds. Resolves to false if it is cancelled. */
 export async function promptForToken(
   question: { title: string; message: string },
-  save: (token: string) => Promise<void>,
+  saveToken: (token: string) => Promise<void>,
+  tokenSchema: z.ZodType<string, string> = secretField,
 ): Promise<boolean> {
   const answer = await askForText({
     ...question,
     field: { label: t('form.token'), verbatim: true, secureTextEntry: true },
     confirmLabel: t('form.connect'),
     cancelLabel: t('token.later'),
-    async check(typed) {
-      const { data, error } = secretField.safeParse(typed);
-      if (data) await save(data);
+    async check(input) {
+      const { data: token, error } = tokenSchema.safeParse(input);
+      if (token) await saveToken(token);
       return error?.issues[0]?.message;
     },
   });
   return answer !== null;
 }
 
-const open = new Map<string, Promise<boolean>>();
+const openPrompts = new Map<string, Promise<boolean>>();
 
-/** However many calls are refused at once, a server has one prompt. */
+/** Prompts for a saved server's new token. Concurrent calls for one server share one dialog. */
 export async function askForToken(serverId: string): Promise<boolean> {
   const server = servers.get(serverId);
   if (!server) return false;
@@ -37,10 +41,12 @@ export async function askForToken(serverId: string): Promise<boolean> {
     message: t('token.message', { host: new URL(server.baseUrl).host }),
   };
   const prompt =
-    open.get(serverId) ??
-    promptForToken(question, (token) => saveServer(server, token)).finally(() =>
-      open.delete(serverId),
-    );
-  open.set(serverId, prompt);
+    openPrompts.get(serverId) ??
+    promptForToken(
+      question,
+      (token) => saveServer(server, token),
+      createServerTokenSchema(server.baseUrl),
+    ).finally(() => openPrompts.delete(serverId));
+  openPrompts.set(serverId, prompt);
   return prompt;
 }

@@ -1,10 +1,9 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createMatcher } from '@/services/text-search';
-import { EmptyState, OptionRow, Row, SearchField, Sheet, SheetList } from '@/ui';
+import { EmptyState, NoMatches, OptionRow, Row, SearchField, Sheet, SheetList } from '@/ui';
 
 import { onServer, toolServers } from '../../model/records';
 
@@ -36,7 +35,7 @@ export function AgentToolsRow(props: Props) {
 }
 
 function ToolChoices({ serverId, value, onChange }: Props) {
-  const { t } = useTranslation(['servers', 'common']);
+  const { t } = useTranslation('servers');
   const [search, setSearch] = useState('');
   const availableTools = onServer(toolServers.useAll(), serverId).flatMap(
     ({ idOnServer, name: source, tools }) =>
@@ -74,11 +73,7 @@ function ToolChoices({ serverId, value, onChange }: Props) {
       )}
       ListEmptyComponent={
         matcher ? (
-          <EmptyState
-            icon={SearchX}
-            title={t('common:noMatches')}
-            hint={t('common:noMatchesHint')}
-          />
+          <NoMatches />
         ) : (
           <EmptyState icon={Wrench} title={t('tools.empty')} hint={t('tools.emptyHint')} />
         )

@@ -1,12 +1,11 @@
 import type { Catalog } from '@consort/protocol';
 import PackageOpen from 'lucide-react-native/icons/package-open';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { createMatcher } from '@/services/text-search';
-import { CardSlice, EmptyState, List, Row, SearchField, Section, space } from '@/ui';
+import { CardSlice, EmptyState, List, NoMatches, Row, SearchField, Section, space } from '@/ui';
 
 import { useServerList } from '../../hooks/use-server-list';
 import { byName, type Server } from '../../model/records';
@@ -15,7 +14,7 @@ import { ListPlaceholder } from '../server/ListPlaceholder';
 import { BundleRow } from './BundleRow';
 
 export function CatalogTab({ server }: { server: Server }) {
-  const { t } = useTranslation(['servers', 'common']);
+  const { t } = useTranslation('servers');
   const query = useServerList(server, 'catalog', (client, signal) => client.catalog(signal));
   const catalog = query.data;
   const [search, setSearch] = useState('');
@@ -26,7 +25,7 @@ export function CatalogTab({ server }: { server: Server }) {
     : bundles;
   const emptyState =
     bundles.length > 0 ? (
-      <EmptyState icon={SearchX} title={t('common:noMatches')} hint={t('common:noMatchesHint')} />
+      <NoMatches />
     ) : (
       <EmptyState icon={PackageOpen} title={t('catalog.empty')} hint={t('catalog.emptyHint')} />
     );

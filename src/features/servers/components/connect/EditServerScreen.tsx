@@ -14,7 +14,7 @@ function EditServer({ server }: ServerRouteProps) {
   return (
     <Screen title={t('edit')}>
       <Page>
-        <ServerForm id={server.id} present={server} onSaved={goBack} />
+        <ServerForm id={server.id} savedServer={server} onSaved={goBack} />
       </Page>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { newToolServerSchema } from '@consort/protocol';
+import { newToolServerSchema, parseRemoteAddress } from '@consort/protocol';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v4';
 
@@ -12,8 +12,6 @@ import {
 } from '@/features/access';
 import { useGoBack } from '@/hooks/use-go-back';
 import { FormField } from '@/ui';
-
-import { parseRelayedAddress } from '../../model/relayed-address';
 
 interface Props {
   /** A tool server needs a name; an A2A agent's name comes from its card. */
@@ -29,7 +27,7 @@ export function RelayForm({ hasNameField, placeholder, hint, save }: Props) {
   const { form, submission } = useSavingForm({
     schema: z.object({
       name: hasNameField ? newToolServerSchema.shape.name : z.string(),
-      address: addressField(parseRelayedAddress),
+      address: addressField(parseRemoteAddress),
       token: optionalSecretField,
     }),
     defaultValues: { name: '', address: '', token: '' },

@@ -19,35 +19,41 @@ import { serverFormSchema } from '../../model/server-form';
 interface Props {
   id: string;
   /** The server that is being edited. */
-  present?: Server;
+  savedServer?: Server;
   pairing?: Partial<Pairing>;
   onSaved: () => void;
 }
 
-export function ServerForm({ id, present, pairing, onSaved }: Props) {
+export function ServerForm({ id, savedServer, pairing, onSaved }: Props) {
   const { t } = useTranslation(['servers', 'access']);
   const { form, submission } = useSavingForm({
     schema: serverFormSchema(id),
     defaultValues: {
-      address: present?.baseUrl ?? pairing?.url ?? '',
+      address: savedServer?.baseUrl ?? pairing?.url ?? '',
       token: pairing?.token ?? '',
-      name: present?.name ?? '',
+      name: savedServer?.name ?? '',
     },
     confirm: ({ address }) => confirmExposure(address),
     save: ({ address, token, name }) => saveServer({ id, name, baseUrl: address.baseUrl }, token),
     onSaved,
   });
-  const typed = useWatch({ control: form.control, name: 'address' });
-  const address = parseAddress(typed);
-  const savedTokenHint = sameOrigin(typed, present?.baseUrl)
+  const addressInput = useWatch({ control: form.control, name: 'address' });
+  const address = parseAddress(addressInput);
+  const savedTokenHint = sameOrigin(addressInput, savedServer?.baseUrl)
     ? 'access:secretKept'
     : 'access:secretStays';
 
-  const takePastedLink = () => {
-    const pasted = readPairingLink(form.getValues('address'));
-    if (!pasted) return;
-    form.setValue('address', pasted.url, { shouldValidate: true });
-    form.setValue('token', pasted.token, { shouldValidate: true });
+  /** Fills both fields if the value of `fieldName` is a pairing link. */
+  const applyPairingLink = (fieldName: 'address' | 'token') => {
+    const link = readPairingLink(form.getValues(fieldName));
+    if (!link) return;
+    if (savedServer && !sameOrigin(link.url, savedServer.baseUrl)) {
+      form.resetField(fieldName);
+      form.setError(fieldName, { message: t('token.otherServer') });
+      return;
+    }
+    form.setValue('address', link.url, { shouldValidate: true });
+    form.setValue('token', link.token, { shouldValidate: true });
   };
 
   return (
@@ -55,7 +61,7 @@ export function ServerForm({ id, present, pairing, onSaved }: Props) {
       <FormField
         control={form.control}
         name="address"
-        rules={{ onChange: takePastedLink }}
+        rules={{ onChange: () => applyPairingLink('address') }}
         verbatim
         inputMode="url"
         label={t('access:addressLabel')}
@@ -69,8 +75,9 @@ export function ServerForm({ id, present, pairing, onSaved }: Props) {
       <SecretField
         control={form.control}
         name="token"
+        rules={{ onChange: () => applyPairingLink('token') }}
         label={t('form.token')}
-        hint={t(present ? savedTokenHint : 'form.tokenHint')}
+        hint={t(savedServer ? savedTokenHint : 'form.tokenHint')}
         enterKeyHint="go"
         onSubmitEditing={submission.submit}
       />
