@@ -17,10 +17,10 @@ import { cachedModels, cacheModels, modelsQuery, providerWith } from './models';
 /** Four characters of anything shorter would give most of it away. */
 const SHORTEST_WITH_LAST4 = 10;
 
-const keyRefOf = (provider: string) => `provider.${provider}`;
+const getKeyRef = (provider: string) => `provider.${provider}`;
 
-/** Keeps the default model on a provider that has a key, wherever one has. */
-function settleDefaultModel(): void {
+/** Replaces a default model that is unset or whose provider has no key. */
+function ensureDefaultModel(): void {
   const providers = providersWithKeys();
   const { defaultModel } = getPreferences();
   if (defaultModel && providers.includes(defaultModel.provider)) return;
@@ -39,7 +39,7 @@ export async function saveKey(
   typed: string | null,
 ): Promise<void> {
   const { id } = provider;
-  const keyRef = keyRefOf(id);
+  const keyRef = getKeyRef(id);
   const secret = typed ?? (await readSecret(keyRef, addressOf(provider)));
   const models = await providerWith(provider, secret).listModels();
 
@@ -54,20 +54,21 @@ export async function saveKey(
   });
   useLostSecrets.setState({ [id]: false });
   cacheModels(id, models);
-  settleDefaultModel();
+  ensureDefaultModel();
   await saved();
 }
 
 /** Gives the number of models that the key can use. */
 export async function testKey(provider: string): Promise<number> {
   const models = await queryClient.fetchQuery({ ...modelsQuery(provider), staleTime: 0 });
-  settleDefaultModel();
+  ensureDefaultModel();
   return models.length;
 }
 
 export async function deleteKey(provider: string): Promise<void> {
-  await removeSecret(keyRefOf(provider));
+  await removeSecret(getKeyRef(provider));
   providerKeys.remove(provider);
   queryClient.removeQueries(modelsQuery(provider));
-  settleDefaultModel();
+  ensureDefaultModel();
+  await saved();
 }

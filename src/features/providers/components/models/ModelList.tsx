@@ -1,12 +1,11 @@
 import type { ModelRef } from '@consort/engine/transcript';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FaultBanner } from '@/features/access';
-import { EmptyState, Loading, SearchField, SectionTitle, SheetList, space } from '@/ui';
+import { EmptyState, Loading, NoMatches, SearchField, SectionTitle, SheetList, space } from '@/ui';
 
 import type { ModelSource } from '../../hooks/use-own-models';
 import { pickerRows } from '../../model/picker-rows';
@@ -58,11 +57,8 @@ export function ModelList({ source, value, onChoose, onAdjust }: Props) {
 }
 
 function NoModels({ models, loading, failures, whenEmpty }: ModelSource) {
-  const { t } = useTranslation(['providers', 'common']);
-  if (models.length > 0)
-    return (
-      <EmptyState icon={SearchX} title={t('common:noMatches')} hint={t('common:noMatchesHint')} />
-    );
+  const { t } = useTranslation('providers');
+  if (models.length > 0) return <NoMatches />;
   if (loading || failures.length > 0) return null;
   return <EmptyState icon={Sparkles} title={t('picker.empty')} {...whenEmpty} />;
 }
