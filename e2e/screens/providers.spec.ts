@@ -1,11 +1,18 @@
 import { TEST_KEY } from '../../dev/test-logins';
 import { getButton, getDialog } from '../support/controls';
 import { deleteStoreEntries } from '../support/device-storage';
-import { pauseRequests } from '../support/network';
-import { addEndpoint, addKey, keyField, saveButton } from '../support/providers';
+import { pauseRequests, recordFetches } from '../support/network';
+import {
+  addEndpoint,
+  addKey,
+  expectKeyRejection,
+  keyField,
+  saveButton,
+} from '../support/providers';
 import { expect, test } from '../support/test';
 
-test('adding a key', async ({ page, look }) => {
+test('adding a key', async ({ page, provider, look }) => {
+  await recordFetches(page, { 'http://llm.example': provider.url });
   await page.goto('/settings/keys');
   await expect(page.getByText('No keys yet')).toBeVisible();
   await look('keys-empty');
@@ -17,6 +24,7 @@ test('adding a key', async ({ page, look }) => {
   await keyField(page).fill('not-the-right-key');
   await saveButton(page).click();
   await expect(page.getByRole('alert')).toBeVisible();
+  expectKeyRejection(provider);
   await look('keys-rejected');
 
   await getButton(page, 'Change').click();
@@ -52,6 +60,7 @@ test('keys and their models', async ({ page, provider, look }) => {
   await look('keys-menu');
   await getButton(page, 'Test key').click();
   await expect(getButton(page, /^Anthropic/)).toContainText('Rejected');
+  expectKeyRejection(provider);
   await look('keys-full');
 });
 
@@ -71,5 +80,11 @@ test('the model picker with nothing to list', async ({ page, provider, look }) =
   await look('models-loading');
   resumeRequests();
   await expect(page.getByRole('alert')).toContainText('Anthropic');
+  expectKeyRejection(provider);
   await look('models-error');
+
+  await deleteStoreEntries(page, 'consort-keychain');
+  await page.goto('/settings/keys');
+  await expect(page.getByText('Enter the key again')).toBeVisible();
+  await look('keys-secret-missing');
 });

@@ -1,6 +1,6 @@
 import { getButton, getDialog } from '../support/controls';
 import { test } from '../support/real-server';
-import { addServer, openTab, createSchedule } from '../support/servers';
+import { addServer, openPairingLink, openTab, createSchedule } from '../support/servers';
 import { expect } from '../support/test';
 
 const LONG_NAME = 'Quarterly household accounts reconciliation and reporting assistant';
@@ -14,7 +14,7 @@ test('connecting a server', async ({ page, companion, look }) => {
   await expect(page.getByText('Enter an address.')).toBeVisible();
   await look('servers-form-errors');
 
-  await page.goto(`/pair?${new URLSearchParams({ url: companion.url, token: companion.token })}`);
+  await openPairingLink(page, companion);
   await expect(page.getByText('Filled in from a pairing link')).toBeVisible();
   await look('servers-pairing');
   await page.getByLabel('Name').fill('The small computer behind the television in the living room');

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { ProviderStandIn } from '../../dev/stand-ins/provider';
 import { TEST_KEY } from '../../dev/test-logins';
 
 export const keyField = (page: Page) => page.getByLabel('API key');
@@ -20,4 +21,9 @@ export async function addEndpoint(page: Page, baseUrl: string, name = 'Home lab'
   await page.getByLabel('Name').fill(name);
   await saveButton(page).click();
   await expect(keyField(page)).toBeHidden();
+}
+
+/** Asserts one 401 and removes it from `provider.refusals`, which must be empty after a test. */
+export function expectKeyRejection(provider: ProviderStandIn) {
+  expect(provider.refusals.splice(0)).toMatchObject([{ status: 401 }]);
 }

@@ -30,3 +30,7 @@ export function createSchedule({ url, token }: { url: string; token: string }, n
     timeZone: 'Europe/Lisbon',
   });
 }
+
+/** Opens the route that a `consort://pair` link leads to. */
+export const openPairingLink = (page: Page, { url, token }: { url: string; token: string }) =>
+  page.goto(`/pair?${new URLSearchParams({ url, token })}`);

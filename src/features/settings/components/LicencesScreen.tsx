@@ -13,19 +13,21 @@ export function LicencesScreen() {
       <List
         data={libraries}
         keyExtractor={({ name }) => name}
-        renderItem={({ item: { name, licence }, index }) => (
+        renderItem={({ item: library, index }) => (
           <CardSlice first={index === 0} last={index === libraries.length - 1}>
-            <Row
-              title={name}
-              value={licence}
-              chevron
-              onPress={() => router.push({ pathname: '/settings/about/licence', params: { name } })}
-            />
+            <LibraryRow {...library} />
           </CardSlice>
         )}
       />
     </Screen>
   );
+}
+
+/** Opens the licence text, unless the package ships none. */
+function LibraryRow({ name, licence, paragraphs }: (typeof licences.libraries)[number]) {
+  if (paragraphs.length === 0) return <Row title={name} detail={licence} />;
+  const openLicence = () => router.push({ pathname: '/settings/about/licence', params: { name } });
+  return <Row title={name} detail={licence} chevron onPress={openLicence} />;
 }
 
 export function LicenceScreen() {
