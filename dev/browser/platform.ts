@@ -1,4 +1,4 @@
-import { clear, createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
+import { createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
 
 import type { Platform } from '@/services/platform';
 
@@ -15,7 +15,6 @@ export const browserPlatform: Partial<Platform> = {
       (await getMany<string | undefined>(names, records)).map((value) => value ?? null),
     set: (key, value) => set(key, value, records),
     removeMany: (names) => delMany(names, records),
-    clear: () => clear(records),
   },
   keychain: {
     get: async (name) => (await get<string>(name, keychain)) ?? null,

@@ -94,7 +94,6 @@ export class MemoryPhone {
         getMany: (keys) => soon(() => keys.map(read)),
         set: (key, value) => change(this.records, [key], value),
         removeMany: (keys) => change(this.records, keys, null),
-        clear: () => change(this.records, [...this.records.keys()], null),
       },
       keychain: {
         get: (name) => soon(() => this.secrets.get(name) ?? null),

@@ -1,12 +1,13 @@
 import type { Feature } from '@/services/lifecycle';
 
 import { dependsOn } from './model/dependants';
+import { recoverUnreadableChats } from './model/recovery';
 import { chatTitle } from './model/title';
-import { chats, fillPlaceholders, updateChatSummary } from './store';
+import { chats, updateChatSummary } from './store';
 
 export const chatsFeature: Feature = {
   records: [chats],
-  afterLoad: fillPlaceholders,
+  afterLoad: recoverUnreadableChats,
   onMessageSaved: updateChatSummary,
   dependantsOf: (subject) =>
     chats

@@ -1,13 +1,7 @@
 import type { Message } from '@consort/engine/transcript';
 
 import { newId } from '@/services/ids';
-import {
-  defineCollection,
-  isUnreadable,
-  mergeTranscript,
-  readTranscript,
-  type Line,
-} from '@/services/storage';
+import { defineCollection, mergeTranscript, type Line } from '@/services/storage';
 import { getPreferences } from '@/stores/preferences';
 
 import { blankChat, chatSchema, type Chat } from './model/chat';
@@ -63,21 +57,4 @@ export function updateChatSummary(message: Message, previousMessage: Message | u
   const chat = getChat(message.ownerId);
   const patch = chat && createSummaryPatch(chat, message, previousMessage);
   if (patch) updateChat(chat.id, patch);
-}
-
-/**
- * Fills in the placeholder of each unreadable chat from its messages. Without `fileIds`, the first
- * update of such a chat would orphan its attachments.
- */
-export async function fillPlaceholders(): Promise<void> {
-  for (const placeholder of chats.all().filter(isUnreadable)) {
-    const history = await readTranscript(placeholder.id);
-    const { snippet, fileIds } = summarizeHistory(placeholder, history);
-    // Mutated in place: `put` would overwrite the unreadable record on disk.
-    Object.assign(placeholder, {
-      snippet,
-      fileIds,
-      updatedAt: history.at(-1)?.item.createdAt ?? 0,
-    });
-  }
 }

@@ -9,10 +9,14 @@ export async function wipeDevice(): Promise<void> {
   const { keyValue, files } = platform();
   // A full disk rejects the marker, and must not prevent the deletion.
   await keyValue.set(WIPE_MARKER_KEY, 'true').catch(() => undefined);
-  await removeAllSecrets();
-  await keyValue.removeMany((await keyValue.keys()).filter((key) => key !== WIPE_MARKER_KEY));
-  for (const id of await files.list()) await files.remove(id);
-  await keyValue.clear();
+  try {
+    await removeAllSecrets();
+    await keyValue.removeMany((await keyValue.keys()).filter((key) => key !== WIPE_MARKER_KEY));
+    for (const id of await files.list()) await files.remove(id);
+  } finally {
+    // Also after a reported failure, or the next launch would delete what the user has made since.
+    await keyValue.removeMany([WIPE_MARKER_KEY]);
+  }
 }
 
 export async function resumeInterruptedWipe(): Promise<void> {

@@ -18,7 +18,6 @@ export const phonePlatform: Platform = {
     getMany: async (keys) => (await AsyncStorage.multiGet(keys)).map(([, value]) => value ?? null),
     set: (key, value) => AsyncStorage.setItem(key, value),
     removeMany: (keys) => AsyncStorage.multiRemove(keys),
-    clear: () => AsyncStorage.clear(),
   },
   keychain: {
     get: (name) => SecureStore.getItemAsync(name, KEYCHAIN),

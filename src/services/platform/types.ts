@@ -6,7 +6,6 @@ export interface KeyValueStore {
   getMany(keys: string[]): Promise<(string | null)[]>;
   set(key: string, value: string): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
-  clear(): Promise<void>;
 }
 
 /** A keychain cannot list its entries. */

@@ -22,4 +22,4 @@ export {
   readMessages,
   readTranscript,
 } from './messages/whole-transcripts';
-export { releaseFiles } from './sweep';
+export { findOrphanedTranscripts, releaseFiles } from './sweep';

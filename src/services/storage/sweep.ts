@@ -5,13 +5,13 @@ import { useStorageHealth } from './health';
 import { removeTranscript, transcriptOwners } from './messages/whole-transcripts';
 
 /** An unreadable record may be the one that names a file or owns a transcript. */
-const knowsEveryRecord = () => useStorageHealth.getState().unreadable === 0;
+const areAllRecordsReadable = () => useStorageHealth.getState().unreadable === 0;
 
 const getReferencedFileIds = () => declaredCollections().flatMap((records) => records.filesInUse());
 
 /** Deletes the files in `ids` that no record references. The next launch retries failed deletions. */
 export async function releaseFiles(ids: string[]): Promise<void> {
-  if (ids.length === 0 || !knowsEveryRecord()) return;
+  if (ids.length === 0 || !areAllRecordsReadable()) return;
   const { files } = platform();
   try {
     // A file is deleted only after the removal of its last reference is durable, and only if no
@@ -25,12 +25,15 @@ export async function releaseFiles(ids: string[]): Promise<void> {
   }
 }
 
-/** Deletes the messages and files of records that were being made or deleted when the app ended. */
+/** Returns the owner ids of the transcripts that no record owns. */
+export function findOrphanedTranscripts(): string[] {
+  const ownerCollections = declaredCollections().filter(({ ownsMessages }) => ownsMessages);
+  return transcriptOwners().filter((id) => !ownerCollections.some(({ get }) => get(id)));
+}
+
+/** Deletes the messages and files of records whose creation or deletion was interrupted. */
 export async function sweepOrphans(): Promise<void> {
-  if (!knowsEveryRecord()) return;
-  const owners = declaredCollections().filter(({ ownsMessages }) => ownsMessages);
-  for (const id of transcriptOwners()) {
-    if (!owners.some((records) => records.get(id))) removeTranscript(id);
-  }
+  if (!areAllRecordsReadable()) return;
+  for (const ownerId of findOrphanedTranscripts()) removeTranscript(ownerId);
   await releaseFiles(await platform().files.list());
 }
