@@ -1,13 +1,13 @@
 import { createMessage, type Message } from '@consort/engine/transcript';
 
-/** A user's message whose id is its text, unless the fields say otherwise. */
-export const said = (ownerId: string, content: string, fields?: Partial<Message>) =>
+/** Creates a user message. Its id defaults to `content`. */
+export const createPrompt = (ownerId: string, content: string, fields?: Partial<Message>) =>
   createMessage({ id: content, ownerId, role: 'user', content, createdAt: 1, ...fields });
 
-export const replied = (ownerId: string, content: string, fields?: Partial<Message>) =>
-  said(ownerId, content, { role: 'assistant', status: 'done', ...fields });
+export const createReply = (ownerId: string, content: string, fields?: Partial<Message>) =>
+  createPrompt(ownerId, content, { role: 'assistant', status: 'done', ...fields });
 
-export const numbered = (ownerId: string, count: number) =>
-  Array.from({ length: count }, (_, index) => said(ownerId, `m${index}`));
+export const createNumberedMessages = (ownerId: string, count: number) =>
+  Array.from({ length: count }, (_, index) => createPrompt(ownerId, `m${index}`));
 
-export const contents = (messages: Message[] = []) => messages.map(({ content }) => content);
+export const getContents = (messages: Message[] = []) => messages.map(({ content }) => content);
