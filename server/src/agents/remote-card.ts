@@ -3,6 +3,7 @@ import { Fault } from '@consort/engine/core';
 import { contact, endpointFetch } from '@consort/engine/participants';
 import { z } from 'zod/v4';
 
+import { fetchWithSizeLimit } from '../limited-fetch';
 import type { RemoteCard } from './definition';
 
 /** Under the 15 s that the app waits. */
@@ -20,7 +21,7 @@ const cardSchema = z.object({
 
 /** Undefined where something answers, but not with a card. */
 async function readCard(url: string, token: string | undefined, timeLimit: AbortSignal) {
-  const endpoint = { url, token, fetch };
+  const endpoint = { url, token, fetch: fetchWithSizeLimit };
   const send = endpointFetch(endpoint);
   const resolve = (signal: AbortSignal) =>
     new DefaultAgentCardResolver({

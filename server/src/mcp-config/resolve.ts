@@ -28,7 +28,7 @@ export interface ResolvedLaunch {
   secrets: string[];
 }
 
-export type LaunchResolver = (launch: Launch, folders: Folders) => ResolvedLaunch;
+export type LaunchResolver = (launch: Launch, directories: ToolDirectories) => ResolvedLaunch;
 
 function getBuiltInVariables(home: Home, { root, data }: ToolDirectories): Map<string, string> {
   return new Map(
@@ -47,7 +47,11 @@ function getBuiltInVariables(home: Home, { root, data }: ToolDirectories): Map<s
   );
 }
 
-function fillLaunch(launch: Launch, { root, defaultCwd }: ToolDirectories, fill: (text: string) => string): Launch {
+function fillLaunch(
+  launch: Launch,
+  { root, defaultCwd }: ToolDirectories,
+  fill: (text: string) => string,
+): Launch {
   const fillEach = (values: Record<string, string>) =>
     Object.entries(values).map(([name, value]) => [name, fill(value)] as const);
   if (launch.type === 'broken') return launch;
@@ -121,12 +125,15 @@ export function createLaunchResolver(home: Home, ownSecrets: string[]): LaunchRe
       return value ?? '';
     };
 
-    const launch = fillLaunch(template, directories, (text) => fillVariables(text, resolveVariable));
+    const launch = fillLaunch(template, directories, (text) =>
+      fillVariables(text, resolveVariable),
+    );
     if (missing.size > 0) {
       throw new Fault('key_missing', `Add ${[...missing].join(' and ')} to secrets.env.`);
     }
     if ('url' in launch) validateHttpLaunch(launch);
-    const hasServerSecret = (value: string) => serverSecrets.some((secret) => value.includes(secret));
+    const hasServerSecret = (value: string) =>
+      serverSecrets.some((secret) => value.includes(secret));
     if (listLaunchValues(launch).some(hasServerSecret)) {
       throw new Fault(
         'invalid',

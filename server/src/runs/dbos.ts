@@ -6,16 +6,27 @@ import type pg from 'pg';
 import type { Replica } from './replica';
 
 const LOCK_RETRY_INTERVAL_MS = 100;
+const IDLE_TRANSACTION_TIMEOUT_MS = 3000;
+
+/**
+ * Without this timeout, a replica that freezes inside a transaction blocks the takeover of its runs.
+ * It goes in the URL because the query with which DBOS would set it makes pg print a deprecation.
+ */
+function addIdleTransactionTimeout(databaseUrl: string): string {
+  const [address, query] = databaseUrl.split('?');
+  const parameters = new URLSearchParams(query);
+  const option = `-c idle_in_transaction_session_timeout=${IDLE_TRANSACTION_TIMEOUT_MS}`;
+  parameters.set('options', `${parameters.get('options') ?? ''} ${option}`.trim());
+  return `${address}?${parameters.toString()}`;
+}
 
 function createDbosConfig({ id, settings, log }: Replica): DBOSConfig {
   return {
     name: 'consort',
-    systemDatabaseUrl: settings.databaseUrl,
+    systemDatabaseUrl: addIdleTransactionTimeout(settings.databaseUrl),
     executorID: id,
     // The default is a hash of the code, with which an upgraded server resumes no pending workflow.
     applicationVersion: '1',
-    // Without it, a replica that freezes inside a transaction blocks the takeover of its runs.
-    systemDatabaseIdleTransactionTimeoutMs: 3000,
     useListenNotify: false,
     // DBOS warns of takeovers, cancellations and connection retries, all of which are expected.
     logger: {

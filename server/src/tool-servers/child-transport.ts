@@ -10,9 +10,9 @@ import type { JSONRPCMessage, Transport } from '@modelcontextprotocol/client';
 import { getDefaultEnvironment } from '@modelcontextprotocol/client/stdio';
 import spawn from 'cross-spawn';
 
+import { MAX_MESSAGE_BYTES, OVERSIZED_MESSAGE_REASON } from '../limited-fetch';
 import type { Launch } from '../mcp-config';
 
-const LARGEST_MESSAGE_MB = 32;
 /** Holds a tool to 5,000 lines a second beside its answers, so a flood slows only itself. */
 const PAUSE_PER_LINE_MS = 0.2;
 const KEPT_STDERR = 4000;
@@ -109,10 +109,10 @@ export class ChildTransport implements Transport {
     const lines = text.split('\n');
     lines[0] = this.partialLine + lines[0];
     this.partialLine = lines.pop() ?? '';
-    if (this.partialLine.length > LARGEST_MESSAGE_MB * 1024 * 1024) {
+    if (this.partialLine.length > MAX_MESSAGE_BYTES) {
       this.partialLine = '';
       this.child.stdout.destroy();
-      return this.end(`It sent a message of more than ${LARGEST_MESSAGE_MB} MB.`);
+      return this.end(OVERSIZED_MESSAGE_REASON);
     }
     let unsolicitedLineCount = 0;
     for (const line of lines) {

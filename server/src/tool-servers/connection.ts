@@ -16,6 +16,7 @@ import {
 } from '@modelcontextprotocol/client';
 
 import { IDENTITY } from '../identity';
+import { fetchWithSizeLimit } from '../limited-fetch';
 import type { Launch } from '../mcp-config';
 import { describeContactFailure } from '../remote';
 import { ChildTransport } from './child-transport';
@@ -53,7 +54,9 @@ export class Connection {
 
   async open(launch: Launch): Promise<Client> {
     if (launch.type === 'broken') throw new Fault('invalid', launch.problem);
-    const client = await (launch.type === 'stdio' ? this.spawn(launch) : this.dial(launch));
+    const client = await (launch.type === 'stdio'
+      ? this.spawn(launch)
+      : this.connectRemote(launch));
     client.onclose = () => this.listeners.onClose();
     if (launch.type !== 'stdio') client.onerror = () => this.listeners.onTrouble();
     return client;
@@ -87,20 +90,28 @@ export class Connection {
     }
   }
 
-  private async dial({ type, url, headers }: Extract<Launch, { url: string }>): Promise<Client> {
-    const options = { fetch: guardedFetch(fetch, url, 'unreachable'), requestInit: { headers } };
-    const overSse = () => this.greet(() => new SSEClientTransport(new URL(url), options), 'legacy');
-    const overHttp = (address: string) =>
+  private async connectRemote({
+    type,
+    url,
+    headers,
+  }: Extract<Launch, { url: string }>): Promise<Client> {
+    const options = {
+      fetch: guardedFetch(fetchWithSizeLimit, url, 'unreachable'),
+      requestInit: { headers },
+    };
+    const connectSse = () =>
+      this.greet(() => new SSEClientTransport(new URL(url), options), 'legacy');
+    const connectHttp = (address: string) =>
       this.greet(() => new StreamableHTTPClientTransport(new URL(address), options), 'auto');
-    if (type === 'sse') return overSse();
+    if (type === 'sse') return connectSse();
     try {
-      return await overHttp(url);
+      return await connectHttp(url);
     } catch (error) {
       // Editors' files often give an SSE address no type.
-      if (NOT_STREAMABLE.has(httpStatusOf(error))) return overSse();
+      if (NOT_STREAMABLE.has(httpStatusOf(error))) return connectSse();
       if (faultIn(error)?.code !== 'redirected') throw error;
       // No redirect is followed, but the usual one only adds or drops a trailing slash.
-      return overHttp(url.replace(/\/?(?=\?|$)/, (slash) => (slash ? '' : '/')));
+      return connectHttp(url.replace(/\/?(?=\?|$)/, (slash) => (slash ? '' : '/')));
     }
   }
 
