@@ -21,10 +21,10 @@ export async function writeFiles(folder: string, files: Files) {
   }
 }
 
-async function administer(connectionString: string, statement: string) {
+async function runStatement(connectionString: string, statement: string) {
   const client = new pg.Client({ connectionString });
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return (await client.query(statement).finally(() => client.end())).rows;
 }
 
 /** A fresh database and home folder, on which any number of real servers can be started. */
@@ -32,7 +32,7 @@ export async function createSite({ env, files = {} }: { env?: Environment; files
   const postgres = process.env.DATABASE_URL;
   if (!postgres) throw new Error('PostgreSQL is missing: set DATABASE_URL to its address.');
   const database = `consort_test_${randomBytes(8).toString('hex')}`;
-  await administer(postgres, `create database ${database}`);
+  await runStatement(postgres, `create database ${database}`);
   const databaseUrl = Object.assign(new URL(postgres), { pathname: database }).href;
 
   const home = await realpath(await mkdtemp(join(tmpdir(), 'consort-home-')));
@@ -46,6 +46,7 @@ export async function createSite({ env, files = {} }: { env?: Environment; files
     databaseUrl,
     token,
     settings,
+    queryDatabase: (statement: string) => runStatement(databaseUrl, statement),
     write: (more: Files) => writeFiles(home, more),
     start(more?: Environment) {
       const server = startServer({ ...settings, ...more });
@@ -54,7 +55,7 @@ export async function createSite({ env, files = {} }: { env?: Environment; files
     },
     async close() {
       await Promise.allSettled(servers.map(async (server) => (await server).kill()));
-      await administer(postgres, `drop database ${database} with (force)`);
+      await runStatement(postgres, `drop database ${database} with (force)`);
       await rm(home, { recursive: true, force: true, maxRetries: 3 });
     },
   };
