@@ -5,8 +5,9 @@ import { expect, type Page } from '@playwright/test';
 
 import { ROOT } from '../../scripts/expo';
 
-const SIZES = { 320: 640, 390: 844, 1024: 768 };
-const WIDTHS = { all: [320, 1024, 390], 1: [390] }[process.env.SCREENSHOTS ?? ''] ?? [];
+const PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 640 };
+const TABLET = { width: 1024, height: 768 };
 const CONTROLS =
   'input, textarea, button, [role=button], [role=switch], [role=radio], [role=checkbox], [role=tab]';
 
@@ -48,19 +49,54 @@ async function seriousFaults(page: Page) {
     );
 }
 
+/** Doubles the size of all text, as a phone's accessibility setting does. Returns an undo function. */
+async function doubleTextSize(page: Page) {
+  const restoreStyles = await page.evaluateHandle(() => {
+    const texts = [
+      ...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] *, input, textarea'),
+    ].map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize, lineHeight, cssText: element.style.cssText };
+    });
+    for (const { element, fontSize, lineHeight } of texts) {
+      element.style.fontSize = `calc(${fontSize} * 2)`;
+      element.style.lineHeight = `calc(${lineHeight} * 2)`;
+    }
+    return () => {
+      for (const { element, cssText } of texts) element.style.cssText = cssText;
+    };
+  });
+  return () => restoreStyles.evaluate((restore) => restore());
+}
+
+async function saveScreenshot(page: Page, fileName: string) {
+  await settle(page);
+  await page.screenshot({ path: join(ROOT, `.build/screenshots/${fileName}.png`) });
+}
+
+async function saveBothColorSchemes(page: Page, name: string, viewport: typeof PHONE) {
+  await page.setViewportSize(viewport);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await saveScreenshot(page, `${name}-${viewport.width}-${colorScheme}`);
+  }
+}
+
 /** Checks the present screen's accessibility and, when SCREENSHOTS is set, draws it. */
 export async function lookAt(page: Page, name: string) {
   await settle(page);
   expect.soft(await seriousFaults(page), `${name}: axe`).toEqual([]);
   expect.soft(await smallTargets(page), `${name}: targets under 44 points`).toEqual([]);
-  for (const width of WIDTHS) {
-    await page.setViewportSize({ width, height: SIZES[width] });
-    for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await settle(page);
-      await page.screenshot({
-        path: join(ROOT, `.build/screenshots/${name}-${width}-${colorScheme}.png`),
-      });
-    }
-  }
+  if (!process.env.SCREENSHOTS) return;
+  await saveBothColorSchemes(page, name, PHONE);
+  if (process.env.SCREENSHOTS !== 'all') return;
+
+  const restoreTextSize = await doubleTextSize(page);
+  await saveScreenshot(page, `${name}-${PHONE.width}-large-text`);
+  await restoreTextSize();
+  await saveBothColorSchemes(page, name, SMALL_PHONE);
+  // The tablet layout remounts a tab's list, which resets its search query and banners.
+  await saveBothColorSchemes(page, name, TABLET);
+  await page.setViewportSize(PHONE);
+  await settle(page);
 }
