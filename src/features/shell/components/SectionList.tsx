@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { ChatsScreen } from '@/features/chats';
+import { JobsScreen } from '@/features/jobs';
 import { NotesScreen } from '@/features/notes';
 import { SettingsScreen } from '@/features/settings';
 
@@ -8,6 +9,7 @@ import type { Section } from '../model/sections';
 
 const LISTS: Partial<Record<Section, ComponentType>> = {
   chats: ChatsScreen,
+  jobs: JobsScreen,
   notes: NotesScreen,
   settings: SettingsScreen,
 };

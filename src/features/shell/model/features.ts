@@ -2,6 +2,7 @@ import { backupFeature } from '@/features/backup';
 import { chatsFeature } from '@/features/chats';
 import { conversationFeature } from '@/features/conversation';
 import { foldersFeature } from '@/features/folders';
+import { jobsFeature } from '@/features/jobs';
 import { notesFeature } from '@/features/notes';
 import { providersFeature } from '@/features/providers';
 import { serversFeature } from '@/features/servers';
@@ -19,5 +20,6 @@ export const FEATURES: Feature[] = [
   usageFeature,
   chatsFeature,
   conversationFeature,
+  jobsFeature,
   backupFeature,
 ];

@@ -1,0 +1,128 @@
+import { faultRecordOf, type FaultCode } from '@consort/engine/core';
+import { runMessages } from '@consort/engine/jobs';
+import { applyEvent, type Message } from '@consort/engine/transcript';
+import type { Task, TaskRequest } from '@consort/protocol';
+
+import { callServer } from '@/features/servers';
+import { endIfStreaming, readMessages, saveMessage } from '@/services/storage';
+
+import { isActive, runs, type Run } from '../runs/run';
+import { summarizeReply, updateRun } from '../runs/run-summary';
+import { markTaskHandled } from './import-cursors';
+import { pollNow, startPolling, stopPolling } from './polling';
+import { scopeDefinition, scopeEvent } from './task-mapping';
+
+const TASK_POLL_INTERVAL_MS = 3000;
+
+/** After these, the server may or may not have received the request. */
+const AMBIGUOUS_FAULTS: FaultCode[] = ['unreachable', 'bad_response', 'server_error'];
+
+/**
+ * Kept in memory only. After a restart the reply is rebuilt from the first event, so a crash
+ * between two writes can never apply an event twice.
+ */
+interface TaskProgress {
+  reply: Message;
+  lastSeq: number;
+}
+
+const getPollId = (serverId: string, runId: string) => ({ serverId, topic: `task/${runId}` });
+
+/** Resolves to null when the server has no task `runId`, or has been removed from the phone. */
+export async function fetchTask(
+  serverId: string,
+  runId: string,
+  afterSeq: number,
+  signal: AbortSignal,
+): Promise<Task | null> {
+  try {
+    return await callServer(serverId, (client) => client.task(runId, afterSeq, signal));
+  } catch (error) {
+    if (faultRecordOf(error).code === 'not_found') return null;
+    throw error;
+  }
+}
+
+/** Folds the events of `task` into the reply of `run`, and stores the reply before the summary. */
+export async function applyTask(
+  serverId: string,
+  run: Run,
+  task: Task,
+  previous?: TaskProgress,
+): Promise<TaskProgress> {
+  const snapshot = task.ran ? scopeDefinition(serverId, task.ran.job) : run.snapshot;
+  const initialReply =
+    previous?.reply ??
+    runMessages(snapshot, { runId: run.id, startedAt: task.startedAt, notes: [] }).reply;
+  const foldedReply = task.events.reduce(
+    (reply, { event }) => applyEvent(reply, scopeEvent(serverId, event)),
+    initialReply,
+  );
+  const reply = isActive(task) ? foldedReply : endIfStreaming(foldedReply);
+  if (reply !== initialReply) await saveMessage(reply, { remote: true });
+  const { status, startedAt, endedAt } = task;
+  updateRun(run.id, {
+    ...summarizeReply({ ...run, snapshot }, reply),
+    snapshot,
+    status,
+    startedAt,
+    endedAt,
+  });
+  return { reply, lastSeq: task.events.at(-1)?.seq ?? previous?.lastSeq ?? 0 };
+}
+
+async function markRunLost({ id, startedAt }: Run): Promise<void> {
+  const [, storedReply] = await readMessages(id);
+  const reply = storedReply && endIfStreaming(storedReply);
+  if (reply) await saveMessage(reply, { remote: true });
+  updateRun(id, { status: 'failed', failure: 'lost', endedAt: reply?.endedAt ?? startedAt });
+}
+
+/** Polls the task of an active run for new events, until it ends or the run is deleted. */
+export function watchTask(serverId: string, runId: string): void {
+  const pollId = getPollId(serverId, runId);
+
+  async function pollTask(signal: AbortSignal, previous: TaskProgress | undefined) {
+    const task = runs.get(runId)
+      ? await fetchTask(serverId, runId, previous?.lastSeq ?? 0, signal)
+      : null;
+    signal.throwIfAborted();
+    const run = runs.get(runId);
+    const progress = run && task ? await applyTask(serverId, run, task, previous) : undefined;
+    if (run && !task) await markRunLost(run);
+    if (!task || !isActive(task)) stopPolling(pollId);
+    return progress;
+  }
+
+  startPolling({ ...pollId, intervalMs: TASK_POLL_INTERVAL_MS, poll: pollTask });
+}
+
+export function watchActiveTasks(): void {
+  for (const run of runs.all()) if (run.serverId && isActive(run)) watchTask(run.serverId, run.id);
+}
+
+/**
+ * Submits the task of a stored run. A refusal deletes the run and is thrown. When the response is
+ * lost, the run stays queued and polling finds out whether the task arrived.
+ */
+export async function submitTask(
+  serverId: string,
+  runId: string,
+  request: TaskRequest,
+): Promise<void> {
+  try {
+    await callServer(serverId, (client) => client.submitTask(runId, request));
+  } catch (error) {
+    if (!AMBIGUOUS_FAULTS.includes(faultRecordOf(error).code)) {
+      runs.remove(runId);
+      throw error;
+    }
+  }
+  markTaskHandled(serverId, runId);
+  watchTask(serverId, runId);
+}
+
+export async function cancelTask(serverId: string, runId: string): Promise<void> {
+  await callServer(serverId, (client) => client.cancelTask(runId));
+  await pollNow(getPollId(serverId, runId));
+}
