@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { JsonObject } from '@consort/engine/core';
@@ -13,12 +12,6 @@ import { startProviderStandIn, TEST_MODELS } from '../../dev/stand-ins/provider'
 import { TEST_KEY } from '../../dev/test-logins';
 import { createSite, type RealServer } from './real-server';
 import type { Environment } from './server-process';
-
-/** The `mcp.json` entry of `faulty-tool-server.mjs`. */
-export const FAULTY_TOOL_SERVER = {
-  command: process.execPath,
-  args: [join(__dirname, 'faulty-tool-server.mjs')],
-};
 
 /** Named one-shot breakpoints that pause a tool call or model request until released. */
 function createBreakpoints() {

@@ -30,11 +30,11 @@ const tools = {
     cwd: process.cwd(),
     env: process.env,
   }),
-  report_progress(_args, { params }, notifications) {
-    for (const progress of [1, 2, 3]) {
+  report_progress({ total = 3 }, { params }, notifications) {
+    for (let progress = 1; progress <= total; progress++) {
       const { progressToken } = params._meta;
       const method = 'notifications/progress';
-      notifications.push({ method, params: { progressToken, progress, total: 3 } });
+      notifications.push({ method, params: { progressToken, progress, total } });
     }
     return 'done';
   },

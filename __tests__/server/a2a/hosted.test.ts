@@ -9,6 +9,7 @@ import {
   createRunFixture,
   type RunFixture,
 } from '../../support/run-fixture';
+import { createStdioEntry } from '../../support/tool-servers';
 import { delegateFromApp } from './engine-client';
 import {
   collectEvents,
@@ -28,6 +29,7 @@ let agentId: string;
 
 beforeAll(async () => {
   fixture = await createRunFixture();
+  await fixture.addMcpServers({ stdio: createStdioEntry() });
   [server, otherReplica] = await Promise.all([fixture.site.start(), fixture.site.start()]);
   agentId = await addClerkAgent(server);
 });
@@ -143,6 +145,42 @@ describe('a hosted agent', () => {
     expect(message.steps.filter(isCall)).toMatchObject([
       { name: 'append', input: { line: 'tea' }, output: [{ text: 'Got tea' }], status: 'ok' },
     ]);
+  });
+
+  it("truncates a tool result that exceeds the client's event size limit", async () => {
+    const { id } = await server.client.addAgent({
+      ...CLERK_AGENT,
+      tools: ['stdio/return_megabytes'],
+    });
+    fixture.provider.script({ calls: [{ tool: 'return_megabytes', args: { count: 5 } }] }, 'Read.');
+    const { message } = await delegateFromApp(server, id, 'Read the file.');
+    expect(message).toMatchObject({ content: 'Read.', status: 'done' });
+    expect(message.steps.filter(isCall)).toMatchObject([
+      { status: 'ok', output: [{ text: expect.stringContaining('too large to send') }] },
+    ]);
+  });
+
+  it('sends a late subscriber the same updates as the first stream', async () => {
+    fixture.provider.script({ calls: [{ tool: 'append', args: { line: 'milk' } }] });
+    const { taskId, stream } = await startPausedTask(client);
+    const lateStream = client.resubscribeTask(taskId);
+    await readFirstEvent(lateStream);
+    fixture.breakpoints.releaseAll();
+    const [events, lateEvents] = await Promise.all([
+      collectEvents(stream),
+      collectEvents(lateStream),
+    ]);
+    expect(lateEvents).toEqual(events);
+  });
+
+  it('keeps a stream open when another one of the same task closes', async () => {
+    const connection = new AbortController();
+    const { taskId } = await startPausedTask(client, connection.signal);
+    const stream = client.resubscribeTask(taskId);
+    await readFirstEvent(stream);
+    connection.abort();
+    fixture.breakpoints.releaseAll();
+    expect(await readOutcome(stream)).toEqual(COMPLETED);
   });
 
   it('shares nothing between contexts', async () => {

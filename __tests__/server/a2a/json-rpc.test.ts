@@ -69,6 +69,20 @@ it('rejects a request for push notifications', async () => {
   expect(error.code).toBe(-32003);
 });
 
+it.each([
+  [0, 0],
+  [5, 1],
+])('answers historyLength %i with %i messages', async (historyLength, expectedLength) => {
+  const { task } = (await callMethod('SendMessage', { message: MESSAGE })).result;
+  const { result } = await callMethod('GetTask', { id: task.id, historyLength });
+  expect(result.history ?? []).toHaveLength(expectedLength);
+});
+
+it('rejects a subscription to an ended task', async () => {
+  const { task } = (await callMethod('SendMessage', { message: MESSAGE })).result;
+  expect((await callMethod('SubscribeToTask', { id: task.id })).error.code).toBe(-32004);
+});
+
 it("lists a context's tasks in pages, newest first", async () => {
   const contextId = 'listed';
   const taskIds = [];

@@ -18,6 +18,7 @@ import {
   submitJob,
   type RunFixture,
 } from '../../support/run-fixture';
+import { connectCurrentClient, readFirstEvent, readOutcome } from '../a2a/official-clients';
 
 vi.setConfig({ testTimeout: 180_000 });
 
@@ -162,6 +163,23 @@ it('loses and repeats nothing when the database goes away and comes back', async
   await pollValue(server.output).toContain('Background work failed');
   relay.restore();
   await expectAllFinish(server, tasks, { interrupted: false }).finally(() => relay.close());
+});
+
+it("keeps a hosted agent's stream open through the takeover of its task", async () => {
+  const killed = await fixture.site.start();
+  const agentId = await addClerkAgent(killed);
+  const appendCall = { tool: 'append', args: { line: 'tea' } };
+  fixture.provider.script({ calls: [appendCall] }, { text: 'Ent', end: 'hang' }, 'Entered.');
+  const client = await connectCurrentClient(killed, agentId);
+  const { taskId } = await client.sendMessage('Enter tea.', { blocking: false });
+  await pollValue(() => fixture.provider.requests).toHaveLength(2);
+  const survivor = await fixture.site.start();
+  const stream = (await connectCurrentClient(survivor, agentId)).resubscribeTask(taskId);
+  await readFirstEvent(stream);
+
+  await killed.kill();
+  expect(await readOutcome(stream)).toEqual({ state: 'completed', artifactText: 'Entered.' });
+  expect(fixture.getLines('append')).toEqual(['tea']);
 });
 
 it('matches the recorded results of parallel calls to their steps after a restart', async () => {

@@ -13,36 +13,36 @@ import { findRun, type Run, type Runner } from '../runs';
 import type { AgentService } from './handler';
 import { listTasks } from './list-tasks';
 import { readMessage } from './read-message';
-import { artifactsOf, placeOf, progressOf, statusOf, taskOf } from './task-view';
+import { splitOversizedBatch } from './split-batch';
+import { artifactsOf, createProgressStatus, getTaskRef, statusOf, taskOf } from './task-view';
 
-/** Well inside the 60 s of silence after which a conductor, or a proxy, gives an agent up. */
-const STATUS_EVERY_MS = 15_000;
+/** Below the 60 s idle timeout of the conductor and of common reverse proxies. */
+const KEEP_ALIVE_INTERVAL_MS = 15_000;
 
-/** The task as it stands, then every event from its first, so a late subscriber misses nothing. */
+/** Yields `task`, then all of its events from the first, so a late subscriber misses none. */
 async function* streamTask(
   runner: Runner,
   task: Run,
   signal: AbortSignal,
 ): AsyncGenerator<StreamResponse, void> {
-  const place = { ...placeOf(task), metadata: undefined };
-  const update = (status: TaskStatus): StreamResponse => ({
-    payload: { $case: 'statusUpdate', value: { ...place, status } },
+  const eventFields = { ...getTaskRef(task), metadata: undefined };
+  const createStatusUpdate = (status: TaskStatus): StreamResponse => ({
+    payload: { $case: 'statusUpdate', value: { ...eventFields, status } },
   });
   yield { payload: { $case: 'task', value: taskOf(task) } };
-  let spokeAt = Date.now();
-  for await (const runUpdate of runner.follow(task.id, signal)) {
-    const { run, events } = runUpdate;
-    if (events.length > 0) {
-      spokeAt = Date.now();
-      yield update(progressOf(runUpdate));
+  let lastSentAt = Date.now();
+  for await (const { run, batches } of runner.follow(task.id, signal)) {
+    for (const batch of batches.flatMap(splitOversizedBatch)) {
+      lastSentAt = Date.now();
+      yield createStatusUpdate(createProgressStatus(run, batch));
     }
     for (const artifact of artifactsOf(run)) {
-      const value = { ...place, artifact, append: false, lastChunk: true };
+      const value = { ...eventFields, artifact, append: false, lastChunk: true };
       yield { payload: { $case: 'artifactUpdate', value } };
     }
-    if (run.endedAt !== null || Date.now() - spokeAt > STATUS_EVERY_MS) {
-      spokeAt = Date.now();
-      yield update(statusOf(run));
+    if (run.endedAt !== null || Date.now() - lastSentAt > KEEP_ALIVE_INTERVAL_MS) {
+      lastSentAt = Date.now();
+      yield createStatusUpdate(statusOf(run));
     }
   }
 }

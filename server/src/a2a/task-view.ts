@@ -3,7 +3,7 @@ import type { RunStatus } from '@consort/engine/jobs';
 import { eventsToMetadata } from '@consort/engine/participants';
 import { isCall } from '@consort/engine/transcript';
 
-import type { Run, RunUpdate, RunProgress } from '../runs';
+import type { EventBatch, Run, RunProgress } from '../runs';
 
 export const STATE_OF: Record<RunStatus, TaskState> = {
   queued: TaskState.TASK_STATE_SUBMITTED,
@@ -13,14 +13,14 @@ export const STATE_OF: Record<RunStatus, TaskState> = {
   cancelled: TaskState.TASK_STATE_CANCELED,
 };
 
-export const placeOf = ({ id, contextId }: RunProgress) => ({
+export const getTaskRef = ({ id, contextId }: RunProgress) => ({
   taskId: id,
   contextId: contextId ?? id,
 });
 
 function agentMessage(run: RunProgress, key: string | number, part: object): Message {
   return Message.fromJSON({
-    ...placeOf(run),
+    ...getTaskRef(run),
     messageId: `${run.id}-${key}`,
     role: 'ROLE_AGENT',
     parts: [part],
@@ -36,20 +36,23 @@ export function statusOf(run: RunProgress): TaskStatus {
   };
 }
 
-/** Any client can show the text. Consort's own draws the agent's steps from the metadata. */
-export function progressOf({ run, events: numbered }: RunUpdate): TaskStatus {
-  const events = numbered.map(({ event }) => event);
+/**
+ * The part's text is for any client, and its metadata carries `batch` for the app. The result
+ * depends only on `batch`, because A2A requires all streams of a task to get the same events.
+ */
+export function createProgressStatus(run: RunProgress, batch: EventBatch): TaskStatus {
+  const events = batch.map(({ event }) => event);
   const tools = events.flatMap((event) =>
     event.type === 'step-start' && isCall(event.step) ? (event.step.name ?? []) : [],
   );
   const text = tools.length > 0 ? `Using ${[...new Set(tools)].join(', ')}` : '';
   return {
     state: STATE_OF.running,
-    message: agentMessage(run, numbered.at(-1)?.seq ?? 0, {
+    message: agentMessage(run, batch.at(-1)?.seq ?? 0, {
       text,
       metadata: eventsToMetadata(events),
     }),
-    timestamp: new Date().toISOString(),
+    timestamp: undefined,
   };
 }
 
@@ -66,7 +69,7 @@ export function taskOf(run: Run, historyLength?: number): Task {
     work.kind === 'agent' && historyLength !== 0
       ? [
           {
-            ...placeOf(run),
+            ...getTaskRef(run),
             messageId: work.messageId,
             role: 'ROLE_USER',
             parts: [{ text: work.text }],

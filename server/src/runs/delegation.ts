@@ -25,14 +25,14 @@ function replyOf({ status, result }: RunProgress): Pick<AgentReply, 'state' | 'o
 
 /** How a run on this server sends a message to one of the server's agents. */
 export function delegationsOf({ agents }: Replica, runner: Runner, parent: RunWriter) {
-  async function toHosted(
+  async function sendToHostedAgent(
     agent: HostedAgent,
     request: Request,
     context: DelegationContext,
   ): Promise<AgentReply> {
     const id = delegatedRunId();
     const { text, contextId = id } = request;
-    const place = { contextId, taskId: id };
+    const taskRef = { contextId, taskId: id };
     const work = { kind: 'agent', messageId: id, text } as const;
     const child = {
       id,
@@ -44,20 +44,24 @@ export function delegationsOf({ agents }: Replica, runner: Runner, parent: RunWr
     };
     try {
       await throughOutage(() => runner.submit(child), context.signal);
-      for await (const { run, events } of runner.follow(id, context.signal)) {
-        context.onStatus({ state: 'working', ...place });
-        for (const { event } of events) context.onEvent(id, event);
-        if (run.endedAt !== null) return { ...replyOf(run), ...place };
+      for await (const { run, batches } of runner.follow(id, context.signal)) {
+        context.onStatus({ state: 'working', ...taskRef });
+        for (const { event } of batches.flat()) context.onEvent(id, event);
+        if (run.endedAt !== null) return { ...replyOf(run), ...taskRef };
       }
       throw new Fault('dropped');
     } finally {
-      // The agent ran out of time. Where the parent was only interrupted, it will come back for it.
+      // Cancel only on a delegation timeout. An interrupted parent rejoins the child when it resumes.
       if (context.signal.aborted && !parent.signal.aborted)
         await throughOutage(() => runner.cancel(id));
     }
   }
 
-  async function toRemote(agent: RemoteAgent, request: Request, context: DelegationContext) {
+  async function sendToRemoteAgent(
+    agent: RemoteAgent,
+    request: Request,
+    context: DelegationContext,
+  ) {
     try {
       const reply = await connectA2a({ ...agent, fetch }).send(request, context);
       await agents.reportContact(agent.id);
@@ -72,7 +76,7 @@ export function delegationsOf({ agents }: Replica, runner: Runner, parent: RunWr
     async (request, context) => {
       const agent = await throughOutage(() => agents.get(agentId), context.signal);
       return agent.kind === 'hosted'
-        ? toHosted(agent, request, context)
-        : toRemote(agent, request, context);
+        ? sendToHostedAgent(agent, request, context)
+        : sendToRemoteAgent(agent, request, context);
     };
 }

@@ -22,7 +22,7 @@ export async function* followRun(
       if (!update) return;
       yield update;
       if (update.run.endedAt !== null) return;
-      after = update.events.at(-1)?.seq ?? after;
+      after = update.batches.at(-1)?.at(-1)?.seq ?? after;
       await woken;
     }
   } finally {

@@ -1,6 +1,12 @@
 export { launchRunner } from './launch';
 export { afterCursor, cursorSchema, NEWEST_FIRST, pageOf } from './page';
 export type { Runner } from './runner';
-export { findRun, readRunUpdate, SUMMARY_COLUMNS, type RunUpdate, type RunProgress } from './store';
+export {
+  findRun,
+  readRunUpdate,
+  SUMMARY_COLUMNS,
+  type EventBatch,
+  type RunProgress,
+} from './store';
 export { runs, type JobWork, type Run } from './tables';
 export { findOutline } from './targets';

@@ -35,22 +35,20 @@ export async function findRun(db: Database, id: string): Promise<Run | undefined
   return run;
 }
 
-async function readEvents(db: Database, id: string, after: number) {
-  const batches = await db
+function readEventBatches(db: Database, id: string, afterSeq: number) {
+  return db
     .select()
     .from(runEvents)
-    .where(and(eq(runEvents.runId, id), gt(runEvents.lastSeq, after)))
+    .where(and(eq(runEvents.runId, id), gt(runEvents.lastSeq, afterSeq)))
     .orderBy(runEvents.lastSeq);
-  return batches
-    .flatMap(({ lastSeq, events }) =>
-      events.map((event, index) => ({ seq: lastSeq - events.length + 1 + index, event })),
-    )
-    .filter(({ seq }) => seq > after);
 }
+
+/** Events that were stored together. Every reader of a run sees the same batches. */
+export type EventBatch = { seq: number; event: TranscriptEvent }[];
 
 export interface RunUpdate {
   run: RunProgress;
-  events: { seq: number; event: TranscriptEvent }[];
+  batches: EventBatch[];
 }
 
 /** Signatures and encrypted reasoning belong to the server's provider key, so no client gets them. */
@@ -68,11 +66,14 @@ export async function readRunUpdate(
 ): Promise<RunUpdate | undefined> {
   const [run] = await db.select(PROGRESS_COLUMNS).from(runs).where(eq(runs.id, id));
   if (!run) return undefined;
-  const events = run.lastSeq > afterSeq ? await readEvents(db, id, afterSeq) : [];
-  return {
-    run,
-    events: events.map(({ seq, event }) => ({ seq, event: omitProviderState(event) })),
-  };
+  const rows = run.lastSeq > afterSeq ? await readEventBatches(db, id, afterSeq) : [];
+  const batches = rows.map(({ lastSeq, events }) => {
+    const firstSeq = lastSeq - events.length + 1;
+    return events
+      .map((event, index) => ({ seq: firstSeq + index, event: omitProviderState(event) }))
+      .filter(({ seq }) => seq > afterSeq);
+  });
+  return { run, batches };
 }
 
 export function emptyReply({ id, startedAt }: Pick<Run, 'id' | 'startedAt'>): Message {
@@ -80,8 +81,8 @@ export function emptyReply({ id, startedAt }: Pick<Run, 'id' | 'startedAt'>): Me
 }
 
 export async function readReply(db: Database, run: Run): Promise<Message> {
-  const events = await readEvents(db, run.id, 0);
-  return events.reduce((reply, { event }) => applyEvent(reply, event), emptyReply(run));
+  const rows = await readEventBatches(db, run.id, 0);
+  return rows.flatMap(({ events }) => events).reduce(applyEvent, emptyReply(run));
 }
 
 export async function delegatedIds(db: Database, parentIds: string[]): Promise<string[]> {

@@ -94,7 +94,7 @@ async function readTask(db: Database, id: string, after: number): Promise<Task> 
     resultText: result?.text ?? null,
     error: result?.error ?? null,
     ...(work?.kind === 'job' && { ran: { job: work.job, notes: work.notes } }),
-    events: update.events,
+    events: update.batches.flat(),
   };
 }
 
