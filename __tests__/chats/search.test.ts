@@ -72,6 +72,17 @@ describe('matching', () => {
     expect(createMatcher(' \u3000')).toBeNull();
   });
 
+  it('an excerpt has no markdown syntax', () => {
+    const excerpt = createMatcher('beans')!.excerpt(
+      '- Buy **beans** [today](https://shop.example)',
+    );
+    expect(excerpt).toEqual({ before: 'Buy ', match: 'beans', after: ' today' });
+  });
+
+  it("an excerpt shows a match inside a link's address", () => {
+    expect(createMatcher('shop')!.excerpt('[Buy](https://shop.example)')?.match).toBe('shop');
+  });
+
   it('an excerpt keeps the original spelling and starts at a word', () => {
     const excerpt = createMatcher('cafe')!.excerpt(
       'We walked for an hour and then found a Café\nby the river',

@@ -1,3 +1,5 @@
+import { stripMarkdown } from './snippet';
+
 /** A match with some of the text around it, on one line. */
 export interface Excerpt {
   before: string;
@@ -8,12 +10,14 @@ export interface Excerpt {
 export interface Matcher {
   /** Whether the text holds every word of the query. It passes the text's JSON too. */
   test: (text: string) => boolean;
-  excerpt: (text: string) => Excerpt | null;
+  excerpt: (markdown: string) => Excerpt | null;
 }
 
 const QUERY_LIMIT = 200;
 const CONTEXT_BEFORE = 24;
 const CONTEXT_AFTER = 140;
+/** Characters of markdown on each side of a match that are converted to plain text. */
+const SOURCE_CONTEXT = 500;
 
 /** Accents, and Hebrew and Arabic vowel points. Japanese voicing marks make another letter. */
 const MARK = '[\\u0300-\\u036f\\u0591-\\u05bd\\u05c1\\u05c2\\u064b-\\u065f]';
@@ -84,32 +88,47 @@ function wordPattern(word: string): RegExp {
   return new RegExp(source, 'i');
 }
 
-const oneLine = (text: string) => text.replace(/\s+/g, ' ');
+const collapseWhitespace = (text: string) => text.replace(/\s+/g, ' ');
+
+function createExcerpt({ input, index, 0: matchedText }: RegExpExecArray): Excerpt {
+  const start = Math.max(index - CONTEXT_BEFORE, 0);
+  const end = index + matchedText.length;
+  const before = collapseWhitespace(input.slice(start, index));
+  return {
+    // Truncates at a word boundary if there is one, and never inside a surrogate pair.
+    before: start > 0 ? `…${before.replace(/^\S* |^[\udc00-\udfff]/, '')}` : before.trimStart(),
+    match: collapseWhitespace(matchedText),
+    after: collapseWhitespace(input.slice(end, end + CONTEXT_AFTER)).replace(
+      /[\ud800-\udbff]$/,
+      '',
+    ),
+  };
+}
 
 /**
- * Finds a query's words whatever their case, accents or width, also inside longer words, as scripts
- * without spaces need. The query is widened to every spelling, so the texts are searched as they
- * are. Null for a blank query.
+ * Matches the words of `query` regardless of case, accents and character width, also inside longer
+ * words, as scripts without spaces require. The patterns cover every spelling, so the searched text
+ * needs no normalization. Returns null for a blank query.
  */
 export function createMatcher(query: string): Matcher | null {
   const patterns = fold(query.slice(0, QUERY_LIMIT)).split(/\s+/).filter(Boolean).map(wordPattern);
-  if (patterns.length === 0) return null;
-  const phrase = new RegExp(patterns.map(({ source }) => source).join('\\s+'), 'i');
+  const [firstPattern] = patterns;
+  if (!firstPattern) return null;
+  const phrasePattern = new RegExp(patterns.map(({ source }) => source).join('\\s+'), 'i');
   const test = (text: string) => patterns.every((pattern) => pattern.test(text));
+  const findMatch = (text: string) => phrasePattern.exec(text) ?? firstPattern.exec(text);
   return {
     test,
-    excerpt(text) {
-      const found = test(text) && (phrase.exec(text) ?? patterns[0]?.exec(text));
-      if (!found) return null;
-      const start = Math.max(found.index - CONTEXT_BEFORE, 0);
-      const end = found.index + found[0].length;
-      const before = oneLine(text.slice(start, found.index));
-      return {
-        // A cut lands on a word's start where there is one, and never inside an emoji.
-        before: start > 0 ? `…${before.replace(/^\S* |^[\udc00-\udfff]/, '')}` : before.trimStart(),
-        match: oneLine(found[0]),
-        after: oneLine(text.slice(end, end + CONTEXT_AFTER)).replace(/[\ud800-\udbff]$/, ''),
-      };
+    excerpt(markdown) {
+      const sourceMatch = test(markdown) && findMatch(markdown);
+      if (!sourceMatch) return null;
+      const { index } = sourceMatch;
+      const nearbySource = markdown.slice(
+        Math.max(index - SOURCE_CONTEXT, 0),
+        index + SOURCE_CONTEXT,
+      );
+      // A match inside markdown syntax, such as a link's URL, exists only in the source.
+      return createExcerpt(findMatch(stripMarkdown(nearbySource)) ?? sourceMatch);
     },
   };
 }

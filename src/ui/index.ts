@@ -12,7 +12,7 @@ export { Segmented } from './controls/Segmented';
 export { SwitchRow } from './controls/SwitchRow';
 export { Tappable } from './controls/Tappable';
 export { TextField } from './controls/TextField';
-export { ExcerptText } from './ExcerptText';
+export { ExcerptText, HighlightedText } from './ExcerptText';
 export { Banner } from './feedback/Banner';
 export { EmptyState } from './feedback/EmptyState';
 export { FieldNote } from './feedback/FieldNote';

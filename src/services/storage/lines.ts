@@ -18,28 +18,25 @@ const unreadableLines = new WeakMap<Identified, string>();
 
 export const isUnreadable = (record: Identified): boolean => unreadableLines.has(record);
 
-/** One record to a line, its id first, so that damage to one spares the others and names it. */
-export function toLines(records: Identified[]): string {
-  return records
-    .map((record) => {
-      const { id, ...fields } = record;
-      return unreadableLines.get(record) ?? JSON.stringify({ id, ...fields });
-    })
-    .join('\n');
+/** Serializes `id` first, so that it can still be read if the rest of the line is corrupted. */
+export function serializeRecord(record: Identified): string {
+  const { id, ...fields } = record;
+  return unreadableLines.get(record) ?? JSON.stringify({ id, ...fields });
 }
 
-export function fromLines<T extends Identified, Placeholder extends Identified>(
+/** Parses one record per line of `text`, the value of `key`. An invalid line becomes a placeholder. */
+export function parseLines<T extends Identified, Placeholder extends Identified>(
   key: string,
   text: string,
   schema: z.ZodType<T>,
-  placeholderFor: (id: string) => Placeholder,
-): (T | Placeholder)[] {
+  createPlaceholder: (id: string) => Placeholder,
+): { record: T | Placeholder; line: string }[] {
   return text.split('\n').map((line, index) => {
     const record = parseRecord(line, schema);
-    if (record) return record;
+    if (record) return { record, line };
     const id = /^\{"id":"([^"\\]+)"/.exec(line)?.[1] ?? `${key.replaceAll('/', '-')}-${index}`;
-    const placeholder = placeholderFor(id);
+    const placeholder = createPlaceholder(id);
     unreadableLines.set(placeholder, line);
-    return placeholder;
+    return { record: placeholder, line };
   });
 }

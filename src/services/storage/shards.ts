@@ -1,76 +1,82 @@
 import type { z } from 'zod/v4';
 
 import type { Database } from './database';
-import { fromLines, toLines, type Identified } from './lines';
+import { parseLines, serializeRecord, type Identified } from './lines';
 
 interface Shard {
   key: string;
-  records: Map<string, Identified>;
+  /** Kept serialized, so that writing one record does not serialize its neighbours again. */
+  linesById: Map<string, string>;
 }
 
-/** A collection on disk, a few records to a key. None moves, so each change to one is atomic. */
+/** Stores a collection under numbered keys. A record never changes key, so its writes are atomic. */
 export class Shards {
-  private readonly homes = new Map<string, Shard>();
-  private readonly withRoom = new Set<Shard>();
-  private nextNumber = 0;
+  private readonly shardsByRecordId = new Map<string, Shard>();
+  private readonly nonFullShards = new Set<Shard>();
+  private nextShardNumber = 0;
 
   constructor(
     private readonly database: Database,
-    private readonly folder: string,
-    private readonly perKey: number,
+    private readonly keyPrefix: string,
+    private readonly shardCapacity: number,
   ) {}
 
   async load<T extends Identified, Placeholder extends Identified>(
     schema: z.ZodType<T>,
-    placeholderFor: (id: string) => Placeholder,
+    createPlaceholder: (id: string) => Placeholder,
   ): Promise<(T | Placeholder)[]> {
-    const numbers = this.database.namesIn(this.folder).map(Number);
-    numbers.sort((a, b) => a - b);
-    this.nextNumber = (numbers.at(-1) ?? -1) + 1;
-    const keys = numbers.map((number) => `${this.folder}/${number}`);
+    const shardNumbers = this.database.namesIn(this.keyPrefix).map(Number);
+    shardNumbers.sort((a, b) => a - b);
+    this.nextShardNumber = (shardNumbers.at(-1) ?? -1) + 1;
+    const keys = shardNumbers.map((number) => `${this.keyPrefix}/${number}`);
     const texts = await this.database.read(keys);
     return keys.flatMap((key, index) => {
-      const records = fromLines(key, texts[index] ?? '', schema, placeholderFor);
-      const shard: Shard = { key, records: new Map() };
-      for (const record of records) this.place(record, shard);
-      return records;
+      const entries = parseLines(key, texts[index] ?? '', schema, createPlaceholder);
+      const shard: Shard = { key, linesById: new Map() };
+      for (const { record, line } of entries) this.setLine(shard, record.id, line);
+      return entries.map(({ record }) => record);
     });
   }
 
   put(records: Identified[]): void {
-    this.write(records.map((record) => this.place(record, this.homeFor(record.id))));
+    const changedShards = new Set<Shard>();
+    for (const record of records) {
+      const shard = this.selectShard(record.id);
+      this.setLine(shard, record.id, serializeRecord(record));
+      changedShards.add(shard);
+    }
+    this.writeShards(changedShards);
   }
 
   remove(ids: string[]): void {
-    this.write(
-      ids.flatMap((id) => {
-        const shard = this.homes.get(id);
-        if (!shard) return [];
-        this.homes.delete(id);
-        shard.records.delete(id);
-        this.withRoom.add(shard);
-        return [shard];
-      }),
-    );
+    const changedShards = new Set<Shard>();
+    for (const id of ids) {
+      const shard = this.shardsByRecordId.get(id);
+      if (!shard) continue;
+      this.shardsByRecordId.delete(id);
+      shard.linesById.delete(id);
+      this.nonFullShards.add(shard);
+      changedShards.add(shard);
+    }
+    this.writeShards(changedShards);
   }
 
-  private homeFor(id: string): Shard {
-    const [withRoom] = this.withRoom;
-    const shard = this.homes.get(id) ?? withRoom;
-    return shard ?? { key: `${this.folder}/${this.nextNumber++}`, records: new Map() };
+  private selectShard(recordId: string): Shard {
+    const [nonFullShard] = this.nonFullShards;
+    const shard = this.shardsByRecordId.get(recordId) ?? nonFullShard;
+    return shard ?? { key: `${this.keyPrefix}/${this.nextShardNumber++}`, linesById: new Map() };
   }
 
-  private place(record: Identified, shard: Shard): Shard {
-    shard.records.set(record.id, record);
-    this.homes.set(record.id, shard);
-    if (shard.records.size < this.perKey) this.withRoom.add(shard);
-    else this.withRoom.delete(shard);
-    return shard;
+  private setLine(shard: Shard, recordId: string, line: string): void {
+    shard.linesById.set(recordId, line);
+    this.shardsByRecordId.set(recordId, shard);
+    if (shard.linesById.size < this.shardCapacity) this.nonFullShards.add(shard);
+    else this.nonFullShards.delete(shard);
   }
 
-  private write(changed: Shard[]): void {
-    for (const { key, records } of new Set(changed)) {
-      this.database.write(key, records.size > 0 ? toLines([...records.values()]) : null);
+  private writeShards(shards: Set<Shard>): void {
+    for (const { key, linesById } of shards) {
+      this.database.write(key, linesById.size > 0 ? [...linesById.values()].join('\n') : null);
     }
   }
 }

@@ -9,7 +9,7 @@ import { space } from '../theme/tokens';
 import { makeStyles } from '../theme/use-theme';
 
 export interface RowProps extends Partial<TappableProps> {
-  title: string;
+  title: ReactNode;
   detail?: string;
   /** Cuts the title and the detail to this many lines each. */
   lines?: number;

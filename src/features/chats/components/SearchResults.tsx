@@ -60,7 +60,7 @@ export function SearchResults({ matcher }: { matcher: Matcher }) {
   const { hits: messages, status, retry } = useMessageSearch(matcher);
   const items = [
     ...createSectionItems('titles', titleHits, expandedSections.titles),
-    ...createSectionItems('notes', toNoteHits(notes), expandedSections.notes),
+    ...createSectionItems('notes', toNoteHits(notes, matcher), expandedSections.notes),
     ...createSectionItems('messages', toMessageHits(messages, matcher), true),
   ];
 

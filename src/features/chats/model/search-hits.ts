@@ -1,7 +1,6 @@
 import type { Message } from '@consort/engine/transcript';
 
 import type { FoundNote } from '@/services/lifecycle';
-import { stripMarkdown } from '@/services/snippet';
 import { sortNewestFirst } from '@/services/sort-newest-first';
 import type { Excerpt, Matcher } from '@/services/text-search';
 
@@ -13,6 +12,7 @@ export interface SearchHit {
   title: string;
   href: string;
   timestamp: number;
+  matchLocation: 'title' | 'body';
   /** Lazy, so that only rendered rows compute an excerpt. */
   getExcerpt: () => Excerpt | null;
 }
@@ -22,16 +22,18 @@ export function findTitleHits(chats: Chat[], matcher: Matcher): SearchHit[] {
     title: chat.title,
     href: `/chats/${chat.id}`,
     timestamp: chat.updatedAt,
-    getExcerpt: () => (chat.snippet ? { before: chat.snippet, match: '', after: '' } : null),
+    matchLocation: 'title',
+    getExcerpt: () => matcher.excerpt(chat.title),
   }));
 }
 
-export function toNoteHits(notes: FoundNote[]): SearchHit[] {
+export function toNoteHits(notes: FoundNote[], matcher: Matcher): SearchHit[] {
   return notes.map(({ title, href, updatedAt, excerpt }) => ({
     title,
     href,
     timestamp: updatedAt,
-    getExcerpt: () => excerpt,
+    matchLocation: excerpt ? 'body' : 'title',
+    getExcerpt: () => excerpt ?? matcher.excerpt(title),
   }));
 }
 
@@ -44,8 +46,8 @@ export function toMessageHits(messages: Message[], matcher: Matcher): SearchHit[
       title: chatTitle(chat),
       href: `/chats/${ownerId}?message=${encodeURIComponent(id)}`,
       timestamp: createdAt,
-      // A match inside markdown syntax, such as a link's URL, exists only in the source.
-      getExcerpt: () => matcher.excerpt(stripMarkdown(content)) ?? matcher.excerpt(content),
+      matchLocation: 'body',
+      getExcerpt: () => matcher.excerpt(content),
     };
   });
 }

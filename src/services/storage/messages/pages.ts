@@ -2,7 +2,7 @@ import { createMessage, messageSchema, type Message } from '@consort/engine/tran
 import { z } from 'zod/v4';
 
 import { database } from '../database';
-import { fromLines, parseRecord, toLines } from '../lines';
+import { parseLines, parseRecord, serializeRecord } from '../lines';
 import { itemsOf, lineOf, lineSchema, type Line } from './branches';
 
 export const PAGE_MESSAGES = 20;
@@ -76,10 +76,14 @@ export class Pages {
     const found = new Map(pages.map((page) => [page, this.messagesOn(page)]));
     const missing = pages.filter((page) => !this.held.has(page));
     const texts = await this.readText(missing);
-    const placeholderFor = (id: string) => unreadableMessage(id, this.ownerId);
+    const createPlaceholder = (id: string) => unreadableMessage(id, this.ownerId);
     for (const [index, page] of missing.entries()) {
       const text = texts[index] ?? '';
-      found.set(page, fromLines(this.keyOf(page), text, messageSchema, placeholderFor));
+      const entries = parseLines(this.keyOf(page), text, messageSchema, createPlaceholder);
+      found.set(
+        page,
+        entries.map(({ record }) => record),
+      );
       this.lengths.set(page, text.length);
     }
     return found;
@@ -96,7 +100,7 @@ export class Pages {
 
   write(page: number, messages: Message[]): void {
     if (this.isGone) return;
-    const text = toLines(messages);
+    const text = messages.map(serializeRecord).join('\n');
     this.held.set(page, messages);
     this.lengths.set(page, text.length);
     this.database.write(this.keyOf(page), text);
