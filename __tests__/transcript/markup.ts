@@ -50,7 +50,7 @@ export function formatDocument({ runs, references }: MarkdownDocument, streaming
       case 'rule':
         return '<hr>';
       case 'table':
-        return block.rows
+        return [block.header, ...block.rowGroups.flat()]
           .map((cells) =>
             wrapInTag('tr', cells.map((cell) => formatText(cell, false, true)).join('|')),
           )

@@ -1,6 +1,5 @@
 export { AttachmentPreview } from './components/files/AttachmentPreview';
 export { Markdown } from './components/markdown/Markdown';
 export { Divider } from './components/message/Divider';
-export { MessageView } from './components/message/MessageView';
 export { ThreadList, type ThreadHandle } from './components/thread/ThreadList';
 export type { ApprovalAnswer, TranscriptHost } from './hooks/use-host';

@@ -1,8 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button, space } from '@/ui';
+import { ShowMoreButton } from './ShowMoreButton';
 
 interface Props<Item> {
   items: Item[];
@@ -13,11 +11,6 @@ interface Props<Item> {
   children: (shown: Item[]) => ReactNode;
 }
 
-function ShowMore({ onPress }: { onPress: () => void }) {
-  const { t } = useTranslation('transcript');
-  return <Button compact label={t('showMore')} onPress={onPress} style={styles.more} />;
-}
-
 /** Keeps very long content from freezing the screen that opens it. */
 export function Portions<Item>({ items, portion, live, children }: Props<Item>) {
   const [limit, setLimit] = useState(live ? Infinity : portion);
@@ -25,9 +18,7 @@ export function Portions<Item>({ items, portion, live, children }: Props<Item>) 
   return (
     <>
       {children(items.slice(0, limit))}
-      {items.length > limit && <ShowMore onPress={() => setLimit(limit + portion)} />}
+      {items.length > limit && <ShowMoreButton onPress={() => setLimit(limit + portion)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({ more: { alignSelf: 'center', marginVertical: space.xs } });

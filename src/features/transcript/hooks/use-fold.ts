@@ -3,18 +3,27 @@ import { createStore, useStore } from 'zustand';
 
 import { usePreferences } from '@/stores/preferences';
 
-/** Long enough to see the last step finish. */
+/** The delay between the end of live work and its automatic fold. */
 const FOLD_DELAY_MS = 900;
 
-/** What the user has opened or closed. It is kept by the thread, since rows unmount out of view. */
-export const createFolds = () => createStore<Record<string, boolean>>(() => ({}));
+const PATH_SEPARATOR = '\n';
 
-export const FoldsContext = createContext(createFolds());
+/** Explicit open states by fold path. The thread holds them because rows unmount off screen. */
+export const createFoldStore = () => createStore<Record<string, boolean>>(() => ({}));
 
-/** The path of the fold that this one is inside. */
+export const FoldsContext = createContext({
+  store: createFoldStore(),
+  /** The user has scrolled away from the end of the thread. */
+  isScrolledBack: false,
+  /** Called before a toggle by the user is rendered. */
+  onToggle: () => {},
+});
+
+/** The path of the enclosing fold. */
 export const OuterFoldContext = createContext('');
 
-const SEPARATOR = '\n';
+export const joinFoldPath = (outerPath: string, id: string): string =>
+  outerPath + PATH_SEPARATOR + id;
 
 export interface Fold {
   open: boolean;
@@ -22,32 +31,40 @@ export interface Fold {
   path: string;
 }
 
-function useLingering(live: boolean): boolean {
-  const [lingering, setLingering] = useState(live);
-  if (live && !lingering) setLingering(true);
+/** Returns true while `live` is true, and for `FOLD_DELAY_MS` afterwards. */
+function useRecentlyLive(live: boolean): boolean {
+  const [recentlyLive, setRecentlyLive] = useState(live);
+  if (live && !recentlyLive) setRecentlyLive(true);
   useEffect(() => {
-    if (live || !lingering) return;
-    const timer = setTimeout(() => setLingering(false), FOLD_DELAY_MS);
+    if (live || !recentlyLive) return;
+    const timer = setTimeout(() => setRecentlyLive(false), FOLD_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [live, lingering]);
-  return lingering;
+  }, [live, recentlyLive]);
+  return recentlyLive;
 }
 
-/** Open while `live` or by preference, until the user says otherwise. */
+/** A fold that is open while `live` or by preference, unless the user has toggled it. */
 export function useFold(id: string, live = false): Fold {
-  const folds = use(FoldsContext);
-  const path = use(OuterFoldContext) + SEPARATOR + id;
-  const chosen = useStore(folds, (choices) => choices[path]);
-  const preferred = usePreferences(({ stepsExpanded }) => stepsExpanded);
-  const lingering = useLingering(live);
-  const open = chosen ?? (preferred || lingering);
+  const { store, isScrolledBack, onToggle } = use(FoldsContext);
+  const path = joinFoldPath(use(OuterFoldContext), id);
+  const explicitlyOpen = useStore(store, (openStates) => openStates[path]);
+  const openByDefault = usePreferences(({ stepsExpanded }) => stepsExpanded);
+  const recentlyLive = useRecentlyLive(live);
+  const open = explicitlyOpen ?? (openByDefault || recentlyLive);
+
+  // A user who scrolled back may be reading this content, so it must not fold automatically.
+  const shouldPinOpen = isScrolledBack && recentlyLive && explicitlyOpen === undefined;
+  useEffect(() => {
+    if (shouldPinOpen) store.setState({ [path]: true });
+  }, [shouldPinOpen, store, path]);
 
   function toggle() {
-    // Those around it stay open too, or they would fold away what the user is reading.
-    const outer = path
-      .split(SEPARATOR)
-      .map((_, depth, ids) => [ids.slice(0, depth).join(SEPARATOR), true] as const);
-    folds.setState({ ...Object.fromEntries(outer), [path]: !open });
+    // Enclosing folds are pinned open for the same reason.
+    const outerStates = path
+      .split(PATH_SEPARATOR)
+      .map((_, depth, ids) => [ids.slice(0, depth).join(PATH_SEPARATOR), true] as const);
+    onToggle();
+    store.setState({ ...Object.fromEntries(outerStates), [path]: !open });
   }
 
   return { open, toggle, path };

@@ -1,37 +1,44 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { useCallback, useEffect, useState, type RefObject } from 'react';
 
-/** Keeps a list at its end for as long as the reader leaves it there. */
-export function useFollowing(list: RefObject<LegendListRef | null>) {
-  const [held, setHeld] = useState(false);
-  const [ready, setReady] = useState(false);
-  const [away, setAway] = useState(false);
+const FOLLOWING_SIGNALS = ['isFollowingEnd', 'isWithinMaintainScrollAtEndThreshold'] as const;
+
+export type FollowingListProps = ReturnType<typeof useFollowing>['listProps'];
+
+/** Keeps the list in `listRef` scrolled to its end until the user scrolls back. */
+export function useFollowing(listRef: RefObject<LegendListRef | null>) {
+  const [isTouching, setTouching] = useState(false);
+  const [isReady, setReady] = useState(false);
+  const [isScrolledBack, setScrolledBack] = useState(false);
 
   useEffect(() => {
-    const { current } = list;
-    if (!ready || !current) return;
-    const update = () => {
-      const { isFollowingEnd, isWithinMaintainScrollAtEndThreshold } = current.getState();
-      setAway(!isFollowingEnd && !isWithinMaintainScrollAtEndThreshold);
+    const list = listRef.current;
+    if (!isReady || !list) return;
+    const updateScrolledBack = () => {
+      const listState = list.getState();
+      setScrolledBack(FOLLOWING_SIGNALS.every((signal) => !listState[signal]));
     };
-    update();
-    const stops = (['isFollowingEnd', 'isWithinMaintainScrollAtEndThreshold'] as const).map(
-      (signal) => current.getState().listen(signal, update),
+    updateScrolledBack();
+    const unsubscribers = FOLLOWING_SIGNALS.map((signal) =>
+      list.getState().listen(signal, updateScrolledBack),
     );
-    return () => stops.forEach((stop) => stop());
-  }, [list, ready]);
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [listRef, isReady]);
 
   return {
-    /** The end is out of view, and the list is not on its way there. */
-    away,
-    follow: useCallback(() => void list.current?.scrollToEnd({ animated: false }), [list]),
-    stay: useCallback(() => list.current?.cancelScroll(), [list]),
+    /** The end is outside the viewport, and the list is not following it. */
+    isScrolledBack,
+    startFollowing: useCallback(
+      () => void listRef.current?.scrollToEnd({ animated: false }),
+      [listRef],
+    ),
+    stopFollowing: useCallback(() => listRef.current?.cancelScroll(), [listRef]),
     listProps: {
-      // Under a finger, following would pull a slow drag back.
-      maintainScrollAtEnd: !held,
-      onTouchStart: useCallback(() => setHeld(true), []),
-      onTouchEnd: useCallback(() => setHeld(false), []),
-      onTouchCancel: useCallback(() => setHeld(false), []),
+      // During a touch, following would undo a slow drag.
+      maintainScrollAtEnd: !isTouching,
+      onTouchStart: useCallback(() => setTouching(true), []),
+      onTouchEnd: useCallback(() => setTouching(false), []),
+      onTouchCancel: useCallback(() => setTouching(false), []),
       onReady: useCallback(() => setReady(true), []),
     },
   };

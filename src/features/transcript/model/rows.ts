@@ -2,107 +2,137 @@ import { segmentsOf, type Message, type Shortening, type Step } from '@consort/e
 import { shallow } from 'zustand/shallow';
 
 import type { Block } from './markdown/blocks';
-import { createMarkdownParser, type MarkdownParser } from './markdown/document';
+import {
+  createMarkdownParser,
+  type MarkdownDocument,
+  type MarkdownParser,
+} from './markdown/document';
 import type { References } from './markdown/parser';
+import { filesOf } from './steps';
 
-/**
- * A reply is many rows of the thread. So the list draws only the part of a long reply that is in
- * view, and holds the reader's paragraph still while steps above it grow or fold.
- */
-export type Row = { key: string; messageId: string } & RowContent;
-
-type RowContent =
+type RowContent = { key: string } & (
   | { type: 'request' | 'ending' | 'unreadable'; message: Message }
   | { type: 'shortening'; shortening: Shortening }
-  | { type: 'steps'; steps: Step[]; live: boolean }
+  /** The summary line that folds the `step` rows after it. */
+  | { type: 'timeline'; steps: Step[]; live: boolean }
+  | { type: 'step'; step: Step; timelineKey: string; isFirst: boolean; isLast: boolean }
+  /** These stay visible while their timeline is folded. */
+  | { type: 'files' | 'approval'; step: Step }
   | { type: 'text'; blocks: Block[]; references: References; live: boolean; continued: boolean }
-  | { type: 'waiting' };
+  | { type: 'waiting' }
+);
 
-function contentsOf(
-  message: Message,
-  readerOf: (key: string) => MarkdownParser,
-): [key: string, content: RowContent][] {
-  if (message.role === 'user') return [['request', { type: 'request', message }]];
+/**
+ * One item of the thread list. A reply has many rows, so the list renders only its visible part,
+ * and anchors the scroll position to a row while the rows above it change height.
+ */
+export type Row = RowContent & { messageId: string };
 
-  const { shortening, status } = message;
-  const streaming = status === 'streaming';
-  const contents: [string, RowContent][] = shortening
-    ? [['shortening', { type: 'shortening', shortening }]]
-    : [];
-  const segments = segmentsOf(message);
-  for (const segment of segments) {
-    const live = streaming && segment === segments.at(-1);
-    if (segment.type === 'steps') {
-      const { key, steps } = segment;
-      contents.push([
-        key,
-        { type: 'steps', steps, live: live || steps.some((step) => step.status === 'running') },
-      ]);
-      continue;
-    }
-    const { runs, references } = readerOf(segment.key)(segment.text, live);
-    runs.forEach((blocks, index) =>
-      contents.push([
-        `${segment.key}/${index}`,
-        {
-          type: 'text',
-          blocks,
-          references,
-          live: live && index === runs.length - 1,
-          continued: index > 0,
-        },
-      ]),
-    );
-  }
-  if (!streaming) contents.push(['ending', { type: 'ending', message }]);
-  else if (segments.length === 0) contents.push(['waiting', { type: 'waiting' }]);
-  return contents;
+function createTimelineRows(key: string, steps: Step[], isStreamingSegment: boolean): RowContent[] {
+  const live = isStreamingSegment || steps.some(({ status }) => status === 'running');
+  const startedSteps = steps.filter((step) => !step.awaitingApproval);
+  const stepsWithFiles = steps.filter((step) => filesOf(step).length > 0);
+  const awaitingSteps = steps.filter((step) => step.awaitingApproval);
+  const createRow = <Type extends Row['type']>(type: Type, step: Step) => ({
+    type,
+    step,
+    key: `${key}/${type}/${step.id}`,
+  });
+  return [
+    { type: 'timeline', key, steps, live },
+    ...startedSteps.map((step) => ({
+      ...createRow('step', step),
+      timelineKey: key,
+      isFirst: step === startedSteps[0],
+      isLast: step === startedSteps.at(-1),
+    })),
+    ...stepsWithFiles.map((step) => createRow('files', step)),
+    ...awaitingSteps.map((step) => createRow('approval', step)),
+  ];
 }
 
-function isSame(a: Row, b: Row): boolean {
-  return a.type === 'steps' && b.type === 'steps'
-    ? a.live === b.live && shallow(a.steps, b.steps)
+function createTextRows(
+  key: string,
+  { runs, references }: MarkdownDocument,
+  live: boolean,
+): RowContent[] {
+  return runs.map((blocks, index) => ({
+    type: 'text',
+    key: `${key}/${index}`,
+    blocks,
+    references,
+    live: live && index === runs.length - 1,
+    continued: index > 0,
+  }));
+}
+
+/** Creates the rows of `message`. `parsers` holds one markdown parser for each text segment. */
+function createMessageRows(
+  message: Message,
+  parsers: Record<string, MarkdownParser>,
+): RowContent[] {
+  const { id, role, shortening, status } = message;
+  if (role === 'user') return [{ type: 'request', key: id, message }];
+
+  const streaming = status === 'streaming';
+  const segments = segmentsOf(message);
+  const rows = segments.flatMap((segment) => {
+    const key = `${id}/${segment.key}`;
+    const live = streaming && segment === segments.at(-1);
+    if (segment.type === 'steps') return createTimelineRows(key, segment.steps, live);
+    const parseMarkdown = (parsers[key] ??= createMarkdownParser());
+    return createTextRows(key, parseMarkdown(segment.text, live), live);
+  });
+  if (!streaming) rows.push({ type: 'ending', key: `${id}/ending`, message });
+  else if (rows.length === 0) rows.push({ type: 'waiting', key: `${id}/waiting` });
+  if (shortening) rows.unshift({ type: 'shortening', key: `${id}/shortening`, shortening });
+  return rows;
+}
+
+function isSameRow(a: Row, b: Row): boolean {
+  return a.type === 'timeline' && b.type === 'timeline'
+    ? a.key === b.key && a.live === b.live && shallow(a.steps, b.steps)
     : shallow(a, b);
 }
 
-export type MessageReader = (message: Message) => Row[];
+type MessageRowBuilder = (message: Message) => Row[];
 
-/** Reads one message again and again as it grows. A row that stays the same keeps its identity. */
-export function createMessageReader(): MessageReader {
-  const readers: Record<string, MarkdownParser> = {};
-  let last: Message | undefined;
+/** Creates a row builder for one changing message. Unchanged rows keep their identity. */
+export function createMessageRowBuilder(): MessageRowBuilder {
+  const parsers: Record<string, MarkdownParser> = {};
+  let previousMessage: Message | undefined;
   let rows: Row[] = [];
 
-  function read(message: Message): [string, RowContent][] {
+  function createRowsOrFallback(message: Message): RowContent[] {
     try {
-      return contentsOf(message, (key) => (readers[key] ??= createMarkdownParser()));
+      return createMessageRows(message, parsers);
     } catch {
-      // This runs for the whole list at once, outside any one row's error boundary.
-      return [['unreadable', { type: 'unreadable', message }]];
+      // Rows are built for the whole list, outside the error boundary of any one row.
+      return [{ type: 'unreadable', key: message.id, message }];
     }
   }
 
   return (message) => {
-    if (message === last) return rows;
-    last = message;
-    rows = read(message).map(([key, content], index) => {
-      const row = { ...content, key: `${message.id}/${key}`, messageId: message.id };
-      const before = rows[index];
-      return before?.key === row.key && isSame(before, row) ? before : row;
+    if (message === previousMessage) return rows;
+    previousMessage = message;
+    rows = createRowsOrFallback(message).map((content, index) => {
+      const row = { ...content, messageId: message.id };
+      const previousRow = rows[index];
+      return previousRow && isSameRow(previousRow, row) ? previousRow : row;
     });
     return rows;
   };
 }
 
-export function createThreadReader(): (messages: Message[]) => Row[] {
-  let readers = new Map<string, MessageReader>();
+export function createThreadRowBuilder(): (messages: Message[]) => Row[] {
+  let builders = new Map<string, MessageRowBuilder>();
   return (messages) => {
-    const before = readers;
-    readers = new Map();
+    const previousBuilders = builders;
+    builders = new Map();
     return messages.flatMap((message) => {
-      const read = before.get(message.id) ?? createMessageReader();
-      readers.set(message.id, read);
-      return read(message);
+      const buildRows = previousBuilders.get(message.id) ?? createMessageRowBuilder();
+      builders.set(message.id, buildRows);
+      return buildRows(message);
     });
   };
 }

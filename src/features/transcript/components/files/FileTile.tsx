@@ -36,7 +36,7 @@ export function FileTile({ icon, title, detail, action }: Props) {
 
 const useStyles = makeStyles((colors) => ({
   tile: {
-    width: 280,
+    width: 320,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -83,7 +83,7 @@ export function CodeBlock({ code, language, live }: Props) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  block: { overflow: 'hidden', borderRadius: radius.lg },
+  block: { borderRadius: radius.lg },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

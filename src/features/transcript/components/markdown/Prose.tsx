@@ -1,11 +1,11 @@
-import { openURL } from 'expo-linking';
 import { Fragment, memo, use } from 'react';
 import { StyleSheet, Text, View, type TextProps, type ViewProps } from 'react-native';
 
-import { showFault, space } from '@/ui';
+import { space } from '@/ui';
 
 import { isRightToLeft } from '../../model/markdown/direction';
 import { parseInline, type Span } from '../../model/markdown/spans';
+import { openLink } from '../../model/open-link';
 import { RemoteImage } from '../files/RemoteImage';
 import { ReferencesContext, VoiceContext } from './contexts';
 import { Formula, FormulaBlock } from './Formula';
@@ -41,7 +41,7 @@ export const Prose = memo(function Prose({ source, live, style, ...props }: Prop
           !!href && proseStyles.link,
           struck && proseStyles.struck,
         ]}
-        {...(href && { role: 'link', onPress: () => void openURL(href).catch(showFault) })}
+        {...(href && { role: 'link', onPress: () => openLink(href, text) })}
       >
         {text}
       </Text>

@@ -2,73 +2,110 @@ import { memo, useMemo } from 'react';
 import { useWindowDimensions, View, type StyleProp, type TextStyle } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { hairline, makeStyles, radius, space, typeScale } from '@/ui';
+import { column, hairline, makeStyles, radius, space, typeScale } from '@/ui';
 
 import type { BlockOf } from '../../model/markdown/blocks';
-import { columnWidths } from '../../model/markdown/columns';
+import { estimateColumnWidths, fitColumns } from '../../model/markdown/columns';
 import { Portions } from '../Portions';
 import { Prose } from './Prose';
 import { Sideways } from './Sideways';
+import { useCodeBackground } from './use-prose-styles';
 
-const CELLS_PER_PORTION = 600;
+/** Divided by the column count, this gives the row groups in one portion. */
+const GROUP_COLUMNS_PER_PORTION = 60;
 
 interface RowProps {
   cells: string[];
-  columns: StyleProp<TextStyle>[];
-  head: boolean;
+  columnStyles: StyleProp<TextStyle>[];
   live?: boolean;
 }
 
-const Row = memo(function Row({ cells, columns, head, live }: RowProps) {
+const HeaderRow = memo(function HeaderRow({ cells, columnStyles }: RowProps) {
   const styles = useStyles();
-  const liveCell = live ? cells.findLastIndex(Boolean) : -1;
+  const background = useCodeBackground();
   return (
-    <View role="row" style={head ? styles.head : styles.row}>
+    <View role="row" style={[styles.header, background]}>
       {cells.map((cell, index) => (
         <Prose
           key={index}
-          role={head ? 'columnheader' : 'cell'}
+          role="columnheader"
           source={cell}
-          live={index === liveCell}
-          style={head ? [columns[index], styles.title] : columns[index]}
+          style={[columnStyles[index], styles.headerCell]}
         />
       ))}
     </View>
   );
 });
 
-export function Table({
-  block: { rows, alignments },
-  live,
-}: {
-  block: BlockOf<'table'>;
-  live?: boolean;
-}) {
+const BodyRow = memo(function BodyRow({ cells, columnStyles, live }: RowProps) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const widths = useShallow(columnWidths)(rows);
-  const columns = useMemo(
+  const liveIndex = live ? cells.findLastIndex(Boolean) : -1;
+  return (
+    <View role="row" style={styles.row}>
+      {cells.map((cell, index) => (
+        <Prose
+          key={index}
+          role="cell"
+          source={cell}
+          live={index === liveIndex}
+          style={columnStyles[index]}
+        />
+      ))}
+    </View>
+  );
+});
+
+const RowGroup = memo(function RowGroup({
+  rows,
+  columnStyles,
+  live,
+}: Omit<RowProps, 'cells'> & { rows: string[][] }) {
+  return (
+    <View role="rowgroup">
+      {rows.map((cells, index) => (
+        <BodyRow
+          key={index}
+          cells={cells}
+          columnStyles={columnStyles}
+          live={live && index === rows.length - 1}
+        />
+      ))}
+    </View>
+  );
+});
+
+export function Table({ block, live }: { block: BlockOf<'table'>; live: boolean }) {
+  const { header, rowGroups, alignments } = block;
+  const styles = useStyles();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const availableWidth = Math.min(windowWidth, column.maxWidth) - 2 * space.lg;
+  const contentWidths = useShallow(estimateColumnWidths)(block);
+  const columnStyles = useMemo(
     () =>
-      widths.map((width, index) => [
+      fitColumns(contentWidths, availableWidth / fontScale).map(({ width, flexGrow }, index) => [
         styles.cell,
-        { width: width * fontScale, flexGrow: width, textAlign: alignments[index] },
+        { width: width * fontScale, flexGrow, textAlign: alignments[index] },
       ]),
-    [widths, alignments, fontScale, styles],
+    [contentWidths, availableWidth, alignments, fontScale, styles],
   );
 
   return (
     <View style={styles.frame}>
-      <Portions items={rows} portion={Math.ceil(CELLS_PER_PORTION / widths.length)} live={live}>
-        {(shown) => (
-          <Sideways contentContainerStyle={styles.fill}>
-            <View role="table" style={styles.fill}>
-              {shown.map((cells, index) => (
-                <Row
+      <Portions
+        items={rowGroups}
+        portion={Math.ceil(GROUP_COLUMNS_PER_PORTION / header.length)}
+        live={live}
+      >
+        {(visibleGroups) => (
+          <Sideways contentContainerStyle={styles.fullWidth}>
+            <View role="table" style={styles.fullWidth}>
+              <HeaderRow cells={header} columnStyles={columnStyles} />
+              {visibleGroups.map((rows, index) => (
+                <RowGroup
                   key={index}
-                  cells={cells}
-                  columns={columns}
-                  head={index === 0}
-                  live={!!live && index === rows.length - 1}
+                  rows={rows}
+                  columnStyles={columnStyles}
+                  live={live && index === rowGroups.length - 1}
                 />
               ))}
             </View>
@@ -86,9 +123,9 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: hairline,
     borderColor: colors.border,
   },
-  fill: { flexGrow: 1 },
-  head: { flexDirection: 'row', backgroundColor: colors.fill },
+  fullWidth: { flexGrow: 1 },
+  header: { flexDirection: 'row' },
   row: { flexDirection: 'row', borderTopWidth: hairline, borderColor: colors.border },
   cell: { ...typeScale.label, paddingHorizontal: space.md, paddingVertical: space.sm },
-  title: { fontWeight: '600' },
+  headerCell: { fontWeight: '600' },
 }));

@@ -1,5 +1,5 @@
 import type { NoteSnapshot } from '@consort/engine/transcript';
-import NotebookText from 'lucide-react-native/icons/notebook-text';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +15,7 @@ export function NoteChip({ note }: { note: NoteSnapshot }) {
   const title = note.title || t('note.untitled');
   return (
     <>
-      <Chip icon={NotebookText} label={title} onPress={() => setOpen(true)} />
+      <Chip icon={FileText} label={title} onPress={() => setOpen(true)} />
       <Sheet open={open} onClose={() => setOpen(false)} title={title} subtitle={t('note.asSent')}>
         <View style={styles.body}>
           <Markdown text={note.body} />

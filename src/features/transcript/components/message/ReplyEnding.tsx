@@ -70,8 +70,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     marginLeft: -ICON_INSET,
-    paddingTop: space.xs,
-    paddingBottom: space.sm,
+    paddingVertical: space.sm,
   },
   facts: { flexShrink: 1, paddingLeft: ICON_INSET },
 });

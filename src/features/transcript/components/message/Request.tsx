@@ -1,16 +1,37 @@
 import type { Message } from '@consort/engine/transcript';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Cluster, CopyButton, makeStyles, radius, space } from '@/ui';
 
 import { useHost } from '../../hooks/use-host';
+import { textRunsOf } from '../../model/runs';
 import { FilledSurfaceContext } from '../markdown/contexts';
 import { Markdown } from '../markdown/Markdown';
+import { ShowMoreButton } from '../ShowMoreButton';
 import { Attachments } from './Attachments';
 import { NoteChip } from './NoteChip';
 
-/** What the user sent. */
+/** A longer message, typically pasted text, is collapsed to its first `PREVIEW_LENGTH` characters. */
+const MAX_EXPANDED_LENGTH = 1500;
+const PREVIEW_LENGTH = 400;
+
+function Bubble({ content }: { content: string }) {
+  const styles = useStyles();
+  const [isExpanded, setExpanded] = useState(content.length <= MAX_EXPANDED_LENGTH);
+  const text = isExpanded ? content : `${textRunsOf(content, PREVIEW_LENGTH)[0]} …`;
+  return (
+    <View style={styles.bubble}>
+      <FilledSurfaceContext value>
+        <Markdown text={text} />
+      </FilledSurfaceContext>
+      {!isExpanded && <ShowMoreButton onPress={() => setExpanded(true)} />}
+    </View>
+  );
+}
+
+/** A message that the user sent. */
 export function Request({ message }: { message: Message }) {
   const { t } = useTranslation('transcript');
   const styles = useStyles();
@@ -27,13 +48,7 @@ export function Request({ message }: { message: Message }) {
             ))}
           </Cluster>
         )}
-        {!!content && (
-          <View style={styles.bubble}>
-            <FilledSurfaceContext value>
-              <Markdown text={content} />
-            </FilledSurfaceContext>
-          </View>
-        )}
+        {!!content && <Bubble content={content} />}
         <View style={styles.actions}>
           {!!content && <CopyButton text={content} label={t('copyMessage')} />}
           {Actions && <Actions message={message} />}

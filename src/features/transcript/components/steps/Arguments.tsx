@@ -7,8 +7,8 @@ import { space, Text } from '@/ui';
 import { argumentsOf } from '../../model/steps';
 import { PlainText } from '../PlainText';
 
-/** A longer value goes under its name. */
-const LONGEST_BESIDE_NAME = 32;
+/** When a name and its value are longer than this together, the value starts on a new line. */
+const MAX_INLINE_LENGTH = 32;
 
 export function Arguments({ step, whole }: { step: Step; whole?: boolean }) {
   const { t } = useTranslation('transcript');
@@ -23,10 +23,10 @@ export function Arguments({ step, whole }: { step: Step; whole?: boolean }) {
   return values.map(({ name, text, structured }) => (
     <View
       key={name}
-      style={!structured && name.length + text.length <= LONGEST_BESIDE_NAME && styles.beside}
+      style={!structured && name.length + text.length <= MAX_INLINE_LENGTH && styles.inline}
     >
       {!!name && (
-        <Text variant="label" tone="muted">
+        <Text variant="label" tone="muted" style={styles.name}>
           {name}
         </Text>
       )}
@@ -36,5 +36,6 @@ export function Arguments({ step, whole }: { step: Step; whole?: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  beside: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  name: { minWidth: 56 },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
 });

@@ -11,7 +11,7 @@ interface Props {
   fold: Fold;
   summary: ReactNode;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A summary that opens to its details. */

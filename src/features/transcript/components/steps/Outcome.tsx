@@ -22,6 +22,9 @@ export function Outcome({ step }: { step: Step }) {
   const fromAgent = step.type === 'delegate';
   return (
     <>
+      {length !== undefined && (
+        <Notice tone="muted" title={t('step.cut', { limit: RESULT_LIMIT, length })} />
+      )}
       {results.length > 0 && (
         <Labelled
           label={t(ownError ? 'step.error' : fromAgent ? 'agent.returned' : 'step.result')}
@@ -40,9 +43,6 @@ export function Outcome({ step }: { step: Step }) {
         <Text variant="label" tone="muted">
           {t('step.noResult')}
         </Text>
-      )}
-      {length !== undefined && (
-        <Notice tone="muted" title={t('step.cut', { limit: RESULT_LIMIT, length })} />
       )}
       {failure && !ownError && <Notice {...failure} />}
     </>

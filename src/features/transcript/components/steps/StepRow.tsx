@@ -1,4 +1,4 @@
-import { isCall, outputText, type Step } from '@consort/engine/transcript';
+import { isCall, type Step } from '@consort/engine/transcript';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
@@ -15,42 +15,33 @@ import { useFold } from '../../hooks/use-fold';
 import { useWorkingTime } from '../../hooks/use-working-time';
 import { failureOf, type Ending } from '../../model/ending';
 import { previewOf } from '../../model/steps';
-import { VoiceContext } from '../markdown/contexts';
-import { Markdown } from '../markdown/Markdown';
 import { Arguments } from './Arguments';
 import { Folded } from './Folded';
 import { Labelled } from './Labelled';
 import { Outcome } from './Outcome';
+import { Reasoning } from './Reasoning';
 
-const MARKER = 16;
+const MARKER_SIZE = 16;
 
 function Marker({ step, failure }: { step: Step; failure: Ending | undefined }) {
   if (failure)
     return (
       <Icon
         icon={failure.tone === 'muted' ? CircleSlash : CircleAlert}
-        size={MARKER}
+        size={MARKER_SIZE}
         tone={failure.tone}
       />
     );
-  if (step.awaitingApproval) return <Icon icon={Hourglass} size={MARKER} tone="warning" />;
-  if (step.status === 'running') return <Spinner size={MARKER} />;
-  if (step.type === 'reasoning') return <Icon icon={Lightbulb} size={MARKER} />;
-  return <Icon icon={isCall(step) ? Wrench : CornerDownRight} size={MARKER} tone="success" />;
+  if (step.awaitingApproval) return <Icon icon={Hourglass} size={MARKER_SIZE} tone="warning" />;
+  if (step.status === 'running') return <Spinner size={MARKER_SIZE} />;
+  if (step.type === 'reasoning') return <Icon icon={Lightbulb} size={MARKER_SIZE} />;
+  return <Icon icon={isCall(step) ? Wrench : CornerDownRight} size={MARKER_SIZE} tone="success" />;
 }
 
 function Details({ step }: { step: Step }) {
   const { t } = useTranslation('transcript');
   const styles = useStyles();
-  if (step.type === 'reasoning') {
-    return (
-      <View style={styles.reasoning}>
-        <VoiceContext value="quiet">
-          <Markdown text={outputText(step.output)} streaming={step.status === 'running'} />
-        </VoiceContext>
-      </View>
-    );
-  }
+  if (step.type === 'reasoning') return <Reasoning step={step} />;
   return (
     <View style={styles.details}>
       {isCall(step) && (
@@ -71,22 +62,21 @@ export const StepRow = memo(function StepRow({ step }: { step: Step }) {
   const time = useWorkingTime([step]);
   const failure = failureOf(step);
   const name = step.type === 'reasoning' ? t('step.reasoning') : (step.name ?? t('step.result'));
-  const remark =
-    failure?.title ??
-    (step.awaitingApproval ? t('timeline.waiting') : step.progress?.text) ??
-    (fold.open ? '' : previewOf(step));
+  const progressText = step.awaitingApproval ? t('timeline.waiting') : step.progress?.text;
+  // The details of an open step already show its failure and its arguments.
+  const subtitle = fold.open ? progressText : (failure?.title ?? progressText ?? previewOf(step));
 
   const summary = (
     <>
       <Marker step={step} failure={failure} />
-      <View style={styles.words}>
+      <View style={styles.labels}>
         <Text variant="label" numberOfLines={fold.open ? undefined : 1}>
           {name}
           {!!step.source && <Text variant="detail" tone="subtle">{` · ${step.source}`}</Text>}
         </Text>
-        {!!remark && (
+        {!!subtitle && (
           <Text variant="detail" tone={failure?.tone ?? 'subtle'} numberOfLines={1}>
-            {remark}
+            {subtitle}
           </Text>
         )}
       </View>
@@ -113,16 +103,9 @@ export const StepRow = memo(function StepRow({ step }: { step: Step }) {
 });
 
 const useStyles = makeStyles((colors) => ({
-  summary: { paddingVertical: space.xs },
-  words: { flex: 1 },
-  progress: { marginLeft: MARKER + space.sm, marginBottom: space.sm },
-  reasoning: {
-    marginLeft: MARKER / 2 - 1,
-    marginBottom: space.sm,
-    paddingLeft: space.lg - 1,
-    borderLeftWidth: 2,
-    borderColor: colors.border,
-  },
+  summary: { paddingVertical: 6 },
+  labels: { flex: 1 },
+  progress: { marginLeft: MARKER_SIZE + space.sm, marginBottom: space.sm },
   details: {
     gap: space.md,
     marginBottom: space.sm,

@@ -5,11 +5,12 @@ import { runsOf, textRunsOf } from '../runs';
 /** Deeper quotes and lists are drawn at this depth, where a phone still has room for words. */
 const DEEPEST = 8;
 const ITEMS_PER_LIST = 12;
+const ROWS_PER_GROUP = 10;
 const LONGEST_PARAGRAPH = 8000;
 
 const TASK_BOX = /^\[([ xX])\](?:\s+|$)/;
 
-export type Alignment = 'left' | 'center' | 'right';
+type Alignment = 'left' | 'center' | 'right';
 
 export interface ListItem {
   number?: number;
@@ -25,7 +26,12 @@ export type Block =
   | { type: 'quote'; blocks: Block[] }
   /** A long list is several of these, each but the first `continued`. */
   | { type: 'list'; items: ListItem[]; depth: number; continued: boolean }
-  | { type: 'table'; alignments: (Alignment | undefined)[]; rows: string[][] }
+  | {
+      type: 'table';
+      alignments: (Alignment | undefined)[];
+      header: string[];
+      rowGroups: string[][][];
+    }
   | { type: 'rule' };
 
 export type BlockOf<Type> = Extract<Block, { type: Type }>;
@@ -57,12 +63,13 @@ function listsOf(node: ASTNode, depth: number): Block[] {
   }));
 }
 
-function tableOf(node: ASTNode): Block {
+function convertTable(node: ASTNode): Block {
   const rows = node.children.flatMap((section) => section.children);
   const alignments = (rows[0]?.children ?? []).map(({ attributes }) =>
     (['left', 'center', 'right'] as const).find((side) => attributes.style?.endsWith(side)),
   );
-  return { type: 'table', alignments, rows: rows.map((row) => row.children.map(getInlineSource)) };
+  const [header = [], ...bodyRows] = rows.map((row) => row.children.map(getInlineSource));
+  return { type: 'table', alignments, header, rowGroups: runsOf(bodyRows, ROWS_PER_GROUP) };
 }
 
 function convertCode(node: ASTNode): Block {
@@ -88,7 +95,7 @@ export function convertNodes(nodes: ASTNode[], depth = 0): Block[] {
       case 'math':
         return { type: 'math', tex: node.content };
       case 'table_open':
-        return tableOf(node);
+        return convertTable(node);
       case 'hr':
         return { type: 'rule' };
       default:

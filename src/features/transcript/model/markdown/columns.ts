@@ -1,23 +1,50 @@
-/** Few widths, so that a table's columns seldom move while its rows arrive. */
-const WIDTHS = [56, 88, 120, 160, 208];
-const WIDEST = 256;
+import type { BlockOf } from './blocks';
+
+/** Widths are quantized, so that columns rarely move while rows stream in. */
+const WIDTH_STEPS = [52, 68, 84, 108, 132, 168, 208];
+const MAX_WIDTH = 256;
+/** Long columns wrap down to this width when that makes the whole table fit. */
+const FITTED_WRAP_WIDTH = 132;
+/** Their width when the table scrolls anyway. */
+const SCROLLING_WRAP_WIDTH = 208;
 const CHARACTER_WIDTH = 8;
-const CELL_PADDING = 24;
+const CELL_PADDING = 28;
 
-const UNSEEN_MARKUP = /\]\([^)]{0,2000}\)|[*`[]/g;
-const WIDE_CHARACTER = /[\u2E80-\uD7AF\uFF00-\uFF60]/g;
+const INVISIBLE_MARKUP = /\]\([^)]{0,2000}\)|[*`[]/g;
+const FULL_WIDTH_CHARACTER = /[\u2E80-\uD7AF\uFF00-\uFF60]/g;
 
-/** Rows are drawn one by one, so their shared column widths are reckoned from the text. */
-export function columnWidths(rows: string[][]): number[] {
-  return (rows[0] ?? []).map((_, column) => {
-    let longest = 0;
-    for (const { [column]: cell = '' } of rows) {
-      if (cell.length * 2 > longest)
-        longest = Math.max(
-          longest,
-          cell.replace(UNSEEN_MARKUP, '').replace(WIDE_CHARACTER, '..').length,
-        );
-    }
-    return WIDTHS.find((width) => width >= longest * CHARACTER_WIDTH + CELL_PADDING) ?? WIDEST;
-  });
+/** Rows keep their identity while a table streams, so each is measured once. */
+const cellWidthCache = new WeakMap<string[], number[]>();
+
+function estimateCellWidth(source: string): number {
+  const { length } = source.replace(INVISIBLE_MARKUP, '').replace(FULL_WIDTH_CHARACTER, '..');
+  return WIDTH_STEPS.find((width) => width >= length * CHARACTER_WIDTH + CELL_PADDING) ?? MAX_WIDTH;
+}
+
+function estimateCellWidths(cells: string[]): number[] {
+  const widths = cellWidthCache.get(cells) ?? cells.map(estimateCellWidth);
+  cellWidthCache.set(cells, widths);
+  return widths;
+}
+
+/** Estimates each column's content width from its text, because rows are laid out separately. */
+export function estimateColumnWidths({ header, rowGroups }: BlockOf<'table'>): number[] {
+  const widthRows = [header, ...rowGroups.flat()].map(estimateCellWidths);
+  return header.map((_, index) =>
+    widthRows.reduce((maxWidth, widths) => Math.max(maxWidth, widths[index] ?? 0), 0),
+  );
+}
+
+/** Returns each column's minimum `width`, and its share of any remaining `availableWidth`. */
+export function fitColumns(contentWidths: number[], availableWidth: number) {
+  const fittedWidth = contentWidths.reduce(
+    (total, width) => total + Math.min(width, FITTED_WRAP_WIDTH),
+    0,
+  );
+  const wrapWidth = fittedWidth <= availableWidth ? FITTED_WRAP_WIDTH : SCROLLING_WRAP_WIDTH;
+  // Squaring gives most of the remaining width to the columns that wrap.
+  return contentWidths.map((width) => ({
+    width: Math.min(width, wrapWidth),
+    flexGrow: width ** 2,
+  }));
 }
