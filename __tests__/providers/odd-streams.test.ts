@@ -106,6 +106,47 @@ test('text that arrives at once is joined without losing what travels with it', 
   });
 });
 
+const createCallStart = (index, id, fragment) =>
+  chunk({
+    tool_calls: [
+      { index, id, type: 'function', function: { name: 'get_forecast', arguments: fragment } },
+    ],
+  });
+const createCallFragment = (index, fragment) =>
+  chunk({ tool_calls: [{ index, function: { arguments: fragment } }] });
+
+test.each(['openrouter', 'groq', 'deepseek', 'custom'])(
+  'interleaved argument fragments from %s are joined by index',
+  async (id) => {
+    const body = eventStream(
+      createCallStart(0, 'a', ''),
+      createCallFragment(0, '{"city":'),
+      createCallStart(1, 'b', '{"ci'),
+      createCallFragment(0, '"Oslo"}'),
+      createCallFragment(1, 'ty":"Li'),
+      createCallFragment(1, 'ma"}'),
+      chunk({}, 'tool_calls'),
+      '[DONE]',
+    );
+    const { calls } = await ask(id, { access: answering(body) });
+    expect(calls.map(({ args }) => args)).toEqual([{ city: 'Oslo' }, { city: 'Lima' }]);
+  },
+);
+
+test.each(['mistral', 'groq', 'custom'])(
+  'a call from %s without arguments does not take those of another with its id',
+  async (id) => {
+    const body = eventStream(
+      createCallStart(0, 'a', '{"city":"Oslo"}'),
+      createCallStart(1, 'a', '{}'),
+      chunk({}, 'tool_calls'),
+      '[DONE]',
+    );
+    const { calls } = await ask(id, { access: answering(body) });
+    expect(calls.map(({ args }) => args)).toEqual([{ city: 'Oslo' }, {}]);
+  },
+);
+
 test('an answer that Gemini gives over two responses is read whole', async () => {
   const candidates = [
     { content: { parts: [{ text: 'One' }] }, finishReason: 'CONTINUATION', continuationToken: 't' },

@@ -33,17 +33,25 @@ export class Exchange {
   private readonly deadline: Deadline;
   private readonly request = new AbortController();
   private readonly encoder = new TextEncoder();
+  private isRequestOpen = false;
   private wake?: () => void;
 
   constructor(
-    private readonly connection: Connection,
+    readonly connection: Connection,
     stop: AbortSignal,
   ) {
     this.deadline = startDeadline(SILENCE_LIMIT_MS, stop);
     this.deadline.signal.addEventListener('abort', () => this.close());
   }
 
+  /** Aborts at Stop and at the silence timeout. */
+  get signal(): AbortSignal {
+    return this.deadline.signal;
+  }
+
   async send(url: RequestInfo | URL, headers: HeadersInit | undefined, body: string) {
+    if (this.signal.aborted) throw new Fault('stopped');
+    this.isRequestOpen = true;
     const response = await this.connection.fetch(url, {
       method: 'POST',
       headers,
@@ -85,7 +93,8 @@ export class Exchange {
 
   close() {
     this.deadline.clear();
-    this.request.abort();
+    if (this.isRequestOpen) this.request.abort();
+    this.isRequestOpen = false;
     this.breakOff();
   }
 
@@ -105,6 +114,7 @@ export class Exchange {
         this.wire.feed(decoder.decode(next.value, { stream: true }));
         this.wake?.();
       }
+      this.isRequestOpen = false;
       this.wire.close();
       this.wake?.();
     } catch {

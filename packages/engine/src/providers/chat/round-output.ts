@@ -63,7 +63,7 @@ export class RoundOutput {
         block.closed = true;
         // Some libraries put `{}` in place of arguments that were cut off or would not parse.
         block.text =
-          part.input === '{}' ? (this.wire.rawArgsOf(block.id) ?? block.text) : part.input;
+          part.input === '{}' ? (this.wire.getRawArguments(block.id) ?? block.text) : part.input;
         break;
       }
       case 'finish':

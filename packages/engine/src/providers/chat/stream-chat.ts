@@ -1,6 +1,6 @@
 import { Fault, type JsonObject } from '../../core';
 import type { Fetch } from '../../net';
-import { connect, type Connection } from '../connection';
+import { connect } from '../connection';
 import type { Dialect, DialectRequest, Extra } from '../dialects/dialect';
 import { loadDialect } from '../dialects/load-dialect';
 import type {
@@ -12,6 +12,7 @@ import type {
 } from '../provider';
 import { Deltas } from './deltas';
 import { Exchange } from './exchange';
+import type { ModelCache } from './model-cache';
 import { promptOf } from './prompt';
 import { endRound } from './round-end';
 import { RoundOutput } from './round-output';
@@ -35,7 +36,7 @@ function requestOf({ messages, tools, ...options }: Chat, without: Extra[]): Dia
 }
 
 async function openStream(
-  { baseUrl: baseURL, apiKey }: Connection,
+  models: ModelCache,
   dialect: Dialect,
   exchange: Exchange,
   request: DialectRequest,
@@ -48,8 +49,10 @@ async function openStream(
     return exchange.send(url, init?.headers, amended);
   };
   const { prompt, tools, forbidCalls } = request;
-  const model = dialect.languageModel({ baseURL, apiKey, fetch }, request.model.modelId);
+  const model = models.getModel(exchange.connection, dialect, request.model.modelId);
+  models.registerFetch(exchange.signal, fetch);
   const { stream } = await model.doStream({
+    abortSignal: exchange.signal,
     prompt,
     tools,
     toolChoice: forbidCalls && tools.length > 0 ? { type: 'none' } : undefined,
@@ -67,6 +70,7 @@ export async function* streamChat(
   asked: Chat,
   stop: AbortSignal,
   refusals: Refusals,
+  models: ModelCache,
 ): AsyncGenerator<ModelEvent> {
   const connection = connect(access);
   const dialect = await loadDialect(connection.kind);
@@ -78,7 +82,7 @@ export async function* streamChat(
   while (!stop.aborted) {
     const exchange = new Exchange(connection, stop);
     try {
-      const reader = await openStream(connection, dialect, exchange, requestOf(chat, without));
+      const reader = await openStream(models, dialect, exchange, requestOf(chat, without));
       // What was refused along with state is about this history, and not about the model.
       if (!without.includes('state')) refusals.set(setting, without);
       const output = new RoundOutput(exchange.wire);
