@@ -151,6 +151,20 @@ test('a flood of messages under one id is capped, and the last is still the answ
   expect(step.output).toEqual(createTextOutput('Fine'));
 });
 
+test('a flood of artifacts is capped in the sub-thread and whole in the result', async () => {
+  const updates = Array.from({ length: 300 }, (_, index) => ({
+    artifactUpdate: {
+      taskId: 't',
+      artifact: { ...createArtifact('word'), artifactId: `a${index}` },
+    },
+  }));
+  const step = await runDelegation(
+    startStreamingAgent({ results: [...updates, createStatusUpdate('COMPLETED')] }),
+  );
+  expect(step.thread?.messages).toHaveLength(200);
+  expect(step.output).toHaveLength(300);
+});
+
 test('a task whose stream ends early is polled to its end', async () => {
   const finished = createTask('COMPLETED', { artifacts: [createArtifact('Fi', 'ne')] });
   const step = await runDelegation(

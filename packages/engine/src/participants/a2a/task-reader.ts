@@ -8,7 +8,7 @@ import {
   type TaskStatus,
 } from '@a2a-js/sdk';
 
-import type { OutputPart, ThreadStatus } from '../../transcript';
+import type { OutputPart, ThreadStatus, TranscriptEvent } from '../../transcript';
 import type { AgentContext, AgentReply, DelegationContext } from '../target';
 import { eventsFromMetadata } from './event-metadata';
 import { createMessageEvents, joinChunks, outputOf, textOf } from './parts';
@@ -25,7 +25,7 @@ const STATES: Partial<Record<TaskState, ThreadStatus['state']>> = {
 
 const STATUS_TEXT_LENGTH = 200;
 
-/** Further messages of one delegation show only as its live status. */
+/** Messages and artifacts in one sub-thread. Further ones appear only in its status and result. */
 const MESSAGE_LIMIT = 200;
 
 /** Follows one task through updates and snapshots alike, and tells each new thing once. */
@@ -40,6 +40,7 @@ export class TaskReader {
   private hosted = false;
   private readonly messages = new Map<string, OutputPart[]>();
   private readonly artifacts = new Map<string, OutputPart[]>();
+  private readonly emittedKeys = new Set<string>();
   private lastWords: OutputPart[] = [];
 
   constructor(
@@ -108,6 +109,11 @@ export class TaskReader {
       this.listener.onStatus({ state, statusText, contextId, taskId });
   }
 
+  private emitEvent(messageKey: string, event: TranscriptEvent): void {
+    if (this.emittedKeys.size < MESSAGE_LIMIT) this.emittedKeys.add(messageKey);
+    if (this.emittedKeys.has(messageKey)) this.listener.onEvent(messageKey, event);
+  }
+
   private readMessage({ messageId, role, parts }: Message): OutputPart[] {
     const output = outputOf(parts);
     const text = textOf(output);
@@ -121,13 +127,13 @@ export class TaskReader {
     if (carried.some(Boolean)) {
       this.hosted = true;
       this.messages.set(key, []);
-      for (const event of carried.flat()) if (event) this.listener.onEvent('transcript', event);
+      for (const event of carried.flat()) if (event) this.emitEvent('transcript', event);
       return [];
     }
     this.messages.set(key, output);
-    if (!this.hosted && this.messages.size <= MESSAGE_LIMIT)
+    if (!this.hosted)
       for (const event of createMessageEvents(this.removeArtifactText(output)))
-        this.listener.onEvent(key, event);
+        this.emitEvent(key, event);
     return output;
   }
 
@@ -151,7 +157,7 @@ export class TaskReader {
     if (!fresh) return;
     // Starting its one round again empties a message, which is how an artifact is replaced.
     if (!grew || !before.some(({ type }) => type === 'text'))
-      this.listener.onEvent(key, { type: 'round-start', round: 0 });
-    this.listener.onEvent(key, { type: 'text', text: fresh });
+      this.emitEvent(key, { type: 'round-start', round: 0 });
+    this.emitEvent(key, { type: 'text', text: fresh });
   }
 }
