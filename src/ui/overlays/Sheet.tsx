@@ -29,10 +29,13 @@ export function Sheet(props: SheetProps) {
   });
 
   useEffect(() => {
-    if (!open) {
-      const timer = setTimeout(() => setIsMounted(false), SLIDE_MS);
-      return () => clearTimeout(timer);
-    }
+    if (open || !isMounted) return;
+    const timer = setTimeout(() => setIsMounted(false), SLIDE_MS);
+    return () => clearTimeout(timer);
+  }, [open, isMounted]);
+
+  useEffect(() => {
+    if (!open) return;
     Keyboard.dismiss();
     const backSubscription =
       Platform.OS === 'android'
@@ -45,7 +48,7 @@ export function Sheet(props: SheetProps) {
     };
   }, [open]);
 
-  if (!isMounted) return null;
+  if (!open && !isMounted) return null;
   // The portal host renders its nodes as an unkeyed array. Without a key for each opening, a new
   // sheet would reuse the instance of one that is animating out, and close with it.
   return (
