@@ -7,6 +7,8 @@ import { createInterface } from 'node:readline';
 const { START_LOG, CRASH_MESSAGE, IGNORE_SHUTDOWN } = process.env;
 /** Bounds the lifetime of a process that a failed test leaves behind. */
 const MAX_LIFETIME_MS = 120_000;
+const PAGE_SIZE = 5;
+const PROPERTIES = { echo_header: { text: { type: 'string', 'x-mcp-header': 'Text' } } };
 
 if (START_LOG) appendFileSync(START_LOG, `${process.pid}\n`);
 if (CRASH_MESSAGE) throw new Error(CRASH_MESSAGE);
@@ -24,6 +26,7 @@ const waitStates = {};
 /** Each returns its result, or undefined to leave the request open. */
 const tools = {
   echo: ({ text }) => text,
+  echo_header: ({ text }) => text,
   get_process: () => ({
     pid: process.pid,
     args: process.argv.slice(2),
@@ -76,6 +79,17 @@ function createResult(value) {
   return { content: [{ type: 'text', text }] };
 }
 
+function getToolPage(startIndex) {
+  const names = Object.keys(tools);
+  const endIndex = startIndex + PAGE_SIZE;
+  return {
+    tools: names
+      .slice(startIndex, endIndex)
+      .map((name) => ({ name, inputSchema: { type: 'object', properties: PROPERTIES[name] } })),
+    nextCursor: endIndex < names.length ? String(endIndex) : undefined,
+  };
+}
+
 function handleMessage(message) {
   const { id, method, params } = message;
   if (method === 'initialize') {
@@ -83,11 +97,7 @@ function handleMessage(message) {
     const serverInfo = { name: 'fixture', version: '1.0.0' };
     sendMessages({ id, result: { protocolVersion: '2025-06-18', capabilities, serverInfo } });
   } else if (method === 'tools/list') {
-    const inputSchema = { type: 'object' };
-    sendMessages({
-      id,
-      result: { tools: Object.keys(tools).map((name) => ({ name, inputSchema })) },
-    });
+    sendMessages({ id, result: getToolPage(Number(params?.cursor ?? 0)) });
   } else if (method === 'tools/call') {
     const notifications = [];
     const value = tools[params.name](params.arguments ?? {}, message, notifications);

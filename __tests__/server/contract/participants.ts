@@ -16,7 +16,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { fetchWithToken } from '../../support/fetch-with-token';
 import { pollValue } from '../../support/poll';
-import { type Subject } from './subjects';
+import type { Subject } from './subjects';
 
 const { signal } = new AbortController();
 

@@ -83,6 +83,19 @@ describe.each([
     });
   });
 
+  test('lists the tools of every page of the tool server’s list', async () => {
+    const { client } = await connectClient('fixture');
+    const names = (await client.listTools()).tools.map(({ name }) => name);
+    expect(names).toEqual(expect.arrayContaining(['echo', 'return_megabytes']));
+  });
+
+  test('calls a tool whose schema mirrors an argument in a header', async () => {
+    const { client, sendCall } = await connectClient('fixture');
+    await client.listTools();
+    const result = await sendCall({ name: 'echo_header', arguments: { text: '世界' } });
+    expect(getResultText(result)).toBe('世界');
+  });
+
   test('gets the result of each of 50 concurrent calls', async () => {
     const { sendCall } = await connectClient('fixture');
     const texts = Array.from({ length: 50 }, (_, index) => `Grüße 世界 🌱 ${index}`);
