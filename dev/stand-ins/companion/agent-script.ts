@@ -20,7 +20,7 @@ export interface Delegation {
   cancelled: boolean;
 }
 
-export interface AgentTurn extends Pick<Delegation, 'text' | 'contextId' | 'taskId'> {
+interface AgentTurn extends Pick<Delegation, 'text' | 'contextId' | 'taskId'> {
   /** The message continues a task that had asked a question. */
   isAnswer: boolean;
   signal: AbortSignal;

@@ -15,7 +15,7 @@ export const taskRequestSchema = z.object({
   jobId: z.string().optional(),
 });
 
-export const taskSummarySchema = z.object({
+const taskSummarySchema = z.object({
   id: z.string(),
   jobId: z.string().nullable(),
   name: z.string(),

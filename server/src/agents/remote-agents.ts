@@ -91,5 +91,3 @@ export function createRemoteAgents(db: Database, vault: Vault) {
     },
   };
 }
-
-export type RemoteAgents = ReturnType<typeof createRemoteAgents>;

@@ -8,7 +8,7 @@ import { digestOf, Unreadable, type BundleFile, type Source } from './source';
 import { grantTools } from './tool-grants';
 import { parseVersion } from './versions';
 
-export interface Skill {
+interface Skill {
   name: string;
   description: string;
   /** Its SKILL.md, within the bundle. */

@@ -1,4 +1,4 @@
-export type { BundledAgent, CatalogEntry, Skill } from './bundle';
+export type { BundledAgent } from './bundle';
 export { createCatalog, type BundleCatalog } from './catalog';
 export { catalogRoutes } from './routes';
 export type { BundleFile } from './source';

@@ -68,5 +68,3 @@ export function createAddedServers(db: Database, vault: Vault) {
     },
   };
 }
-
-export type AddedServers = ReturnType<typeof createAddedServers>;
