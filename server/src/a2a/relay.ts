@@ -15,7 +15,7 @@ export const DEPTH_HEADER = 'consort-depth';
 const DEPTH_LIMIT = 4;
 
 /** Never the agent's own 401, which the app would take to be about this server's token. */
-const neverSent = (message: string) => new HTTPException(503, { message });
+const createUnavailableError = (message: string) => new HTTPException(503, { message });
 
 interface Caller {
   depth: number;
@@ -26,19 +26,19 @@ interface Caller {
  * Passes each call on with the agent's stored token, in the version that the agent speaks. Tasks
  * keep the agent's own ids and nothing is kept here, so any replica can serve the next call.
  */
-export function relayService(
+export function createRelayService(
   agents: AgentDirectory,
   agent: RemoteAgent,
   { depth, signal }: Caller,
 ): AgentService {
   const options = { signal, serviceParameters: { [DEPTH_HEADER]: String(depth + 1) } };
 
-  async function noteFailure(error: unknown): Promise<string> {
+  async function reportFailure(error: unknown): Promise<string> {
     if (!signal.aborted) await agents.reportContact(agent.id, error);
     return redact(`${agent.name}: ${describeContactFailure(error)}`, [agent.token]);
   }
 
-  async function open(): Promise<Client> {
+  async function openClient(): Promise<Client> {
     if (depth >= DEPTH_LIMIT)
       throw new A2AError(
         `Agents may pass a request on at most ${DEPTH_LIMIT} times. These point at each other.`,
@@ -46,7 +46,7 @@ export function relayService(
     try {
       return await connectA2a({ ...agent, fetch }).client(signal);
     } catch (error) {
-      throw neverSent(await noteFailure(error));
+      throw createUnavailableError(await reportFailure(error));
     }
   }
 
@@ -62,20 +62,20 @@ export function relayService(
         message: redact(error.message, [agent.token]),
         data: undefined,
       });
-    const message = await noteFailure(error);
+    const message = await reportFailure(error);
     throw faultRecordOf(error).code === 'unauthorized'
-      ? neverSent(message)
+      ? createUnavailableError(message)
       : new Fault('dropped', message);
   }
 
-  async function ask<Answer>(call: (client: Client) => Promise<Answer>): Promise<Answer> {
-    const answer = await call(await open()).catch(rethrowError);
+  async function relayCall<Result>(call: (client: Client) => Promise<Result>): Promise<Result> {
+    const result = await call(await openClient()).catch(rethrowError);
     await agents.reportContact(agent.id);
-    return answer;
+    return result;
   }
 
-  async function* listen(call: (client: Client) => AsyncIterable<StreamResponse>) {
-    const client = await open();
+  async function* relayStream(call: (client: Client) => AsyncIterable<StreamResponse>) {
+    const client = await openClient();
     const markIdle = agents.markBusy(agent.id);
     try {
       yield* call(client);
@@ -89,11 +89,14 @@ export function relayService(
 
   return {
     sendMessage: (request) =>
-      ask((client) => client.sendMessage(request, options).finally(agents.markBusy(agent.id))),
-    sendMessageStream: (request) => listen((client) => client.sendMessageStream(request, options)),
-    resubscribe: (request) => listen((client) => client.resubscribeTask(request, options)),
-    getTask: (request) => ask((client) => client.getTask(request, options)),
-    listTasks: (request) => ask((client) => client.listTasks(request, options)),
-    cancelTask: (request) => ask((client) => client.cancelTask(request, options)),
+      relayCall((client) =>
+        client.sendMessage(request, options).finally(agents.markBusy(agent.id)),
+      ),
+    sendMessageStream: (request) =>
+      relayStream((client) => client.sendMessageStream(request, options)),
+    resubscribe: (request) => relayStream((client) => client.resubscribeTask(request, options)),
+    getTask: (request) => relayCall((client) => client.getTask(request, options)),
+    listTasks: (request) => relayCall((client) => client.listTasks(request, options)),
+    cancelTask: (request) => relayCall((client) => client.cancelTask(request, options)),
   };
 }

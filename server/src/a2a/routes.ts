@@ -7,7 +7,7 @@ import type { Services } from '../services';
 import { cardOf, LEGACY_VERSION } from './card';
 import { hostedService } from './hosted';
 import { handleJsonRpc } from './json-rpc';
-import { DEPTH_HEADER, relayService } from './relay';
+import { DEPTH_HEADER, createRelayService } from './relay';
 
 /** A client that names no version speaks 0.3. A patch number does not count. */
 function versionOf({ req }: RequestContext): string {
@@ -36,7 +36,7 @@ export function a2aRoutes({ db, agents, publicUrl }: Services, runner: Runner): 
       service:
         agent.kind === 'hosted'
           ? hostedService(db, runner, agent, signal)
-          : relayService(agents, agent, { depth, signal }),
+          : createRelayService(agents, agent, { depth, signal }),
     });
   });
   return routes;

@@ -23,8 +23,8 @@ function replyOf({ status, result }: RunProgress): Pick<AgentReply, 'state' | 'o
   };
 }
 
-/** How a run on this server sends a message to one of the server's agents. */
-export function delegationsOf({ agents }: Replica, runner: Runner, parent: RunWriter) {
+/** Returns a function that maps an agent id to the `send` with which `parent` delegates to it. */
+export function createDelegator({ agents }: Replica, runner: Runner, parent: RunWriter) {
   async function sendToHostedAgent(
     agent: HostedAgent,
     request: Request,

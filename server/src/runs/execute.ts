@@ -3,7 +3,7 @@ import { faultRecordOf } from '@consort/engine/core';
 import { applyEvent, type Message } from '@consort/engine/transcript';
 
 import { briefOf, turnOf } from './brief';
-import { delegationsOf } from './delegation';
+import { createDelegator } from './delegation';
 import { durableSteps } from './journal';
 import type { Replica } from './replica';
 import type { Runner } from './runner';
@@ -30,7 +30,12 @@ export async function writeReply(
     writer.add(end);
     return applyEvent(emptyReply(run), end);
   }
-  const targets = bindTargets(replica, run, brief.targets, delegationsOf(replica, runner, writer));
+  const targets = bindTargets(
+    replica,
+    run,
+    brief.targets,
+    createDelegator(replica, runner, writer),
+  );
   return conduct({
     ...turnOf(run, brief, targets),
     provider: replica.models.provider(brief.model.provider),

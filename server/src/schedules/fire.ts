@@ -13,7 +13,7 @@ const LOOKUP_TIMEOUT_MS = 120_000;
 
 type Schedule = typeof schedules.$inferSelect;
 
-/** Whichever replica first moves the schedule on queues its run, in the same transaction. */
+/** The first replica to advance `nextRunAt` queues the run, in the same transaction. */
 function fireSchedule(db: Database, schedule: Schedule, work: JobWork): Promise<void> {
   const { jobId, name } = schedule;
   return db.transaction(async (tx) => {
