@@ -1,12 +1,14 @@
-// Lets this file import the TypeScript plugins.
+// Lets Expo load the TypeScript plugins.
 import 'tsx/cjs';
 
-import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { withPlugins } from 'expo/config-plugins';
+import type { ConfigContext } from 'expo/config';
 
-import { withNoCloudBackup } from './plugins/with-no-cloud-backup';
-import { withOwnHosts } from './plugins/with-own-hosts';
-import { withStorageRoom } from './plugins/with-storage-room';
-
-export default ({ config }: ConfigContext) =>
-  withPlugins(config as ExpoConfig, [withNoCloudBackup, withOwnHosts, withStorageRoom]);
+export default ({ config }: ConfigContext) => ({
+  ...config,
+  plugins: [
+    ...(config.plugins ?? []),
+    './plugins/with-no-cloud-backup.ts',
+    './plugins/with-own-hosts.ts',
+    './plugins/with-storage-limit.ts',
+  ],
+});

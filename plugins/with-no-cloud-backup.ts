@@ -11,7 +11,7 @@ const EXCLUDE_DOCUMENTS = `    var documents = FileManager.default.urls(for: .do
 `;
 
 /** Keeps records and files out of Google's and Apple's cloud backups. */
-export const withNoCloudBackup: ConfigPlugin = (config) => {
+const withNoCloudBackup: ConfigPlugin = (config) => {
   config.android = { ...config.android, allowBackup: false };
   config.ios = {
     ...config.ios,
@@ -26,3 +26,5 @@ export const withNoCloudBackup: ConfigPlugin = (config) => {
     return project;
   });
 };
+
+export default withNoCloudBackup;

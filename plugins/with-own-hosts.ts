@@ -72,5 +72,7 @@ const withTransportSecurity: ConfigPlugin = (config) =>
  * Allows plain http and user-installed authorities for the user's own hosts. Their names are not
  * known at build time, so the rule is inverted: the built-in providers' hosts are the exception.
  */
-export const withOwnHosts: ConfigPlugin = (config) =>
+const withOwnHosts: ConfigPlugin = (config) =>
   withPlugins(config, [withPolicyFile, withPolicyInManifest, withTransportSecurity]);
+
+export default withOwnHosts;

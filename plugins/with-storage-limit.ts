@@ -2,8 +2,8 @@ import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/con
 
 const STORAGE_MB = 4096;
 
-/** Lifts AsyncStorage's cap on Android, which is 6 MB unless set. */
-export const withStorageRoom: ConfigPlugin = (config) =>
+/** Raises AsyncStorage's size limit on Android from its default of 6 MB. */
+const withStorageLimit: ConfigPlugin = (config) =>
   withGradleProperties(config, (project) => {
     AndroidConfig.BuildProperties.updateAndroidBuildProperty(
       project.modResults,
@@ -12,3 +12,5 @@ export const withStorageRoom: ConfigPlugin = (config) =>
     );
     return project;
   });
+
+export default withStorageLimit;
