@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { TEST_KEY } from '../dev/test-logins';
+import { getThread, openNewChat, sendAndWait } from './support/chat';
 import { getButton, getDialog } from './support/controls';
 import { deleteStoreEntries, readStoreText } from './support/device-storage';
 import { addKey, expectKeyRejection, keyField, saveButton } from './support/providers';
@@ -69,6 +70,21 @@ test('acceptance 3: an invalid key shows an error and nothing is saved', async (
   await expect(page.getByText('No keys yet')).toBeVisible();
 });
 
+test('the first run leads from the empty state to a reply from a default model', async ({
+  page,
+  provider,
+}) => {
+  provider.script('Hello there.');
+  await page.goto('/');
+  await getButton(page, 'Add a key').click();
+  await getButton(page, 'Anthropic').click();
+  await expect(page.getByRole('link', { name: 'Get one from Anthropic' })).toBeVisible();
+  await pasteAndSubmitKey(page, TEST_KEY);
+  await sendAndWait(page, 'hi');
+  await expect(getThread(page)).toContainText('Hello there.');
+  await expect(getButton(page, /^Model:/)).toContainText('Claude Sonnet 4.6');
+});
+
 for (const clipboardText of [' test-key-7Q2M\n', 'test-key-7Q2M\u200b']) {
   test(`field case 14: the pasted key ${encodeURI(clipboardText)} is cleaned`, async ({ page }) => {
     await page.goto(KEY_FORM_PATH);
@@ -130,6 +146,14 @@ test('deleting a key removes it from the keychain', async ({ page }) => {
   await getButton(getDialog(page, 'Delete the Anthropic key?'), 'Delete').click();
   await expect(page.getByText('No keys yet')).toBeVisible();
   expect(await readStoreText(page, 'consort-keychain')).toBe('');
+});
+
+test('deleting a key first lists the chats that use it', async ({ page }) => {
+  await addKey(page);
+  await openNewChat(page);
+  await sendAndWait(page, 'Seed order');
+  await selectKeyAction(page, 'Delete');
+  await expect(getDialog(page, 'Delete the Anthropic key?')).toContainText('Chat: Seed order');
 });
 
 test('a key whose keychain entry is gone can be entered again', async ({ page }) => {

@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { enableParticipants, openNewChat, sendMessage, waitForTurnEnd } from './support/chat';
 import { getButton, getDialog } from './support/controls';
 import { readStoreText } from './support/device-storage';
 import { pauseRequests } from './support/network';
+import { addKey } from './support/providers';
 import { test } from './support/real-server';
 import { addServer, createSchedule, openTab, submitServerForm } from './support/servers';
 import { expect } from './support/test';
@@ -32,7 +34,7 @@ test.describe('on the stand-in', () => {
   test('catalog search matches descriptions', async ({ page }) => {
     await page.getByRole('searchbox').fill('claims');
     await expect(getRow(page, 'Proofreader')).toBeHidden();
-    await expect(getRow(page, 'Fact Checker')).toContainText('v0.9.0 · All tools of Encyclopedia');
+    await expect(getRow(page, 'Fact Checker')).toContainText('v0.9.0 · Tools from Encyclopedia');
   });
 
   test("an agent's status changes without a refresh", async ({ page, companion }) => {
@@ -104,6 +106,23 @@ test.describe('on the real server', () => {
     await expectInstallToSucceed(page, 'Files');
   });
 
+  test('a newer bundle in the catalog directory is offered as an update', async ({
+    page,
+    site,
+  }) => {
+    const publishVersion = (version: string) =>
+      site.write({
+        'catalog/poet/plugin.json': { name: 'poet', version },
+        'catalog/poet/agents/poet.md': '---\nname: Poet\ndescription: Writes verse.\n---\nRhyme.',
+      });
+    await publishVersion('1.9.0');
+    await page.reload();
+    await expectInstallToSucceed(page, 'Poet');
+    await publishVersion('1.10.0');
+    await getButton(page, 'Update all').click();
+    await expect(getRow(page, 'Poet')).toHaveText(/Online\s*v1\.10\.0$/);
+  });
+
   test('the custom agent form creates and edits an agent', async ({
     page,
     realServer,
@@ -123,7 +142,7 @@ test.describe('on the real server', () => {
     await getRow(page, 'Model').click();
     await page.getByRole('radio', { name: 'Claude Haiku 4.5' }).click();
     await getRow(page, 'Tools').click();
-    await page.getByRole('checkbox', { name: 'get_forecast' }).click();
+    await page.getByRole('switch', { name: 'get_forecast' }).click();
     await getButton(page, 'Close').click();
     await getButton(page, 'Save').click();
 
@@ -204,4 +223,27 @@ test("raising one tool server's timeout leaves the others at 1 minute", async ({
   await getButton(page, 'Back').click();
   await getRow(page, 'Weather').click();
   await expect(getButton(page, 'Time limit for a call')).toContainText('1 minute');
+});
+
+test("a chat's Always allow can be revoked on the tool server's screen", async ({
+  page,
+  provider,
+  companion,
+}) => {
+  companion.addToolServer({ id: 'Mail', tools: [{ name: 'send_mail' }] });
+  await addServer(page, companion);
+  await addKey(page);
+  await openNewChat(page);
+  await enableParticipants(page, 'Mail');
+  provider.script({ calls: [{ tool: 'send_mail' }] }, 'Sent.');
+  await sendMessage(page, 'Send the mail.');
+  await getButton(page, 'Always allow').click();
+  await waitForTurnEnd(page);
+
+  await page.goto('/settings/servers');
+  await getRow(page, 'Home').click();
+  await openTab(page, 'Tools');
+  await getRow(page, 'Mail').click();
+  await getButton(page, 'Revoke').click();
+  await expect(page.getByText('Asks first')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { pairingLink } from '@consort/protocol';
 import type { Page } from '@playwright/test';
 
+import { redirectSystemPath } from '../src/features/servers/model/pairing';
 import { getButton, getDialog } from './support/controls';
 import { readStoreText } from './support/device-storage';
 import { recordFetches } from './support/network';
@@ -31,6 +32,16 @@ test.describe('the connection test', () => {
     expect(await readStoreText(page, 'consort-keychain')).toBe('');
   });
 
+  test('explains that an unreachable loopback address is the device itself', async ({
+    page,
+    companion,
+  }) => {
+    await companion.goDown();
+    await openPairingLink(page, companion);
+    await getButton(page, 'Connect').click();
+    await expect(page.getByRole('alert')).toContainText('127.0.0.1 means this device itself');
+  });
+
   test('can be retried after a refused connection without retyping', async ({
     page,
     companion,
@@ -52,6 +63,15 @@ test.describe('a pairing link', () => {
     expect(companion.traffic).toEqual([]);
     await getButton(page, 'Connect').click();
     await expect(getReachableLabel(page)).toBeVisible();
+  });
+
+  test("keeps a token's reserved characters on its way through the router", async ({
+    page,
+    companion,
+  }) => {
+    const token = 'a+b&c=d%20e/f#g';
+    await page.goto(redirectSystemPath({ path: pairingLink(companion.url, token) }));
+    await expect(page.getByLabel('Access token')).toHaveValue(token);
   });
 
   for (const fieldLabel of ['Address', 'Access token']) {

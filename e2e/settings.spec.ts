@@ -1,4 +1,7 @@
+import type { Page } from '@playwright/test';
+
 import manifest from '../package.json';
+import { openNewChat, sendAndWait } from './support/chat';
 import { getButton, getDialog } from './support/controls';
 import { deleteStoreEntries, readStoreText } from './support/device-storage';
 import { addEndpoint, addKey } from './support/providers';
@@ -6,6 +9,13 @@ import { expect, test } from './support/test';
 
 const LIGHT_THEME_TEXT = 'rgb(35, 34, 31)';
 const DARK_THEME_TEXT = 'rgb(240, 239, 236)';
+
+async function saveDefaultInstructions(page: Page, instructions: string) {
+  await getButton(page, 'Default instructions').click();
+  await page.getByRole('textbox').fill(instructions);
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('textbox')).toBeHidden();
+}
 
 test.describe('a picker with 400 models', () => {
   test.beforeEach(async ({ page, provider }) => {
@@ -27,6 +37,14 @@ test.describe('a picker with 400 models', () => {
     await page.getByRole('radio').click();
     await expect(getButton(page, 'Default model')).toContainText('vendor/model-399');
   });
+});
+
+test("a provider's chip limits the picker to its models", async ({ page }) => {
+  await addKey(page, 'openrouter');
+  await addKey(page, 'deepseek');
+  await getButton(page, 'Default model').click();
+  await page.getByRole('checkbox', { name: 'DeepSeek' }).click();
+  await expect(page.getByRole('radio')).toHaveText([/deepseek-v4-flash/]);
 });
 
 test('the picker asks for a key whose keychain entry is gone, instead of listing its models', async ({
@@ -61,15 +79,20 @@ test('chat defaults and the step preference survive a restart', async ({ page })
   await page.getByRole('switch', { name: 'Show steps expanded' }).click();
   await getButton(page, 'Reasoning effort').click();
   await page.getByRole('radio', { name: 'High' }).click();
-  await getButton(page, 'Default instructions').click();
-  await page.getByRole('textbox').fill('Use metric units.');
-  await getButton(page, 'Save').click();
-  await expect(page.getByRole('textbox')).toBeHidden();
+  await saveDefaultInstructions(page, 'Use metric units.');
 
   await page.reload();
   await expect(page.getByRole('switch', { name: 'Show steps expanded' })).toBeChecked();
   await expect(getButton(page, 'Reasoning effort')).toContainText('High');
   await expect(getButton(page, 'Default instructions')).toContainText('Use metric units.');
+});
+
+test('a new chat sends the default instructions', async ({ page, provider }) => {
+  await addKey(page);
+  await saveDefaultInstructions(page, 'Use metric units.');
+  await openNewChat(page);
+  await sendAndWait(page, 'How far is Porto?');
+  expect(provider.requests[0]?.system).toContain('Use metric units.');
 });
 
 test('leaving unsaved instructions asks first', async ({ page }) => {

@@ -1,6 +1,8 @@
+import type { Page } from '@playwright/test';
+
 import { TEST_KEY } from '../../dev/test-logins';
 import { getButton, getDialog } from '../support/controls';
-import { deleteStoreEntries } from '../support/device-storage';
+import { deleteStoreEntries, readStoreText } from '../support/device-storage';
 import { pauseRequests, recordFetches } from '../support/network';
 import {
   addEndpoint,
@@ -10,6 +12,11 @@ import {
   saveButton,
 } from '../support/providers';
 import { expect, test } from '../support/test';
+
+async function openModelPicker(page: Page) {
+  await page.goto('/settings');
+  await getButton(page, 'Default model').click();
+}
 
 test('adding a key', async ({ page, provider, look }) => {
   await recordFetches(page, { 'http://llm.example': provider.url });
@@ -47,10 +54,11 @@ test('keys and their models', async ({ page, provider, look }) => {
   await getButton(page, 'Default model').click();
   await expect(page.getByRole('radio', { name: 'Text Only' })).toBeVisible();
   await look('models-picker');
+  await openModelPicker(page);
   await page.getByRole('searchbox').fill('no such model');
   await expect(page.getByText('No matches')).toBeVisible();
   await look('models-no-matches');
-  await getButton(page, 'Clear search').click();
+  await openModelPicker(page);
   await getButton(getDialog(page, 'Default model'), 'Model settings').click();
   await look('models-settings');
 
@@ -58,6 +66,8 @@ test('keys and their models', async ({ page, provider, look }) => {
   await page.goto('/settings/keys');
   await getButton(page, /^Anthropic/).click();
   await look('keys-menu');
+  await page.reload();
+  await getButton(page, /^Anthropic/).click();
   await getButton(page, 'Test key').click();
   await expect(getButton(page, /^Anthropic/)).toContainText('Rejected');
   expectKeyRejection(provider);
@@ -65,23 +75,22 @@ test('keys and their models', async ({ page, provider, look }) => {
 });
 
 test('the model picker with nothing to list', async ({ page, provider, look }) => {
-  await page.goto('/settings');
-  await getButton(page, 'Default model').click();
+  await openModelPicker(page);
   await expect(page.getByText('No models yet')).toBeVisible();
   await look('models-empty');
 
   await addKey(page);
+  await expect.poll(() => readStoreText(page, 'consort-records')).toContain('Claude Opus');
   await deleteStoreEntries(page, 'consort-records', 'queries');
   provider.keys.delete(TEST_KEY);
-  const resumeRequests = await pauseRequests(page, `${provider.url}/**`);
-  await page.goto('/settings');
-  await getButton(page, 'Default model').click();
-  await expect(page.getByText('Fetching models…')).toBeVisible();
-  await look('models-loading');
-  resumeRequests();
+  await openModelPicker(page);
   await expect(page.getByRole('alert')).toContainText('Anthropic');
   expectKeyRejection(provider);
   await look('models-error');
+  await pauseRequests(page, `${provider.url}/**`);
+  await openModelPicker(page);
+  await expect(page.getByText('Fetching models…')).toBeVisible();
+  await look('models-loading');
 
   await deleteStoreEntries(page, 'consort-keychain');
   await page.goto('/settings/keys');

@@ -1,4 +1,5 @@
 import { getButton, getDialog } from '../support/controls';
+import { pauseRequests } from '../support/network';
 import { test } from '../support/real-server';
 import { addServer, openPairingLink, openTab, createSchedule } from '../support/servers';
 import { expect } from '../support/test';
@@ -21,6 +22,9 @@ test('connecting a server', async ({ page, companion, look }) => {
   await getButton(page, 'Connect').click();
   await expect(getButton(page, 'Install Proofreader')).toBeVisible();
   await look('servers-catalog');
+  await page.getByRole('searchbox').fill('no such agent');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await look('servers-catalog-no-matches');
 
   await companion.goDown();
   await page.reload();
@@ -70,6 +74,7 @@ test('a server’s agents, tools and schedules', async ({ page, companion, look 
   });
   await addServer(page, companion);
   await openTab(page, 'Installed');
+  const serverScreenUrl = page.url();
   await look('servers-installed');
   await getButton(page, /^Trip Planner/).click();
   await look('servers-agent');
@@ -81,9 +86,10 @@ test('a server’s agents, tools and schedules', async ({ page, companion, look 
   await getButton(page, 'Write a custom agent').click();
   await look('servers-custom-agent');
   await getButton(page, /^Tools/).click();
+  await page.getByRole('switch', { name: 'count_crates' }).click();
   await look('servers-custom-agent-tools');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Back').click();
+  await page.goto(serverScreenUrl);
+  await openTab(page, 'Installed');
   await getButton(page, 'Connect an A2A agent').click();
   await look('servers-a2a-agent');
   await getButton(page, 'Back').click();
@@ -115,6 +121,36 @@ test('a server’s agents, tools and schedules', async ({ page, companion, look 
   await look('servers-gone');
 });
 
+test('a catalog that is loading, failed or empty', async ({ page, companion, look }) => {
+  const catalogUrl = `${companion.url}/v1/catalog`;
+  const error = { code: 'server_error', message: 'The catalog folder could not be read.' };
+  await page.route(catalogUrl, (route) => route.fulfill({ status: 500, json: { error } }));
+  const resumeRequests = await pauseRequests(page, catalogUrl);
+  await addServer(page, companion);
+  await expect(page.getByText('Loading…')).toBeVisible();
+  await look('servers-catalog-loading');
+  resumeRequests();
+  await expect(page.getByText(error.message)).toBeVisible();
+  await look('servers-catalog-error');
+  await page.route(catalogUrl, (route) => route.fulfill({ json: { bundles: [], skipped: [] } }));
+  await page.reload();
+  await expect(page.getByText('The catalog is empty')).toBeVisible();
+  await look('servers-catalog-empty');
+});
+
+test.describe('in Spanish, which has the longest labels', () => {
+  test.use({ locale: 'es-MX' });
+
+  test('the server screen', async ({ page, companion, look }) => {
+    await openPairingLink(page, companion);
+    await getButton(page, 'Conectar').click();
+    await expect(getButton(page, 'Instalar Proofreader')).toBeVisible();
+    await look('servers-catalog-es');
+    await page.getByRole('radio', { name: 'Instalados' }).click();
+    await look('servers-installed-es');
+  });
+});
+
 test('a new real server', async ({ page, site, realServer, look }) => {
   await site.write({ 'catalog/broken/plugin.json': '{ "name": ' });
   await addServer(page, realServer);
@@ -122,7 +158,7 @@ test('a new real server', async ({ page, site, realServer, look }) => {
   await look('servers-real-catalog');
   await getButton(page, /^Files/).click();
   await look('servers-real-bundle');
-  await getButton(page, 'Close').click();
+  await page.reload();
   await openTab(page, 'Installed');
   await look('servers-real-no-agents');
   await openTab(page, 'Tools');

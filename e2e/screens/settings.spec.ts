@@ -20,10 +20,10 @@ test('settings', async ({ page, companion, look }) => {
   await look('settings-full');
   await getButton(page, 'Reasoning effort').click();
   await look('settings-effort');
-  await getButton(page, 'Close').click();
+  await page.reload();
 
   await getButton(page, 'About').scrollIntoViewIfNeeded();
-  await look('settings-foot');
+  await look('settings-bottom');
   await getButton(page, 'About').click();
   await look('settings-about');
   await getButton(page, 'Open-source licences').click();

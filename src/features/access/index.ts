@@ -10,3 +10,4 @@ export {
   sameOrigin,
   secretField,
 } from './model/fields';
+export { rethrowWithLoopbackHint } from './model/loopback';

@@ -21,3 +21,12 @@ export function formatBundleTools({ toolServers }: Pick<Bundle, 'toolServers'>):
   );
   return names.length > 0 ? names.join(', ') : t('catalog.noTools');
 }
+
+/** The tool count where the bundle lists every tool, and otherwise the tool servers' names. */
+export function summarizeBundleTools({ toolServers }: Pick<Bundle, 'toolServers'>): string {
+  if (toolServers.some(({ tools }) => tools === null)) {
+    return t('catalog.toolsFrom', { names: toolServers.map(({ name }) => name).join(', ') });
+  }
+  const count = toolServers.flatMap(({ tools }) => tools).length;
+  return count > 0 ? t('tools.count', { count }) : t('catalog.noTools');
+}

@@ -18,14 +18,14 @@ export function AddKeyScreen() {
   const params = useLocalSearchParams<AddKeyParams>();
   const goBack = useGoBack();
   const [provider, setProvider] = useState(params.provider);
-  // As they were on arrival, so that the screen does not change its words while it slides away.
+  // A snapshot from mount, so that saving does not change the labels during the exit transition.
   const [keys] = useState(providerKeys.all);
-  const present = keys.find(({ id }) => id === provider);
+  const savedKey = keys.find(({ id }) => id === provider);
   const onSaved = params.then === 'chat' ? () => router.replace('/chats/new') : goBack;
-  const titleToChange = present?.baseUrl ? 'endpoint.edit' : 'key.replace';
+  const titleToChange = savedKey?.baseUrl ? 'endpoint.edit' : 'key.replace';
 
   return (
-    <Screen title={t(present ? titleToChange : 'addKey')}>
+    <Screen title={t(savedKey ? titleToChange : 'addKey')}>
       {provider ? (
         <Page key={provider}>
           <Card>
@@ -39,9 +39,9 @@ export function AddKeyScreen() {
             />
           </Card>
           {isBuiltInProvider(provider) ? (
-            <KeyForm provider={provider} present={present} onSaved={onSaved} />
+            <KeyForm provider={provider} savedKey={savedKey} onSaved={onSaved} />
           ) : (
-            <EndpointForm provider={provider} present={present} onSaved={onSaved} />
+            <EndpointForm provider={provider} savedKey={savedKey} onSaved={onSaved} />
           )}
         </Page>
       ) : (

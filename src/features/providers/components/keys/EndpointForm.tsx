@@ -8,6 +8,7 @@ import {
   confirmExposure,
   nameField,
   optionalSecretField,
+  rethrowWithLoopbackHint,
   sameOrigin,
   SecretField,
   SubmitButton,
@@ -27,24 +28,26 @@ const schema = z.object({
 
 interface Props {
   provider: string;
-  present?: ProviderKey;
+  savedKey?: ProviderKey;
   onSaved: () => void;
 }
 
-export function EndpointForm({ provider, present, onSaved }: Props) {
+export function EndpointForm({ provider, savedKey, onSaved }: Props) {
   const { t } = useTranslation(['providers', 'access']);
   const { form, submission } = useSavingForm({
     schema,
-    defaultValues: { address: present?.baseUrl ?? '', key: '', name: present?.label ?? '' },
+    defaultValues: { address: savedKey?.baseUrl ?? '', key: '', name: savedKey?.label ?? '' },
     confirm: ({ address }) => confirmExposure(address),
     save: ({ address, key, name }) =>
-      saveKey({ id: provider, label: name || address.host, baseUrl: address.baseUrl }, key),
+      saveKey({ id: provider, label: name || address.host, baseUrl: address.baseUrl }, key).catch(
+        (error: unknown) => rethrowWithLoopbackHint(error, address),
+      ),
     onSaved,
   });
-  const typed = useWatch({ control: form.control, name: 'address' });
-  const endpoint = parseEndpoint(typed);
-  const hasSecret = useHasKey(provider) && !!present?.keyRef;
-  const savedKeyHint = sameOrigin(typed, present?.baseUrl)
+  const addressInput = useWatch({ control: form.control, name: 'address' });
+  const endpoint = parseEndpoint(addressInput);
+  const hasSecret = useHasKey(provider) && !!savedKey?.keyRef;
+  const savedKeyHint = sameOrigin(addressInput, savedKey?.baseUrl)
     ? 'access:secretKept'
     : 'access:secretStays';
 

@@ -13,14 +13,14 @@ import { providerNameOf, useLostSecrets, type ProviderKey } from '../../model/ke
 
 interface Props {
   provider: BuiltInProviderId;
-  present?: ProviderKey;
+  savedKey?: ProviderKey;
   onSaved: () => void;
 }
 
-export function KeyForm({ provider, present, onSaved }: Props) {
+export function KeyForm({ provider, savedKey, onSaved }: Props) {
   const { t } = useTranslation('providers');
   const { name, keysUrl } = BUILT_IN_PROVIDERS[provider];
-  const replacing = useLostSecrets((lost) => !!present && !lost[provider]);
+  const replacing = useLostSecrets((lost) => !!savedKey && !lost[provider]);
   const ownKey = secretField.superRefine((key, context) => {
     const issuer = issuerOf(key) ?? provider;
     if (issuer !== provider)

@@ -10,6 +10,7 @@ import { EmptyState, Loading, NoMatches, SearchField, SectionTitle, SheetList, s
 import type { ModelSource } from '../../hooks/use-own-models';
 import { pickerRows } from '../../model/picker-rows';
 import { ModelRow } from './ModelRow';
+import { ProviderFilter } from './ProviderFilter';
 
 interface Props {
   source: ModelSource;
@@ -21,12 +22,28 @@ interface Props {
 export function ModelList({ source, value, onChoose, onAdjust }: Props) {
   const { t } = useTranslation('providers');
   const [query, setQuery] = useState('');
+  const [selectedProvider, setSelectedProvider] = useState<string | null>(null);
+  const providers = [...new Set(source.models.map(({ provider }) => provider))];
+  const models = source.models.filter(
+    ({ provider }) => !selectedProvider || provider === selectedProvider,
+  );
   return (
     <SheetList
       pinned={
-        source.models.length > 0 && <SearchField label={t('picker.search')} onSearch={setQuery} />
+        source.models.length > 0 && (
+          <>
+            <SearchField label={t('picker.search')} onSearch={setQuery} />
+            {providers.length > 1 && (
+              <ProviderFilter
+                providers={providers}
+                value={selectedProvider}
+                onChange={setSelectedProvider}
+              />
+            )}
+          </>
+        )
       }
-      data={pickerRows(source.models, query, value)}
+      data={pickerRows(models, query, value)}
       renderItem={({ item }) =>
         'heading' in item ? (
           <View style={styles.heading}>

@@ -25,7 +25,7 @@ export const ModelRow = memo(function ModelRow({ model, chosen, onChoose, onAdju
   const facts = [
     contextTokens && t('picker.context', { size: contextSize(contextTokens) }),
     price &&
-      t('picker.price', {
+      t(price.input + price.output === 0 ? 'picker.free' : 'picker.price', {
         input: formatNumber(price.input, 'dollars'),
         output: formatNumber(price.output, 'dollars'),
       }),

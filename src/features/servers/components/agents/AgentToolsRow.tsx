@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createMatcher } from '@/services/text-search';
-import { EmptyState, NoMatches, OptionRow, Row, SearchField, Sheet, SheetList } from '@/ui';
+import { EmptyState, NoMatches, Row, SearchField, Sheet, SheetList, SwitchRow } from '@/ui';
 
 import { onServer, toolServers } from '../../model/records';
 
@@ -20,7 +20,12 @@ export function AgentToolsRow(props: Props) {
   const selectionSummary = t('tools.count', { count: props.value.length });
   return (
     <>
-      <Row title={t('tabs.tools')} value={selectionSummary} chevron onPress={() => setOpen(true)} />
+      <Row
+        title={t('tools.heading')}
+        value={selectionSummary}
+        chevron
+        onPress={() => setOpen(true)}
+      />
       <Sheet
         tall
         open={open}
@@ -61,13 +66,12 @@ function ToolChoices({ serverId, value, onChange }: Props) {
         ({ title, detail }) => matcher?.test(`${title} ${detail}`) ?? true,
       )}
       renderItem={({ item: { id, ...labels } }) => (
-        <OptionRow
+        <SwitchRow
           {...labels}
-          role="checkbox"
           lines={2}
           checked={value.includes(id)}
-          onPress={() =>
-            onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id])
+          onChange={(checked) =>
+            onChange(checked ? [...value, id] : value.filter((otherId) => otherId !== id))
           }
         />
       )}

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { SubmitButton, useSavingForm } from '@/features/access';
 import { findModel, ModelPicker } from '@/features/providers';
@@ -36,9 +37,18 @@ export function CustomAgentForm({ serverId, definition, save }: Props) {
         control={control}
         name="description"
         label={t('custom.description')}
+        placeholder={t('custom.descriptionExample')}
         hint={t('custom.descriptionHint')}
+        multiline
+        style={styles.description}
       />
-      <FormField control={control} name="instructions" label={t('custom.instructions')} multiline />
+      <FormField
+        control={control}
+        name="instructions"
+        label={t('custom.instructions')}
+        placeholder={t('custom.instructionsExample')}
+        multiline
+      />
       <Section hint={t('custom.paidBy')} error={form.formState.errors.tools?.message}>
         <Controller
           control={control}
@@ -112,3 +122,5 @@ function AgentModelRow({
     </>
   );
 }
+
+const styles = StyleSheet.create({ description: { minHeight: 72 } });

@@ -7,7 +7,7 @@ import { Button, Row, Section, Sheet, space, Status, Text, Tile } from '@/ui';
 
 import { addAgent } from '../../model/administration';
 import { agents } from '../../model/records';
-import { formatBundleTools, formatVersion } from '../../model/labels';
+import { formatBundleTools, formatVersion, summarizeBundleTools } from '../../model/labels';
 import { Skills } from '../agents/Skills';
 import { StatusLabel } from '../ParticipantStatus';
 
@@ -32,7 +32,7 @@ export const BundleRow = memo(function BundleRow({ serverId, bundle }: Props) {
         actions={<InstallControl compact serverId={serverId} bundle={bundle} />}
       >
         <Text variant="caption" tone="subtle" numberOfLines={1}>
-          {`${version} · ${formatBundleTools(bundle)}`}
+          {`${version} · ${summarizeBundleTools(bundle)}`}
         </Text>
       </Row>
       <Sheet open={open} onClose={() => setOpen(false)} title={name} subtitle={version}>

@@ -8,24 +8,25 @@ import { Banner, Page, Screen } from '@/ui';
 import { serverHref } from '../../model/hrefs';
 import type { Pairing } from '../../model/pairing';
 import { serverAt } from '../../model/server-form';
+import { ServerGuide } from '../list/ServerGuide';
 import { ServerForm } from './ServerForm';
 
 export function AddServerScreen() {
   const { t } = useTranslation('servers');
   const pairing = useLocalSearchParams<Partial<Pairing>>();
   const [id] = useState(newId);
-  const known = serverAt(pairing.url ?? '');
-  const open = (serverId: string) => router.replace(serverHref(serverId));
+  const savedServer = serverAt(pairing.url ?? '');
+  const openServer = (serverId: string) => router.replace(serverHref(serverId));
 
   return (
     <Screen title={t('add')}>
       <Page>
-        {known && known.id !== id ? (
+        {savedServer && savedServer.id !== id ? (
           <Banner
             tone="warning"
-            title={t('form.duplicate', { name: known.name })}
+            title={t('form.duplicate', { name: savedServer.name })}
             detail={t('pairing.known')}
-            actions={[{ label: t('pairing.open'), onPress: () => open(known.id) }]}
+            actions={[{ label: t('pairing.open'), onPress: () => openServer(savedServer.id) }]}
           />
         ) : (
           <>
@@ -36,8 +37,9 @@ export function AddServerScreen() {
               key={JSON.stringify(pairing)}
               id={id}
               pairing={pairing}
-              onSaved={() => open(id)}
+              onSaved={() => openServer(id)}
             />
+            {!pairing.url && <ServerGuide />}
           </>
         )}
       </Page>

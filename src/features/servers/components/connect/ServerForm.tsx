@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   confirmExposure,
+  rethrowWithLoopbackHint,
   sameOrigin,
   SecretField,
   SubmitButton,
@@ -34,7 +35,10 @@ export function ServerForm({ id, savedServer, pairing, onSaved }: Props) {
       name: savedServer?.name ?? '',
     },
     confirm: ({ address }) => confirmExposure(address),
-    save: ({ address, token, name }) => saveServer({ id, name, baseUrl: address.baseUrl }, token),
+    save: ({ address, token, name }) =>
+      saveServer({ id, name, baseUrl: address.baseUrl }, token).catch((error: unknown) =>
+        rethrowWithLoopbackHint(error, address),
+      ),
     onSaved,
   });
   const addressInput = useWatch({ control: form.control, name: 'address' });
@@ -89,7 +93,7 @@ export function ServerForm({ id, savedServer, pairing, onSaved }: Props) {
         enterKeyHint="go"
         onSubmitEditing={submission.submit}
       />
-      <SubmitButton label={t('form.connect')} {...submission} />
+      <SubmitButton label={t(savedServer ? 'form.save' : 'form.connect')} {...submission} />
     </>
   );
 }

@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Screen, Segmented, Text } from '@/ui';
+import { Screen, Segmented, space, Text } from '@/ui';
 
 import { SERVER_TABS } from '../../model/hrefs';
 import { InstalledTab } from '../agents/InstalledTab';
@@ -24,12 +25,12 @@ function ServerTabs({ server }: ServerRouteProps) {
   return (
     <Screen
       title={
-        <>
+        <View style={styles.title}>
           <Text role="heading" aria-level={1} variant="title" numberOfLines={1}>
             {server.name}
           </Text>
           <StatusLabel status={server.status} />
-        </>
+        </View>
       }
       actions={<ServerActions server={server} />}
       pinned={
@@ -51,3 +52,5 @@ function ServerTabs({ server }: ServerRouteProps) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ title: { paddingVertical: space.md } });

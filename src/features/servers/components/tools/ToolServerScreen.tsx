@@ -63,7 +63,7 @@ function ToolServerDetails({
           />
         </Section>
         {tools.length > 0 && (
-          <Section title={t('tabs.tools')} hint={t('approval.hint')}>
+          <Section title={t('tools.heading')} hint={t('approval.hint')}>
             {tools.map(({ name, title, description, targetId, needsApproval }) => (
               <ApprovalRow
                 key={name}
