@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import { answering, ask, eventStream } from './harness';
 
@@ -146,6 +146,41 @@ test.each(['mistral', 'groq', 'custom'])(
     expect(calls.map(({ args }) => args)).toEqual([{ city: 'Oslo' }, {}]);
   },
 );
+
+describe('joined Gemini events', () => {
+  const createPartEvent = (part, fields = {}) => ({
+    candidates: [{ content: { parts: [part] } }],
+    ...fields,
+  });
+  const body = eventStream(
+    createPartEvent({ text: 'a', thought: true }),
+    createPartEvent({ text: 'b', thought: true }),
+    createPartEvent({ text: '1' }),
+    createPartEvent({ text: '2', thoughtSignature: 'c2ln' }),
+    createPartEvent(
+      { text: '3' },
+      { usageMetadata: { promptTokenCount: 5, candidatesTokenCount: 3 } },
+    ),
+    createPartEvent(
+      { text: '4' },
+      { usageMetadata: { promptTokenCount: 5, candidatesTokenCount: 4 } },
+    ),
+    { candidates: [{ finishReason: 'STOP' }] },
+  );
+  const streamBody = () => ask('google', { access: answering(body) });
+
+  test('keep reasoning apart from text', async () => {
+    expect(await streamBody()).toMatchObject({ reasoning: 'ab', text: '1234' });
+  });
+
+  test('keep a signature', async () => {
+    expect(JSON.stringify((await streamBody()).done?.state)).toContain('c2ln');
+  });
+
+  test('keep the last usage', async () => {
+    expect((await streamBody()).done?.usage).toMatchObject({ input: 5, output: 4 });
+  });
+});
 
 test('an answer that Gemini gives over two responses is read whole', async () => {
   const candidates = [

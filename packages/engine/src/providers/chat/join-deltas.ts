@@ -18,7 +18,7 @@ const FRAGMENT_FIELDS = new Set([
   'thinking',
 ]);
 
-const LABEL_FIELDS = new Set(['index', 'role', 'type']);
+const LABEL_FIELDS = new Set(['index', 'role', 'thought', 'type']);
 
 /** Returns the only field of `delta` that is neither empty nor a label, if there is exactly one. */
 function findSoleField(delta: JsonObject): string | undefined {
@@ -32,16 +32,14 @@ function findSoleField(delta: JsonObject): string | undefined {
 }
 
 /** Returns the delta of an event, or null if the event also carries something else. */
-function getPlainDelta({ type, delta, choices, usage, x_groq }: WireEvent): unknown {
+function getPlainDelta({ type, delta, candidates, choices, usage, x_groq }: WireEvent): unknown {
+  if (candidates?.length === 1) {
+    const { content, finishReason } = candidates[0] ?? {};
+    return !finishReason && content?.parts?.length === 1 ? content.parts[0] : null;
+  }
   if (!choices) return DELTA_EVENT_TYPES.has(type) ? delta : null;
   const choice = choices[0];
   return choices.length > 1 || usage || x_groq || choice?.finish_reason ? null : choice?.delta;
-}
-
-function getSoleCall(calls: Json | undefined): JsonObject | undefined {
-  return Array.isArray(calls) && calls.length === 1 && isJsonObject(calls[0])
-    ? calls[0]
-    : undefined;
 }
 
 function appendField(target: JsonObject, source: JsonObject, field: string): boolean {
@@ -51,15 +49,22 @@ function appendField(target: JsonObject, source: JsonObject, field: string): boo
 }
 
 /** In the Chat format, a fragment that continues a call has its index, and no id or name. */
-function appendCallArguments(delta: JsonObject, nextDelta: JsonObject): boolean {
-  const call = getSoleCall(delta.tool_calls);
-  const nextCall = getSoleCall(nextDelta.tool_calls);
-  if (!isJsonObject(call?.function) || !isJsonObject(nextCall?.function)) return false;
+function appendCallArguments(call: Json | undefined, nextCall: Json): boolean {
+  if (!isJsonObject(call) || !isJsonObject(nextCall)) return false;
+  if (!isJsonObject(call.function) || !isJsonObject(nextCall.function)) return false;
   const isContinuation =
     call.index === nextCall.index &&
     findSoleField(nextCall) === 'function' &&
     findSoleField(nextCall.function) === 'arguments';
   return isContinuation && appendField(call.function, nextCall.function, 'arguments');
+}
+
+function appendCalls(calls: Json | undefined, nextCalls: Json | undefined): boolean {
+  if (!Array.isArray(calls) || !Array.isArray(nextCalls)) return false;
+  for (const nextCall of nextCalls) {
+    if (!appendCallArguments(calls.at(-1), nextCall)) calls.push(nextCall);
+  }
+  return true;
 }
 
 /**
@@ -80,10 +85,14 @@ export function joinDeltas(event: WireEvent, nextEvent: WireEvent): boolean {
     event.delta = delta + nextDelta;
     return true;
   }
-  if (!isJsonObject(delta) || !isJsonObject(nextDelta)) return false;
+  if (!isJsonObject(delta) || !isJsonObject(nextDelta) || delta.thought !== nextDelta.thought)
+    return false;
   const field = findSoleField(nextDelta);
   // Anthropic opens the arguments of each call with an empty fragment.
   if (!field || (field !== findSoleField(delta) && delta.partial_json !== '')) return false;
-  if (field === 'tool_calls') return appendCallArguments(delta, nextDelta);
-  return FRAGMENT_FIELDS.has(field) && appendField(delta, nextDelta, field);
+  if (field === 'tool_calls') return appendCalls(delta.tool_calls, nextDelta.tool_calls);
+  if (!FRAGMENT_FIELDS.has(field) || !appendField(delta, nextDelta, field)) return false;
+  // Each Gemini event has the running total.
+  if (nextEvent.usageMetadata) event.usageMetadata = nextEvent.usageMetadata;
+  return true;
 }

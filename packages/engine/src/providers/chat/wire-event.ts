@@ -17,6 +17,8 @@ export interface WireEvent {
   error?: unknown;
   response?: { error?: unknown };
   x_groq?: { error?: unknown };
+  usageMetadata?: unknown;
+  candidates?: { content?: { parts?: unknown[] }; finishReason?: string }[];
   choices?: {
     delta?: { refusal?: unknown; tool_calls?: CallDelta[] };
     finish_reason?: string;
