@@ -31,7 +31,7 @@ export interface ToolTarget extends TargetBase {
   /** 60 s when absent. */
   timeLimitMs?: number;
   /** A tool's own error is a result. Losing it throws a Fault: `dropped` if it may have run. */
-  call(args: JsonObject, context: ToolCallContext): Promise<ToolResult>;
+  call: (args: JsonObject, context: ToolCallContext) => Promise<ToolResult>;
 }
 
 /** Where a chat stands with one agent. `taskId` is set while the agent waits for an answer. */
