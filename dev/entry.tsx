@@ -6,7 +6,7 @@ import { Platform as Device } from 'react-native';
 
 import { PlatformContext, type Platform } from '@/services/platform';
 
-import { browserPlatform } from './browser';
+import { browserPlatform, enableTextareaAutoGrow } from './browser';
 import { standInFetch } from './stand-in-fetch';
 
 /** Each browser test names a stand-in of its own, and `npm run dev` names one for the bundle. */
@@ -18,6 +18,8 @@ const handedIn: Partial<Platform> = {
   ...(Device.OS === 'web' && browserPlatform),
   ...(providerStandIn && { fetch: standInFetch(providerStandIn) }),
 };
+
+if (Device.OS === 'web') enableTextareaAutoGrow();
 
 const routes = require.context('../src/app');
 

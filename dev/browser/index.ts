@@ -1,1 +1,2 @@
 export { browserPlatform } from './platform';
+export { enableTextareaAutoGrow } from './text-inputs';

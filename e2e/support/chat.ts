@@ -1,5 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
+import { TEST_KEY } from '../../dev/test-logins';
+import { keyField, saveButton } from './providers';
+
 export const getThread = (page: Page) => page.getByRole('region', { name: 'Messages' });
 
 export const getComposer = (page: Page) => page.getByRole('group', { name: 'Composer' });
@@ -64,4 +67,36 @@ export async function chooseModel(page: Page, name: string | RegExp) {
 export async function chooseChatMenuItem(page: Page, name: string) {
   await page.getByRole('button', { name: 'Chat menu' }).click();
   await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+/** Adds a key for `provider` as a first run does, which ends in a new chat. */
+export async function startChat(page: Page, provider = 'anthropic') {
+  await page.goto(`/settings/keys/new?provider=${provider}&then=chat`);
+  await keyField(page).fill(TEST_KEY);
+  await saveButton(page).click();
+  await expect(getMessageInput(page)).toBeVisible();
+}
+
+/** `replyIndex` counts from the end when it is negative. */
+export async function chooseReplyMenuItem(page: Page, name: string, replyIndex = -1) {
+  await page.getByRole('button', { name: 'More for this reply' }).nth(replyIndex).click();
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+/** Waits for the last timeline to fold itself, then opens it and the step or sub-thread `name`. */
+export async function expandStep(page: Page, name: string) {
+  const summary = getThread(page)
+    .getByRole('button', { name: /^\d+ steps?/ })
+    .last();
+  await expect(summary).toHaveAttribute('aria-expanded', 'false');
+  await summary.click();
+  const card = getThread(page).getByRole('group', { name, exact: true });
+  await card.getByRole('button', { expanded: false }).click();
+  return card;
+}
+
+export async function attachNote(page: Page, title: string) {
+  await page.getByRole('button', { name: 'Attach a note' }).click();
+  await page.getByRole('dialog').getByRole('checkbox', { name: title }).click();
+  await closeSheet(page);
 }

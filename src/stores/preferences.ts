@@ -7,6 +7,11 @@ import { defineDocument } from '@/services/storage';
 /** The provider's own default when null. */
 export const effortSchema = z.enum(['low', 'medium', 'high']).nullable();
 
+const MAX_INSTRUCTIONS_LENGTH = 100_000;
+
+/** The form rule for a chat's instructions and for their default. */
+export const instructionsField = z.string().trim().max(MAX_INSTRUCTIONS_LENGTH);
+
 const preferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']),
   language: z.enum(['system', 'en', 'es', 'zh']),

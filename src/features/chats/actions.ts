@@ -7,7 +7,7 @@ import Share from 'lucide-react-native/icons/share';
 
 import { i18n } from '@/i18n';
 import { shareFile } from '@/services/files';
-import { stopWork } from '@/services/lifecycle';
+import { announceChatDeleted, stopWork } from '@/services/lifecycle';
 import { readMessages } from '@/services/storage';
 import { askForText, showToast, type MenuItem } from '@/ui';
 
@@ -25,7 +25,10 @@ export async function deleteChat(id: string): Promise<void> {
   showToast({
     message: t('deleted'),
     action: { label: t('common:undo'), onPress: undo },
-    onLapse: finish,
+    onLapse() {
+      finish();
+      announceChatDeleted(id);
+    },
   });
 }
 

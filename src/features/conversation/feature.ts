@@ -1,7 +1,7 @@
 import type { Feature } from '@/services/lifecycle';
 
 import { trackAgentContexts } from './model/chat-replies';
-import { loadDrafts, saveDrafts, storedDrafts } from './model/draft-store';
+import { deleteDraft, loadDrafts, saveDrafts, storedDrafts } from './model/draft-store';
 import { stopAllTurns, stopTurn } from './model/turn/active-turns';
 import { recordAppStateChange } from './model/turn/suspension';
 
@@ -14,6 +14,7 @@ export const conversationFeature: Feature = {
     recordAppStateChange();
     saveDrafts();
   },
+  onChatDeleted: deleteDraft,
   onMessageSaved: trackAgentContexts,
   async stopWork(ownerId) {
     await (ownerId ? stopTurn(ownerId) : stopAllTurns());

@@ -1,3 +1,4 @@
+export { ChatInstructionsScreen } from './components/ChatInstructionsScreen';
 export { ChatScreen } from './components/ChatScreen';
 export { KeepAwake } from './components/KeepAwake';
 export { conversationFeature } from './feature';

@@ -45,6 +45,8 @@ export interface Feature {
   dependantsOf?(subject: Subject): Dependant[];
   /** Cleans up on a server, or on all, that the phone is about to forget. */
   leaveServer?(serverId?: string): Promise<Leftover[]>;
+  /** The deletion of a chat can no longer be undone. */
+  onChatDeleted?(chatId: string): void;
   /** The user deleted a job's schedule on its server's own screen. */
   onScheduleRemoved?(serverId: string, jobId: string): void;
   search?(matcher: Matcher): FoundNote[];
@@ -75,6 +77,10 @@ export async function leaveServer(serverId?: string): Promise<Leftover[]> {
 
 export function announce(moment: 'afterRestore' | 'onForeground' | 'onBackground'): void {
   for (const feature of features) feature[moment]?.();
+}
+
+export function announceChatDeleted(chatId: string): void {
+  for (const feature of features) feature.onChatDeleted?.(chatId);
 }
 
 export function announceScheduleRemoved(serverId: string, jobId: string): void {

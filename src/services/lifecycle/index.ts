@@ -1,5 +1,6 @@
 export {
   announce,
+  announceChatDeleted,
   announceScheduleRemoved,
   dependantsOf,
   getSearchableFeatures,

@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -51,9 +51,11 @@ interface ConversationProps {
 const Conversation = memo(function Conversation({ chatId, initialMessageId }: ConversationProps) {
   const { bottom: bottomInset } = useSafeAreaInsets();
   const [sheetName, setSheetName] = useState<SheetName>();
+  const inputRef = useRef<TextInput>(null);
   const context = useMemo(
     () => ({
       chatId,
+      inputRef,
       openSheet: setSheetName,
       // Changing the param keeps the composer mounted, so the keyboard stays open.
       send: () => void sendDraft(chatId, (id) => router.setParams({ id })).catch(showFault),

@@ -1,11 +1,13 @@
-import { createContext, use } from 'react';
+import { createContext, use, type RefObject } from 'react';
+import type { TextInput } from 'react-native';
 
-export type SheetName = 'model' | 'participants' | 'notes' | 'usage';
+export type SheetName = 'model' | 'participants' | 'notes';
 
 interface ChatContextValue {
   chatId: string;
   openSheet: (name: SheetName) => void;
   send: () => void;
+  inputRef: RefObject<TextInput | null>;
 }
 
 export const ChatContext = createContext<ChatContextValue | null>(null);

@@ -1,5 +1,6 @@
 import type { Message } from '@consort/engine/transcript';
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { getChat } from '@/features/chats';
 import { defineCollection, releaseFiles } from '@/services/storage';
@@ -12,6 +13,7 @@ import {
   NEW_CHAT_ID,
   type Draft,
   type DraftContent,
+  type DraftItems,
 } from './draft';
 import { createThrottle } from './throttle';
 
@@ -38,6 +40,17 @@ export const getDraft = (chatId: string): Draft =>
 /** `selector` must return a primitive or a field of the draft, so that its result is stable. */
 export function useDraft<Selected>(chatId: string, selector: (draft: Draft) => Selected): Selected {
   return useDrafts((drafts) => selector(drafts[chatId] ?? createDraft(chatId)));
+}
+
+export function useDraftItems(chatId: string): DraftItems {
+  return useDraft(
+    chatId,
+    useShallow(({ content: { noteIds, noteSnapshots, attachments } }) => ({
+      noteIds,
+      noteSnapshots,
+      attachments,
+    })),
+  );
 }
 
 /** Changes the draft on screen only, until the next `updateDraft` or `saveDraft` of `chatId`. */
@@ -82,6 +95,11 @@ export function loadDrafts(): void {
   }
   const entries = storedDrafts.all().map((draft) => [draft.id, draft] as const);
   useDrafts.setState(Object.fromEntries(entries), true);
+}
+
+export function deleteDraft(chatId: string): void {
+  useDrafts.setState(({ [chatId]: deletedDraft, ...otherDrafts }) => otherDrafts, true);
+  saveDraft(chatId);
 }
 
 export function startEdit({ id, ownerId, content, notes, attachments }: Message): void {

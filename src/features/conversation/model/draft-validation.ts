@@ -1,11 +1,9 @@
 import { takesMediaType, type ModelInfo } from '@consort/engine/providers';
 import type { NoteSnapshot } from '@consort/engine/transcript';
 
-import { getNotesLimitError, snapshotNotes } from '@/features/notes';
+import { getNotesLimitError, notes, snapshotNotes } from '@/features/notes';
 
-import type { DraftContent } from './draft';
-
-type DraftItems = Pick<DraftContent, 'noteIds' | 'noteSnapshots' | 'attachments'>;
+import { isContentEmpty, type DraftContent, type DraftItems } from './draft';
 
 export type DraftError =
   | { type: 'notesTooLong'; message: string }
@@ -14,6 +12,11 @@ export type DraftError =
 /** The notes to send. One that is attached again replaces the edited message's copy of it. */
 export function getDraftNotes({ noteIds, noteSnapshots }: DraftItems): NoteSnapshot[] {
   return [...noteSnapshots.filter(({ id }) => !noteIds.includes(id)), ...snapshotNotes(noteIds)];
+}
+
+/** A note that was deleted after it was attached does not count as content. */
+export function hasSendableContent(content: DraftContent): boolean {
+  return !isContentEmpty({ ...content, noteIds: content.noteIds.filter((id) => notes.get(id)) });
 }
 
 /** The reason why `items` cannot be sent to `model`, if there is one. */

@@ -33,6 +33,7 @@ export const draftSchema = z.object({
 
 export type ChatSettings = z.infer<typeof chatSettingsSchema>;
 export type DraftContent = z.infer<typeof draftContentSchema>;
+export type DraftItems = Pick<DraftContent, 'noteIds' | 'noteSnapshots' | 'attachments'>;
 export type Draft = z.infer<typeof draftSchema>;
 
 /** The route id of a chat until its first message creates its record. */

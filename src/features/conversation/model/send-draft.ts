@@ -8,16 +8,17 @@ import { newId } from '@/services/ids';
 import { isOnline } from '@/services/network';
 import { addVersion, appendMessages, removeMessages } from '@/services/storage';
 
+import { clearRejections } from './attachments/attach-files';
 import { createReply, generateChatReply } from './chat-replies';
 import { getChatSettings } from './chat-settings';
 import { EMPTY_CONTENT, formatMessageText, isContentEmpty, type Draft } from './draft';
 import { getDraft, saveDraft, updateDraftInMemory } from './draft-store';
-import { getDraftNotes, validateDraft } from './draft-validation';
+import { getDraftNotes, hasSendableContent, validateDraft } from './draft-validation';
 import { isTurnActive, runTurn } from './turn/active-turns';
 import { ignoreWriteFailure } from './turn/generate-reply';
 
 /** Keyed by chat id: why its last message was not sent. */
-const useSendFaults = create<Record<string, FaultRecord | undefined>>(() => ({}));
+export const useSendFaults = create<Record<string, FaultRecord | undefined>>(() => ({}));
 
 export const useSendFault = (chatId: string): FaultRecord | undefined =>
   useSendFaults((faults) => faults[chatId]);
@@ -64,10 +65,14 @@ async function runSendTurn(chat: Chat, draft: Draft, signal: AbortSignal): Promi
     !edit && (isContentEmpty(content) || content === draft.edit?.stashedContent);
   if (!hasFailedWithoutOutput(reply) || !isComposerFree) return;
 
-  updateDraftInMemory(chat.id, { content: draft.content, edit: draft.edit });
+  updateDraftInMemory(chat.id, {
+    content: draft.content,
+    edit: draft.edit && { ...draft.edit, stashedContent: content },
+  });
   saveDraft(chat.id);
   await removeMessages(chat.id, [request.id, reply.id]).catch(ignoreWriteFailure);
-  if (!chat.title) updateChat(chat.id, { title: '' });
+  // Undoes what storing `request` added to the chat: its files and, if it was the first, the title.
+  updateChat(chat.id, { fileIds: chat.fileIds, ...(!chat.title && { title: '' }) });
   setSendFault(chat.id, reply.fault);
 }
 
@@ -81,11 +86,12 @@ export async function sendDraft(
 ): Promise<void> {
   const draft = getDraft(chatId);
   const settings = getChatSettings(chatId);
-  if (!settings.model || isTurnActive(chatId) || isContentEmpty(draft.content)) return;
+  if (!settings.model || isTurnActive(chatId) || !hasSendableContent(draft.content)) return;
   if (validateDraft(draft.content, modelInfoOf(settings.model))) return;
   if (!isOnline()) return setSendFault(chatId, { code: 'offline' });
 
   setSendFault(chatId, undefined);
+  clearRejections(chatId);
   saveDraft(chatId);
   const chat = getChat(chatId) ?? createChat(settings);
   if (chat.id !== chatId) onChatCreated(chat.id);

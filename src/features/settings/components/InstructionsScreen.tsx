@@ -5,12 +5,10 @@ import { z } from 'zod/v4';
 import { SubmitButton, useSavingForm } from '@/features/access';
 import { useGoBack } from '@/hooks/use-go-back';
 import { saved } from '@/services/storage';
-import { getPreferences, setPreferences } from '@/stores/preferences';
+import { getPreferences, instructionsField, setPreferences } from '@/stores/preferences';
 import { FormField, Page, Screen } from '@/ui';
 
-const MAX_INSTRUCTIONS_LENGTH = 100_000;
-
-const schema = z.object({ defaultInstructions: z.string().trim().max(MAX_INSTRUCTIONS_LENGTH) });
+const schema = z.object({ defaultInstructions: instructionsField });
 
 export function InstructionsScreen() {
   const { t } = useTranslation(['settings', 'common']);

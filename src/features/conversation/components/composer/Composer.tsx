@@ -6,6 +6,9 @@ import { hairline, IconButton, makeStyles, radius, space } from '@/ui';
 
 import { useChatContext } from '../../hooks/use-chat-context';
 import { useChatModel } from '../../hooks/use-chat-model';
+import { NEW_CHAT_ID } from '../../model/draft';
+import { ContextMeter } from '../usage/ContextMeter';
+import { AttachButton } from './AttachButton';
 import { DraftItems } from './DraftItems';
 import { DraftStrips } from './DraftStrips';
 import { MessageInput } from './MessageInput';
@@ -23,6 +26,7 @@ export function Composer() {
       <DraftItems />
       <MessageInput readOnly={!hasKey} />
       <View style={styles.toolbar}>
+        <AttachButton disabled={!hasKey} />
         <IconButton
           icon={NotebookText}
           label={t('composer.attachNote')}
@@ -30,6 +34,7 @@ export function Composer() {
           onPress={() => openSheet('notes')}
         />
         <View style={styles.spacer} />
+        {chatId !== NEW_CHAT_ID && <ContextMeter />}
         <SendButton />
       </View>
     </View>

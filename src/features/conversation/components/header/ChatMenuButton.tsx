@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 import Workflow from 'lucide-react-native/icons/workflow';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,12 @@ export function ChatMenuButton() {
 
   function openMenu() {
     const chat = getChat(chatId);
-    if (!chat) return;
+    const instructionsItem = {
+      label: t('instructions.title'),
+      icon: SlidersHorizontal,
+      onPress: () => router.push(`/chats/${chatId}/instructions`),
+    };
+    if (!chat) return showMenu({ title: t('newChat'), items: [instructionsItem] });
     showMenu({
       title: chatTitle(chat),
       items: [
@@ -31,6 +37,7 @@ export function ChatMenuButton() {
           icon: Workflow,
           onPress: () => router.push({ pathname: '/jobs/new', params: { chatId } }),
         },
+        instructionsItem,
         ...chatMenuItems(chat),
         { label: t('common:delete'), icon: Trash, danger: true, onPress: handleDelete },
       ],

@@ -1,8 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { chatTitle, useChat } from '@/features/chats';
+import { modelsQuery } from '@/features/providers';
 import { Icon, space, Tappable, Text } from '@/ui';
 
 import { useChatContext } from '../../hooks/use-chat-context';
@@ -13,7 +15,9 @@ export function ModelButton() {
   const { t } = useTranslation('conversation');
   const { chatId, openSheet } = useChatContext();
   const chat = useChat(chatId);
-  const { model } = useChatModel(chatId);
+  const { model, hasKey } = useChatModel(chatId);
+  // Fetches the model's name and limits only if no list is cached, as after a restore.
+  useQuery({ ...modelsQuery(model?.provider ?? ''), enabled: hasKey, staleTime: 'static' });
   const title = chat ? chatTitle(chat) : t('newChat');
   return (
     <Tappable

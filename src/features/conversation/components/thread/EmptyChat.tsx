@@ -57,6 +57,6 @@ export function EmptyChat() {
 
 const styles = StyleSheet.create({
   content: { ...column, flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.xl },
-  hint: { maxWidth: 320, alignSelf: 'center' },
+  hint: { maxWidth: 280, alignSelf: 'center' },
   chips: { justifyContent: 'center' },
 });

@@ -13,10 +13,16 @@ import { isPicture } from '../../model/files';
 import { FileTile } from './FileTile';
 import { Picture } from './Picture';
 
+const THUMBNAIL_SIZE = 96;
+/** The height of a FileTile. */
+const COMPACT_THUMBNAIL_SIZE = 58;
+
 export function AttachmentPreview({
   attachment: { fileId, name, mediaType, size },
+  compact,
 }: {
   attachment: Attachment;
+  compact?: boolean;
 }) {
   const { t } = useTranslation('transcript');
   const { data: uri, isError } = useQuery({
@@ -42,7 +48,13 @@ export function AttachmentPreview({
     />
   );
   return isPicture(mediaType) && !isError ? (
-    <Picture thumbnail uri={uri} name={name} onShare={share} fallback={tile} />
+    <Picture
+      thumbnailSize={compact ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
+      uri={uri}
+      name={name}
+      onShare={share}
+      fallback={tile}
+    />
   ) : (
     tile
   );

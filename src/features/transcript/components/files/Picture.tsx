@@ -6,7 +6,6 @@ import { View } from 'react-native';
 
 import { Button, hairline, makeStyles, radius, Sheet, space, Tappable } from '@/ui';
 
-const THUMBNAIL = 96;
 const LARGEST = 320;
 /** A strip that is thinner than this is cropped until it is opened. */
 const MOST_OBLONG = 3;
@@ -15,14 +14,15 @@ interface Props {
   /** Its frame is drawn while this is looked up. */
   uri: string | undefined;
   name: string;
-  thumbnail?: boolean;
+  /** Crops it to a square with sides of this length. */
+  thumbnailSize?: number;
   onShare?: () => unknown;
   /** Drawn in its place if it turns out not to be a picture. */
   fallback: ReactNode;
 }
 
 /** A picture that opens larger. It is cached in memory only, so Delete all data leaves no copy. */
-export function Picture({ uri, name, thumbnail, onShare, fallback }: Props) {
+export function Picture({ uri, name, thumbnailSize, onShare, fallback }: Props) {
   const { t } = useTranslation(['transcript', 'common']);
   const styles = useStyles();
   const [aspectRatio, setAspectRatio] = useState(4 / 3);
@@ -38,8 +38,8 @@ export function Picture({ uri, name, thumbnail, onShare, fallback }: Props) {
         onPress={() => setOpen(true)}
         style={[
           styles.frame,
-          thumbnail
-            ? styles.thumbnail
+          thumbnailSize
+            ? { width: thumbnailSize, height: thumbnailSize }
             : { aspectRatio: shape, width: LARGEST * Math.min(1, shape) },
         ]}
       >
@@ -77,7 +77,6 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.fill,
   },
-  thumbnail: { width: THUMBNAIL, height: THUMBNAIL },
   image: { flex: 1 },
   viewer: { gap: space.md, paddingHorizontal: space.lg },
 }));

@@ -9,13 +9,13 @@ import { Chip, Sheet, space } from '@/ui';
 import { Markdown } from '../markdown/Markdown';
 
 /** Opens the note as it was sent, whatever has become of it since. */
-export function NoteChip({ note }: { note: NoteSnapshot }) {
+export function NoteChip({ note, onRemove }: { note: NoteSnapshot; onRemove?: () => void }) {
   const { t } = useTranslation('transcript');
   const [open, setOpen] = useState(false);
   const title = note.title || t('note.untitled');
   return (
     <>
-      <Chip icon={FileText} label={title} onPress={() => setOpen(true)} />
+      <Chip icon={FileText} label={title} onPress={() => setOpen(true)} onRemove={onRemove} />
       <Sheet open={open} onClose={() => setOpen(false)} title={title} subtitle={t('note.asSent')}>
         <View style={styles.body}>
           <Markdown text={note.body} />

@@ -1,0 +1,1 @@
+export { ChatInstructionsScreen as default } from '@/features/conversation';
