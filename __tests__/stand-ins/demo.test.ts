@@ -6,7 +6,7 @@ import { createCompanionClient } from '@consort/protocol';
 import { afterAll, expect, test } from 'vitest';
 
 import { startCompanionStandIn } from '../../dev/stand-ins/companion';
-import { agentTarget, toolTargets } from '../../dev/stand-ins/companion/targets';
+import { createAgentTarget, createToolTargets } from '../../dev/stand-ins/companion/targets';
 import { TEST_MODELS } from '../../dev/stand-ins/provider';
 import { TEST_KEY } from '../../dev/test-logins';
 import { fetchWithToken } from '../support/fetch-with-token';
@@ -18,8 +18,8 @@ afterAll(close);
 const withToken = fetchWithToken(token);
 const client = createCompanionClient({ baseUrl: url, token, fetch });
 const targets = [
-  ...(await client.toolServers()).flatMap((server) => toolTargets(server, url, withToken)),
-  ...(await client.agents()).map((agent) => agentTarget(agent, withToken)),
+  ...(await client.toolServers()).flatMap((server) => createToolTargets(server, url, withToken)),
+  ...(await client.agents()).map((agent) => createAgentTarget(agent, withToken)),
 ];
 
 test.each(Object.entries(TEST_MODELS))(

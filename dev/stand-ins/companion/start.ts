@@ -11,7 +11,7 @@ import { createAgents } from './agents';
 import { SERVER_MODELS } from './job-runner';
 import { createJobs } from './jobs';
 import { sampleCatalog, WEATHER } from './samples';
-import { agentTarget, toolTargets } from './targets';
+import { createAgentTarget, createToolTargets } from './targets';
 import { createToolServers } from './tool-servers';
 
 const STATUSES: Partial<Record<FaultCode, number>> = {
@@ -50,8 +50,8 @@ export async function startCompanionStandIn(options: CompanionOptions = {}) {
   // A task reaches its targets without the network, so it goes on while the server is down.
   const ownFetch: Fetch = async (input, init) => api.fetch(new Request(input, init));
   const jobs = createJobs(() => [
-    ...toolServers.list().flatMap((server) => toolTargets(server, access.url, ownFetch)),
-    ...[...agents.installed.values()].map(({ agent }) => agentTarget(agent, ownFetch)),
+    ...toolServers.list().flatMap((server) => createToolTargets(server, access.url, ownFetch)),
+    ...[...agents.installed.values()].map(({ agent }) => createAgentTarget(agent, ownFetch)),
   ]);
   api
     .onError((error) => errorResponse(faultRecordOf(error).code, error.message))

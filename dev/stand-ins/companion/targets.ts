@@ -1,8 +1,13 @@
 import type { Fetch } from '@consort/engine/net';
-import { connectA2a, connectMcp, toolTarget, type Target } from '@consort/engine/participants';
+import { toolTarget, type Target } from '@consort/engine/participants';
 import type { Agent, ToolServer } from '@consort/protocol';
 
-export function toolTargets(
+// `connectMcp` and `connectA2a` load these two with `import()`. That fails inside Playwright, which
+// has already compiled the modules that they depend on as CommonJS.
+import { delegateTask } from '../../../packages/engine/src/participants/a2a/delegate';
+import { openSession } from '../../../packages/engine/src/participants/mcp/session';
+
+export function createToolTargets(
   { id, name, tools }: ToolServer,
   baseUrl: string,
   fetch: Fetch,
@@ -14,17 +19,23 @@ export function toolTargets(
       source: name,
       tool,
       async call(args, context) {
-        const connection = connectMcp({ url, fetch });
+        const session = await openSession({ url, fetch });
         try {
-          return await connection.callTool(tool.name, args, context);
+          context.onConnected?.();
+          return await session.callTool(tool.name, args, context);
         } finally {
-          await connection.close();
+          await session.close();
         }
       },
     }),
   );
 }
 
-export function agentTarget(agent: Agent, fetch: Fetch): Target {
-  return { ...agent, kind: 'agent', ...connectA2a({ url: agent.endpoint, fetch }) };
+export function createAgentTarget(agent: Agent, fetch: Fetch): Target {
+  const endpoint = { url: agent.endpoint, fetch };
+  return {
+    ...agent,
+    kind: 'agent',
+    send: (request, context) => delegateTask(endpoint, request, context),
+  };
 }
