@@ -10,6 +10,8 @@ import { showToast } from '@/ui';
 import { getRunHref } from '../model/hrefs';
 import type { Job } from '../model/job';
 import { createChatFromRun } from '../model/runs/continue-in-chat';
+import { resumeOnDevice } from '../model/runs/device-runs';
+import { findConnectionBlocker } from '../model/runs/preflight';
 import { runs, type Run } from '../model/runs/run';
 import { runJob } from '../model/runs/run-control';
 import { askForInputs } from './ask-for-inputs';
@@ -27,6 +29,17 @@ export async function runAndOpen(
   if (run) navigate(getRunHref(run.id));
   if (blocker && (await explainBlocker(job, blocker)))
     await runAndOpen(job, navigate, requestedInputs);
+}
+
+/** Resumes a device run, unless a server or provider that it needs is still unavailable. */
+export async function resumeRun(job: Job, run: Run): Promise<void> {
+  const blocker = await findConnectionBlocker({
+    ...run.snapshot,
+    target: 'device',
+    serverId: null,
+  });
+  if (!blocker) await resumeOnDevice(run);
+  else if (await explainBlocker(job, blocker)) await resumeRun(job, run);
 }
 
 const getRunTitle = ({ snapshot, startedAt }: Run): string =>

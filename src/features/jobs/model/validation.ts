@@ -30,7 +30,7 @@ export function getJobValues(job: Job, inputs?: JobValues['inputs']): JobValues 
 /** The providers that have a key where `job` runs. A missing server is reported separately. */
 function getProvidersWithKeys({ target, serverId, provider }: Job): string[] {
   if (target === 'device') return providersWithKeys();
-  return serverOf(serverId ?? '')?.providers ?? [provider];
+  return serverOf(serverId ?? '')?.providers ?? [provider].filter(Boolean);
 }
 
 /**

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { NewRunsDot } from '@/features/jobs';
 import { hairline, Icon, makeStyles, radius, space, Tappable, Text } from '@/ui';
 
 import { sectionOf, SECTIONS, type Section } from '../model/sections';
@@ -41,6 +42,7 @@ export function TabBar() {
           >
             <View style={[styles.mark, selected && styles.selected]}>
               <Icon icon={SECTION_ICONS[section]} size={19} tone={selected ? 'inverse' : 'muted'} />
+              {section === 'jobs' && !selected && <NewRunsDot />}
             </View>
             <Text
               variant="caption"

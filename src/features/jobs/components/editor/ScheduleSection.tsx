@@ -4,28 +4,14 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Chip,
-  ChoiceRow,
-  Cluster,
-  Section,
-  Segmented,
-  space,
-  SwitchRow,
-  TextField,
-  typeScale,
-} from '@/ui';
+import { ChoiceRow, Section, Segmented, space, SwitchRow, TextField, typeScale } from '@/ui';
 
 import { getErrorMessage, type FormError } from '../../model/editor/form-errors';
 import type { JobFormValues, ScheduleValues } from '../../model/editor/job-form';
-import {
-  formatHour,
-  formatMinute,
-  formatWeekday,
-  WEEKDAYS_FROM_MONDAY,
-} from '../../model/schedule-text';
+import { formatHour, formatMinute } from '../../model/schedule-text';
 import { getDeviceTimeZone } from '../../model/time-zone';
 import { NextRunTimes } from '../NextRunTimes';
+import { WeekdayPicker } from './WeekdayPicker';
 
 const KINDS = ['hourly', 'daily', 'weekdays', 'cron'] as const;
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
@@ -38,10 +24,6 @@ export function ScheduleSection({ errors }: { errors: FormError[] }) {
   }).field;
   const { enabled, kind, hour, minute, days, timeZone } = schedule;
   const updateSchedule = (patch: Partial<ScheduleValues>) => onChange({ ...schedule, ...patch });
-  const toggleDay = (day: number) =>
-    updateSchedule({
-      days: days.includes(day) ? days.filter((other) => other !== day) : [...days, day],
-    });
 
   const ruleError = getErrorMessage(errors, 'cron');
   const minutes = [...new Set([...MINUTES, minute])].sort((a, b) => a - b);
@@ -74,16 +56,7 @@ export function ScheduleSection({ errors }: { errors: FormError[] }) {
             }
           />
           {kind === 'weekdays' && (
-            <Cluster>
-              {WEEKDAYS_FROM_MONDAY.map((day) => (
-                <Chip
-                  key={day}
-                  label={formatWeekday(day)}
-                  checked={days.includes(day)}
-                  onPress={() => toggleDay(day)}
-                />
-              ))}
-            </Cluster>
+            <WeekdayPicker days={days} onChange={(value) => updateSchedule({ days: value })} />
           )}
           {kind === 'cron' && (
             <TextField

@@ -45,7 +45,10 @@ export function JobOverview({ job }: { job: Job }) {
           <Text numberOfLines={4}>{job.prompt}</Text>
           {job.steps.length > 0 && (
             <Text variant="detail" tone="muted" numberOfLines={3}>
-              {job.steps.map((step) => getStepName(step, targets)).join('  →  ')}
+              {t('steps.summary', {
+                count: job.steps.length,
+                names: job.steps.map((step) => getStepName(step, targets)).join(' → '),
+              })}
             </Text>
           )}
         </Card>

@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, column, hairline, makeStyles, space, type Action } from '@/ui';
 
-import { continueInChat, runAndOpen } from '../../actions/run-actions';
+import { continueInChat, resumeRun, runAndOpen } from '../../actions/run-actions';
 import { jobs } from '../../model/job';
-import { isResumable, resumeOnDevice } from '../../model/runs/device-runs';
+import { isResumable } from '../../model/runs/device-runs';
 import { isActive, type Run } from '../../model/runs/run';
 
 /** The two next steps after a run has ended. While it is active, only the home bar's inset. */
@@ -18,7 +18,7 @@ export function RunFooter({ run }: { run: Run }) {
   const job = jobs.useOne(run.jobId);
   if (isActive(run) || !job) return <View style={{ height: bottom }} />;
 
-  const resume: Action = { label: t('run.resume'), onPress: () => resumeOnDevice(run) };
+  const resume: Action = { label: t('run.resume'), onPress: () => resumeRun(job, run) };
   const runAgain: Action = {
     label: t('run.again'),
     onPress: () => runAndOpen(job, (href) => router.replace(href)),

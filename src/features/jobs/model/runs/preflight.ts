@@ -15,10 +15,13 @@ export type Blocker =
   | { type: 'provider'; name: string; fault: FaultRecord }
   | { type: 'invalid'; problems: Problem[] };
 
+/** The fields that decide which servers and provider a run connects to. */
+type Connections = Pick<Job, 'target' | 'serverId' | 'provider' | 'steps'>;
+
 /** After any other failure of the model list, the cached list is used. */
 const BLOCKING_PROVIDER_FAULTS: FaultCode[] = ['key_rejected', 'offline', 'unreachable'];
 
-async function checkServers(job: Job): Promise<Blocker | undefined> {
+async function checkServers(job: Connections): Promise<Blocker | undefined> {
   const serverIds = job.serverId ? [job.serverId] : getStepServerIds(job.steps);
   const checks = serverIds.map(async (serverId): Promise<Blocker | undefined> => {
     const status = await checkServer(serverId);
@@ -34,7 +37,7 @@ async function checkServers(job: Job): Promise<Blocker | undefined> {
   return (await Promise.all(checks)).find(Boolean);
 }
 
-async function checkProvider({ provider }: Job): Promise<Blocker | undefined> {
+async function checkProvider({ provider }: Connections): Promise<Blocker | undefined> {
   try {
     await queryClient.fetchQuery({ ...modelsQuery(provider), staleTime: 0 });
     return undefined;
@@ -52,13 +55,18 @@ async function listModels({ serverId }: Job): Promise<ModelInfo[]> {
   return callServer(serverId, (client) => client.models()).catch(() => []);
 }
 
-/** Refreshes the tools, agents and models that `job` uses, and validates it. Nothing is billed. */
-export async function findBlocker(job: Job): Promise<Blocker | undefined> {
+/** Refreshes the tools, agents and models that `job` uses. Nothing is billed. */
+export async function findConnectionBlocker(job: Connections): Promise<Blocker | undefined> {
   const [serverBlocker, providerBlocker] = await Promise.all([
     checkServers(job),
     job.target === 'device' ? checkProvider(job) : undefined,
   ]);
-  const connectionBlocker = serverBlocker ?? providerBlocker;
+  return serverBlocker ?? providerBlocker;
+}
+
+/** Checks the connections of `job`, then validates it against what they returned. */
+export async function findBlocker(job: Job): Promise<Blocker | undefined> {
+  const connectionBlocker = await findConnectionBlocker(job);
   if (connectionBlocker) return connectionBlocker;
   const problems = findProblems(job, await listModels(job));
   return problems.length > 0 ? { type: 'invalid', problems } : undefined;

@@ -1,4 +1,4 @@
-import { comparePlan, runOutcome } from '@consort/engine/jobs';
+import { comparePlan, runOutcome, type JobStep } from '@consort/engine/jobs';
 import type { Message } from '@consort/engine/transcript';
 import { replaceEqualDeep } from '@tanstack/react-query';
 
@@ -7,34 +7,26 @@ import { createSnippet } from '@/services/snippet';
 import { jobs } from '../job';
 import { runs, type Run } from './run';
 
-/** The fields of `run` that follow from its reply. */
+/** A call that was stopped or interrupted from outside did not fail by itself. */
+function countFailedSteps(steps: JobStep[], reply: Message): number {
+  return comparePlan(steps, reply).filter(({ state, tries }) => {
+    const failure = tries.at(-1)?.failure;
+    return state === 'failed' && failure !== 'stopped' && failure !== 'interrupted';
+  }).length;
+}
+
+/** The fields of a run that follow from its reply. */
 export function summarizeReply({ snapshot }: Run, reply: Message): Partial<Run> {
-  const { usage, fault, endedAt = null } = reply;
-  if (reply.status === 'streaming') {
-    const failedStepCount = comparePlan(snapshot.steps, reply).filter(
-      ({ state }) => state === 'failed',
-    ).length;
-    return {
-      usage,
-      fault,
-      endedAt,
-      status: 'running',
-      failure: undefined,
-      resultSnippet: '',
-      skippedStepCount: 0,
-      failedStepCount,
-    };
-  }
-  const outcome = runOutcome(snapshot.steps, reply);
+  const outcome = reply.status === 'streaming' ? undefined : runOutcome(snapshot.steps, reply);
   return {
-    usage,
-    fault,
-    endedAt,
-    status: outcome.status,
-    failure: outcome.failure,
-    resultSnippet: createSnippet(outcome.resultText ?? ''),
-    skippedStepCount: outcome.skipped,
-    failedStepCount: outcome.failed,
+    status: outcome?.status ?? 'running',
+    failure: outcome?.failure,
+    fault: reply.fault,
+    resultSnippet: createSnippet(outcome?.resultText ?? ''),
+    skippedStepCount: outcome?.skipped ?? 0,
+    failedStepCount: countFailedSteps(snapshot.steps, reply),
+    usage: reply.usage,
+    endedAt: reply.endedAt ?? null,
   };
 }
 
@@ -45,9 +37,8 @@ export function updateRun(runId: string, patch: Partial<Run>): void {
   const run = replaceEqualDeep(storedRun, { ...storedRun, ...patch });
   if (run === storedRun) return;
   runs.put(run);
-  if (run.status === 'succeeded') {
-    jobs.update(run.jobId, ({ lastSuccessAt }) => ({
-      lastSuccessAt: Math.max(lastSuccessAt ?? 0, run.startedAt),
-    }));
+  const lastSuccessAt = jobs.get(run.jobId)?.lastSuccessAt ?? 0;
+  if (run.status === 'succeeded' && run.startedAt > lastSuccessAt) {
+    jobs.update(run.jobId, { lastSuccessAt: run.startedAt });
   }
 }
