@@ -1,7 +1,8 @@
 import { Row, type RowProps } from '../layout/Row';
 import { showMenu } from '../overlays/menu';
 
-interface Props<Value> extends Pick<RowProps, 'title' | 'detail' | 'icon' | 'disabled'> {
+interface Props<Value> extends Pick<RowProps, 'detail' | 'icon' | 'disabled'> {
+  title: string;
   options: readonly { value: Value; label: string; detail?: string }[];
   value: Value;
   onChange: (value: Value) => unknown;
