@@ -41,7 +41,7 @@ const selectItem = <Item>(items: Item[], selector: number): Item | undefined =>
   items[selector % items.length];
 
 const createText = ({ id, selector }: ActionContext) =>
-  selector % 7 === 0 ? id.padEnd(LARGE_TEXT_LENGTH, 'x') : id;
+  selector % 7 === 0 ? id.padEnd(LARGE_TEXT_LENGTH, id) : id;
 
 const createStreamingReply = (ownerId: string, id: string) =>
   createReply(ownerId, '', { id: `reply-${id}`, status: 'streaming' });

@@ -7,7 +7,13 @@ import { chats } from '@/features/chats/store';
 import { runs } from '@/features/jobs/model/runs/run';
 import { notes } from '@/features/notes/store';
 import { readSecret } from '@/services/secrets';
-import { endIfStreaming, itemsOf, mapLine, saved, useStorageHealth } from '@/services/storage';
+import {
+  endIfStreaming,
+  itemsOf,
+  mapLine,
+  saved,
+  countUnreadableRecords,
+} from '@/services/storage';
 import { getPreferences } from '@/stores/preferences';
 
 import type { MemoryPhone } from '../../dev/memory';
@@ -88,7 +94,7 @@ async function expectConsistentStorage(phone: MemoryPhone) {
     (key) => /^1\/messages\/([^/]+)/.exec(key)?.[1] ?? [],
   );
   expect({
-    unreadableCount: useStorageHealth.getState().unreadable,
+    unreadableCount: countUnreadableRecords(),
     streamingMessages: messages.filter(({ status }) => status === 'streaming'),
     runningRuns: runs.all().filter(({ status }) => status === 'running'),
     missingFiles: attachedFileIds.filter((id) => !phone.files.has(id)),

@@ -41,6 +41,9 @@ function corruptValue(key: string, searchText: string) {
 }
 
 it('field case 7: a save that aborts halfway leaves all committed records', async () => {
+  notes.update('note-0', { body: 'o'.repeat(600_000) });
+  await saved();
+  const committedState = await readAppState();
   // The value has four parts, of which two are written.
   failWritesAfter(2);
   notes.update('note-0', { body: 'x'.repeat(600_000) });
@@ -48,7 +51,7 @@ it('field case 7: a save that aborts halfway leaves all committed records', asyn
 
   phone.faults = {};
   await phone.restart();
-  expect(await readAppState()).toEqual(seededState);
+  expect(await readAppState()).toEqual(committedState);
 });
 
 it('never splits a large value inside a surrogate pair', async () => {
@@ -98,8 +101,8 @@ describe('a migration', () => {
     expect([...phone.records.keys()].filter((key) => !key.startsWith('2/'))).toEqual(['format']);
   });
 
-  // The migration copies 82 keys, writes the version, and then deletes the 82 old keys.
-  it.each([1, 41, 82, 83, 120])(
+  // The migration copies 84 keys, writes the version, and then deletes the 84 old keys.
+  it.each([1, 42, 84, 85, 120])(
     'field case 7: aborted after %i writes, it loses nothing and applies once',
     async (writeCount) => {
       failWritesAfter(writeCount);
@@ -197,6 +200,21 @@ it('a chat record with an unreadable id keeps its messages after its placeholder
   await saved();
   await phone.restart();
   expect(getContents(await readMessages('chat-7'))).toEqual(['Question 7', 'Answer']);
+});
+
+it('chats whose key is lost are rebuilt from their messages', async () => {
+  phone.records.delete('1/records/chats/0');
+  await phone.restart();
+  expect((await readAppState()).transcripts).toMatchObject(seededState.transcripts);
+  expect(getChat('chat-7')?.title).toBe('Question 7');
+});
+
+it('an unreadable note does not stop the files of a deleted chat from being deleted', async () => {
+  await appendAttachment('chat-0', 'Attached');
+  corruptValue('1/records/notes/0', '"Seeded"');
+  await phone.restart();
+  chats.remove('chat-0');
+  await expect.poll(() => phone.files.size).toBe(0);
 });
 
 it('unreadable preferences fall back to the defaults, and their bytes outlive the next change', async () => {

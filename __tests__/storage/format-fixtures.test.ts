@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 
 import { getBackedUpStores } from '@/features/backup/model/backup/format';
-import { useStorageHealth } from '@/services/storage';
+import { countUnreadableRecords } from '@/services/storage';
 import { MIGRATIONS } from '@/services/storage/format';
 
 import { readAppState, startOfflineApp, STORES_ONLY } from '../support/app-state';
@@ -33,7 +33,7 @@ describe.each(fixtureNames)('%s', (name) => {
 
   it('its storage opens with every record, message and file', async () => {
     const phone = await startOfflineApp(STORES_ONLY, disk);
-    expect(useStorageHealth.getState().unreadable).toBe(0);
+    expect(countUnreadableRecords()).toBe(0);
     expect(await readAppState()).toMatchObject(expectedState);
     expect(phone.files).toEqual(disk.files);
   });

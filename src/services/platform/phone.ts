@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
@@ -6,19 +5,15 @@ import { fetch } from 'expo/fetch';
 import { AppState } from 'react-native';
 
 import { phoneFiles } from './phone-files';
+import { phoneKeyValue } from './phone-key-value';
 import type { Platform } from './types';
 
 /** Never copied to another device, and readable by a reply that goes on after the phone locks. */
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const phonePlatform: Platform = {
-  fetch: fetch as Platform['fetch'],
-  keyValue: {
-    keys: () => AsyncStorage.getAllKeys(),
-    getMany: async (keys) => (await AsyncStorage.multiGet(keys)).map(([, value]) => value ?? null),
-    set: (key, value) => AsyncStorage.setItem(key, value),
-    removeMany: (keys) => AsyncStorage.multiRemove(keys),
-  },
+  fetch,
+  keyValue: phoneKeyValue,
   keychain: {
     get: (name) => SecureStore.getItemAsync(name, KEYCHAIN),
     set: (name, value) => SecureStore.setItemAsync(name, value, KEYCHAIN),

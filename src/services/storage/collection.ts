@@ -2,7 +2,6 @@ import { createStore, useStore } from 'zustand';
 
 import { database } from './database';
 import { notLoaded, type Collection, type CollectionDeclaration } from './declarations';
-import { countUnreadable } from './health';
 import { isUnreadable, type Identified } from './lines';
 import { removeTranscript } from './messages/whole-transcripts';
 import { Shards } from './shards';
@@ -18,7 +17,8 @@ export function defineCollection<T extends Identified>(
   // The map is changed in place, so that a write costs the same however many records there are.
   const byId = new Map<string, T>();
   const revision = createStore(() => 0);
-  const takenOut = new Set<T[]>();
+  const undoableRemovals = new Set<T[]>();
+  const unreadableIds = new Set<string>();
   let list: T[] | undefined;
   let loaded: Shards | undefined;
 
@@ -26,51 +26,62 @@ export function defineCollection<T extends Identified>(
   const all = () => (list ??= [...byId.values()]);
   const filesOf = (records: T[]) => records.flatMap((one) => declaration.filesOf?.(one) ?? []);
 
-  function shards(): Shards {
+  function getShards(): Shards {
     if (!loaded) throw notLoaded(name);
     return loaded;
   }
 
-  function announce(): void {
+  function notifySubscribers(): void {
     list = undefined;
     revision.setState((count) => count + 1);
   }
 
   async function load(): Promise<void> {
-    const opened = new Shards(database(), `records/${name}`, perKey);
-    const records = await opened.load(schema, (id) => {
-      countUnreadable();
-      return declaration.placeholder?.(id) ?? { id };
-    });
-    const isShown = (record: Identified): record is T =>
+    const openedShards = new Shards(database(), `records/${name}`, perKey);
+    const records = await openedShards.load(
+      schema,
+      (id) => declaration.placeholder?.(id) ?? { id },
+    );
+    const isVisible = (record: Identified): record is T =>
       'placeholder' in declaration || !isUnreadable(record);
     byId.clear();
-    takenOut.clear();
-    for (const record of records) if (isShown(record)) byId.set(record.id, record);
-    loaded = opened;
-    announce();
+    undoableRemovals.clear();
+    unreadableIds.clear();
+    for (const record of records) {
+      if (isUnreadable(record)) unreadableIds.add(record.id);
+      if (isVisible(record)) byId.set(record.id, record);
+    }
+    loaded = openedShards;
+    notifySubscribers();
   }
 
   function put(...records: T[]): void {
-    shards().put(records);
-    for (const record of records) byId.set(record.id, record);
-    announce();
+    getShards().put(records);
+    for (const record of records) {
+      byId.set(record.id, record);
+      if (isUnreadable(record)) unreadableIds.add(record.id);
+      else unreadableIds.delete(record.id);
+    }
+    notifySubscribers();
   }
 
   function takeOut(...ids: string[]) {
     const records = ids.flatMap((id) => get(id) ?? []);
-    shards().remove(ids);
-    for (const id of ids) byId.delete(id);
-    takenOut.add(records);
-    announce();
-    const stillGone = () => records.filter(({ id }) => !byId.has(id));
+    getShards().remove(ids);
+    for (const id of ids) {
+      byId.delete(id);
+      unreadableIds.delete(id);
+    }
+    undoableRemovals.add(records);
+    notifySubscribers();
+    const getAbsentRecords = () => records.filter(({ id }) => !byId.has(id));
     return {
       undo: () => {
-        if (takenOut.delete(records)) put(...stillGone());
+        if (undoableRemovals.delete(records)) put(...getAbsentRecords());
       },
       finish: () => {
-        if (!takenOut.delete(records)) return;
-        if (declaration.ownsMessages) for (const { id } of stillGone()) removeTranscript(id);
+        if (!undoableRemovals.delete(records)) return;
+        if (declaration.ownsMessages) for (const { id } of getAbsentRecords()) removeTranscript(id);
         void releaseFiles(filesOf(records));
       },
     };
@@ -86,7 +97,8 @@ export function defineCollection<T extends Identified>(
     useAll: () => useStore(revision, all),
     subscribe: revision.subscribe,
     isUnreadable,
-    filesInUse: () => [all(), ...takenOut].flatMap(filesOf),
+    countUnreadable: () => unreadableIds.size,
+    filesInUse: () => [all(), ...undoableRemovals].flatMap(filesOf),
     put,
     update(id, patch) {
       const record = get(id);

@@ -58,6 +58,8 @@ export interface Collection<T extends Identified = Identified> extends Collectio
   useAll: () => T[];
   subscribe: (listener: () => void) => () => void;
   isUnreadable(record: T): boolean;
+  /** Includes the unreadable records that have no placeholder. */
+  countUnreadable(): number;
   /** With those of records whose removal can still be undone. */
   filesInUse(): string[];
   put(...records: T[]): void;
@@ -85,6 +87,10 @@ export const declaredRecords = (): Records[] => declared;
 
 export const declaredCollections = (): Collection[] =>
   declared.filter((records) => records.kind === 'collection');
+
+export function countUnreadableRecords(collections = declaredCollections()): number {
+  return collections.reduce((sum, collection) => sum + collection.countUnreadable(), 0);
+}
 
 export async function loadRecords(all: Records[]): Promise<void> {
   declared = all;

@@ -2,7 +2,6 @@ import { create } from 'zustand';
 
 import { database, type Database } from './database';
 import { notLoaded, type Document, type DocumentDeclaration } from './declarations';
-import { countUnreadable } from './health';
 import { parseRecord } from './lines';
 
 /** One object under one key, such as the preferences. */
@@ -20,7 +19,6 @@ export function defineDocument<T extends object>(declaration: DocumentDeclaratio
       const [text] = await database().read([key]);
       const value = parseRecord(text, schema);
       unreadableText = text && !value ? text : undefined;
-      if (unreadableText) countUnreadable();
       loadedFrom = database();
       useValue.setState(value ?? initial, true);
     },

@@ -3,18 +3,11 @@ import { create } from 'zustand';
 interface StorageHealth {
   /** Why the oldest unsaved change could not be written. It is tried again until it can. */
   writeFailure: 'full' | 'failed' | null;
-  /** How many records could not be read at launch. Their bytes are kept. */
-  unreadable: number;
 }
 
 export const useStorageHealth = create<StorageHealth>(() => ({
   writeFailure: null,
-  unreadable: 0,
 }));
-
-export function countUnreadable(): void {
-  useStorageHealth.setState(({ unreadable }) => ({ unreadable: unreadable + 1 }));
-}
 
 /** As SQLite, iOS, POSIX and browsers word it. */
 const DISK_FULL = /full|no space|enough space|out of space|ENOSPC|quota/i;

@@ -1,6 +1,7 @@
 export { defineCollection } from './collection';
 export { retryWrites, saved } from './database';
 export {
+  countUnreadableRecords,
   declaredCollections,
   declaredRecords,
   type Collection,

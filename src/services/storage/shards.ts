@@ -3,8 +3,15 @@ import type { z } from 'zod/v4';
 import type { Database } from './database';
 import { parseLines, serializeRecord, type Identified } from './lines';
 
+/**
+ * Each shard has a marker key. If a shard is lost, its marker makes it load as unreadable rather
+ * than as deleted, so that launch keeps the messages and files of its records.
+ */
+const MARKER_SUFFIX = '.exists';
+
 interface Shard {
   key: string;
+  isStored: boolean;
   /** Kept serialized, so that writing one record does not serialize its neighbours again. */
   linesById: Map<string, string>;
 }
@@ -25,14 +32,16 @@ export class Shards {
     schema: z.ZodType<T>,
     createPlaceholder: (id: string) => Placeholder,
   ): Promise<(T | Placeholder)[]> {
-    const shardNumbers = this.database.namesIn(this.keyPrefix).map(Number);
+    const shardNumbers = [
+      ...new Set(this.database.namesIn(this.keyPrefix).map((name) => parseInt(name, 10))),
+    ];
     shardNumbers.sort((a, b) => a - b);
     this.nextShardNumber = (shardNumbers.at(-1) ?? -1) + 1;
     const keys = shardNumbers.map((number) => `${this.keyPrefix}/${number}`);
     const texts = await this.database.read(keys);
     return keys.flatMap((key, index) => {
       const entries = parseLines(key, texts[index] ?? '', schema, createPlaceholder);
-      const shard: Shard = { key, linesById: new Map() };
+      const shard: Shard = { key, isStored: true, linesById: new Map() };
       for (const { record, line } of entries) this.setLine(shard, record.id, line);
       return entries.map(({ record }) => record);
     });
@@ -45,7 +54,7 @@ export class Shards {
       this.setLine(shard, record.id, serializeRecord(record));
       changedShards.add(shard);
     }
-    this.writeShards(changedShards);
+    for (const shard of changedShards) this.writeShard(shard);
   }
 
   remove(ids: string[]): void {
@@ -58,13 +67,19 @@ export class Shards {
       this.nonFullShards.add(shard);
       changedShards.add(shard);
     }
-    this.writeShards(changedShards);
+    for (const shard of changedShards) this.writeShard(shard);
   }
 
   private selectShard(recordId: string): Shard {
     const [nonFullShard] = this.nonFullShards;
     const shard = this.shardsByRecordId.get(recordId) ?? nonFullShard;
-    return shard ?? { key: `${this.keyPrefix}/${this.nextShardNumber++}`, linesById: new Map() };
+    return (
+      shard ?? {
+        key: `${this.keyPrefix}/${this.nextShardNumber++}`,
+        isStored: false,
+        linesById: new Map(),
+      }
+    );
   }
 
   private setLine(shard: Shard, recordId: string, line: string): void {
@@ -74,9 +89,15 @@ export class Shards {
     else this.nonFullShards.delete(shard);
   }
 
-  private writeShards(shards: Set<Shard>): void {
-    for (const { key, linesById } of shards) {
-      this.database.write(key, linesById.size > 0 ? [...linesById.values()].join('\n') : null);
+  private writeShard(shard: Shard): void {
+    const { key, linesById } = shard;
+    if (linesById.size > 0) {
+      this.database.write(key, [...linesById.values()].join('\n'));
+      if (!shard.isStored) this.database.write(key + MARKER_SUFFIX, 'true');
+    } else {
+      this.database.write(key + MARKER_SUFFIX, null);
+      this.database.write(key, null);
     }
+    shard.isStored = linesById.size > 0;
   }
 }

@@ -1,17 +1,18 @@
 import { platform } from '../platform/current';
 import { saved } from './database';
-import { declaredCollections } from './declarations';
-import { useStorageHealth } from './health';
+import { countUnreadableRecords, declaredCollections } from './declarations';
 import { removeTranscript, transcriptOwners } from './messages/whole-transcripts';
 
-/** An unreadable record may be the one that names a file or owns a transcript. */
-const areAllRecordsReadable = () => useStorageHealth.getState().unreadable === 0;
+const getFileOwners = () => declaredCollections().filter((collection) => 'filesOf' in collection);
 
-const getReferencedFileIds = () => declaredCollections().flatMap((records) => records.filesInUse());
+const getMessageOwners = () => declaredCollections().filter(({ ownsMessages }) => ownsMessages);
+
+const getReferencedFileIds = () => getFileOwners().flatMap((collection) => collection.filesInUse());
 
 /** Deletes the files in `ids` that no record references. The next launch retries failed deletions. */
 export async function releaseFiles(ids: string[]): Promise<void> {
-  if (ids.length === 0 || !areAllRecordsReadable()) return;
+  // An unreadable record could reference any file.
+  if (ids.length === 0 || countUnreadableRecords(getFileOwners()) > 0) return;
   const { files } = platform();
   try {
     // A file is deleted only after the removal of its last reference is durable, and only if no
@@ -27,13 +28,15 @@ export async function releaseFiles(ids: string[]): Promise<void> {
 
 /** Returns the owner ids of the transcripts that no record owns. */
 export function findOrphanedTranscripts(): string[] {
-  const ownerCollections = declaredCollections().filter(({ ownsMessages }) => ownsMessages);
+  const ownerCollections = getMessageOwners();
   return transcriptOwners().filter((id) => !ownerCollections.some(({ get }) => get(id)));
 }
 
 /** Deletes the messages and files of records whose creation or deletion was interrupted. */
 export async function sweepOrphans(): Promise<void> {
-  if (!areAllRecordsReadable()) return;
-  for (const ownerId of findOrphanedTranscripts()) removeTranscript(ownerId);
+  // An unreadable record could own any transcript.
+  if (countUnreadableRecords(getMessageOwners()) === 0) {
+    for (const ownerId of findOrphanedTranscripts()) removeTranscript(ownerId);
+  }
   await releaseFiles(await platform().files.list());
 }

@@ -25,6 +25,7 @@ export class Volume {
   private readonly prefix: string;
   /** The stored keys of each value's parts, with those that an interrupted write left. */
   private readonly parts = new Map<string, string[]>();
+  private readonly activeSlots = new Map<string, number>();
 
   constructor(
     private readonly store: KeyValueStore,
@@ -44,29 +45,29 @@ export class Volume {
     if (keys.length === 0) return [];
     const values = await this.store.getMany(keys.map((key) => this.prefix + key));
     for (const [index, key] of keys.entries()) {
-      const [, side, count] = SPLIT.exec(values[index] ?? '') ?? [];
-      if (!side) continue;
-      const parts = await this.store.getMany(this.partKeys(key, Number(side), Number(count)));
+      const [, slot, count] = SPLIT.exec(values[index] ?? '') ?? [];
+      if (!slot) continue;
+      const parts = await this.store.getMany(this.partKeys(key, Number(slot), Number(count)));
       values[index] = parts.join('');
     }
     return values;
   }
 
-  /** A long value's parts go beside those of the one before, until its own key points to them. */
+  /** Writes a long value's parts to the inactive slot, then commits by updating `key` itself. */
   async write(key: string, value: string): Promise<void> {
     if (value.length <= PART_LENGTH) {
       await this.store.set(this.prefix + key, value);
       return this.keepParts(key, []);
     }
-    const [before] = await this.store.getMany([this.prefix + key]);
-    const side = SPLIT.exec(before ?? '')?.[1] === '0' ? 1 : 0;
+    const slot = 1 - (await this.getActiveSlot(key));
     const parts = split(value);
-    const partKeys = this.partKeys(key, side, parts.length);
+    const partKeys = this.partKeys(key, slot, parts.length);
     for (const [index, partKey] of partKeys.entries()) {
       this.notePart(key, partKey);
       await this.store.set(partKey, parts[index] ?? '');
     }
-    await this.store.set(this.prefix + key, `split ${side} ${parts.length}`);
+    await this.store.set(this.prefix + key, `split ${slot} ${parts.length}`);
+    this.activeSlots.set(key, slot);
     await this.keepParts(key, partKeys);
   }
 
@@ -81,8 +82,18 @@ export class Volume {
     return [...this.parts.keys()].filter((key) => !whole.has(key));
   }
 
-  private partKeys(key: string, side: number, count: number): string[] {
-    return Array.from({ length: count }, (_, index) => `${this.prefix}${key}#${side}.${index}`);
+  /** Cached, because AsyncStorage on iOS returns the value of a failed write until the app restarts. */
+  private async getActiveSlot(key: string): Promise<number> {
+    const cachedSlot = this.activeSlots.get(key);
+    if (cachedSlot !== undefined) return cachedSlot;
+    const [header] = await this.store.getMany([this.prefix + key]);
+    const slot = Number(SPLIT.exec(header ?? '')?.[1] ?? 1);
+    this.activeSlots.set(key, slot);
+    return slot;
+  }
+
+  private partKeys(key: string, slot: number, count: number): string[] {
+    return Array.from({ length: count }, (_, index) => `${this.prefix}${key}#${slot}.${index}`);
   }
 
   private notePart(key: string, partKey: string): void {

@@ -4,6 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
 import { formatBytes } from '@/i18n';
+import { countUnreadableRecords } from '@/services/storage';
 import { Banner, Page, Row, Screen, Section } from '@/ui';
 
 import { MAX_BACKUP_BYTES } from '../model/backup/format';
@@ -18,6 +19,7 @@ export function DataScreen() {
   const { t } = useTranslation('backup');
   const isBusy = useTransfer(({ progress }) => progress !== undefined);
   const outcome = useTransfer((transfer) => transfer.outcome);
+  const unreadableCount = countUnreadableRecords();
   return (
     <Screen title={t('title')} pinned={isBusy && <TransferProgress />}>
       {/* Changing the key resets the scroll position, so that a new report is in view. */}
@@ -29,6 +31,13 @@ export function DataScreen() {
             title={t(`failed.${outcome.phase}`)}
             detail={describeError(outcome.error)}
             onDismiss={dismissOutcome}
+          />
+        )}
+        {unreadableCount > 0 && (
+          <Banner
+            tone="warning"
+            title={t('unreadable.title', { count: unreadableCount })}
+            detail={t('unreadable.detail')}
           />
         )}
         <Section

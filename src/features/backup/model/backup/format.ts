@@ -13,7 +13,8 @@ import {
 /** A backup is JSON Lines: this header, one entry per line, and an `end` entry with their count. */
 export const BACKUP_HEADER = { app: 'consort', version: 1 } as const;
 
-export const MAX_BACKUP_BYTES = 4 * 1024 ** 3;
+/** Above what the app can plausibly store, so that it can restore every backup that it writes. */
+export const MAX_BACKUP_BYTES = 64 * 1024 ** 3;
 
 export const headerSchema = z.object({
   app: z.literal(BACKUP_HEADER.app),
