@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen } from '@/ui';
 
-import { useChatLists } from '../hooks/use-chat-lists';
+import { useChatLists } from '../hooks/use-chats';
 import { ChatList } from './ChatList';
 
 function NoArchivedChats() {

@@ -7,7 +7,7 @@ import { useOpenDetail } from '@/hooks/use-panes';
 import { createMatcher } from '@/services/text-search';
 import { IconButton, Screen, SearchField } from '@/ui';
 
-import { useChatLists } from '../hooks/use-chat-lists';
+import { useChatLists } from '../hooks/use-chats';
 import { ChatList } from './ChatList';
 import { AllChatsArchived, NoChats } from './NoChats';
 import { SearchResults } from './SearchResults';

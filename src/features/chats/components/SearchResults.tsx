@@ -15,11 +15,11 @@ import {
   space,
 } from '@/ui';
 
+import { useAllChats } from '../hooks/use-chats';
 import { useMessageSearch } from '../hooks/use-message-search';
 import { useNoteSearch } from '../hooks/use-note-search';
 import { MAX_MESSAGE_HITS } from '../model/search';
 import { findTitleHits, toMessageHits, toNoteHits, type SearchHit } from '../model/search-hits';
-import { chats } from '../store';
 import { SearchHitRow } from './SearchHitRow';
 
 /** The title and note sections start collapsed, so that the message section stays in view. */
@@ -54,7 +54,7 @@ function createSectionItems(
 export function SearchResults({ matcher }: { matcher: Matcher }) {
   const { t } = useTranslation(['chats', 'common']);
   const [expandedSections, setExpandedSections] = useState({ titles: false, notes: false });
-  const allChats = chats.useAll();
+  const allChats = useAllChats();
   const titleHits = useMemo(() => findTitleHits(allChats, matcher), [allChats, matcher]);
   const notes = useNoteSearch(matcher);
   const { hits: messages, status, retry } = useMessageSearch(matcher);
