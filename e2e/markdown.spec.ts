@@ -149,7 +149,7 @@ test('a right-to-left list has its numbers on the right', async ({ page }) => {
 test('only http, https and mailto URLs become links', async ({ page }) => {
   await openReply(
     page,
-    '[a](http://example.com) [b](https://example.com) [c](mailto:ana@example.com) [d](javascript:alert(1)) [e](consort://pair) [f](tel:5550100)',
+    '[a](http://example.com) [b](https://example.com) [c](mailto:team@example.com) [d](javascript:alert(1)) [e](consort://pair) [f](tel:5550100)',
   );
   await expect(getThread(page).getByRole('link')).toHaveText(['a', 'b', 'c']);
 });

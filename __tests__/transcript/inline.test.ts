@@ -55,7 +55,7 @@ describe('links', () => {
   test.each([
     'https://example.com/a?b=c',
     'http://nas.local:8080/',
-    'mailto:ana@example.com',
+    'mailto:team@example.com',
     'HTTPS://EXAMPLE.COM',
   ])('%s is a link', (url) => {
     expect(formatMarkdown(`[open](${url})`)).toBe(`<a ${url}>open</a>`);

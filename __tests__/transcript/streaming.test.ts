@@ -39,6 +39,7 @@ const FRAGMENTS = [
     '![alt](https://example.com/a.png)',
   ],
   '1. long list\n'.repeat(14),
+  `| a | b |\n|---|---|${'\n| long | table |'.repeat(25)}`,
   '- loose list\n\n'.repeat(14),
 ];
 const SEPARATORS = [' ', '\n', '\n', '\n\n', '\n\n', '\r\n', '\r\n\r\n', '\n \n'];

@@ -83,7 +83,7 @@ test('a reply in progress', async ({ page, provider, companion, look }) => {
       {
         tool: 'send_mail',
         args: {
-          to: 'ana@example.com',
+          to: 'team@example.com',
           subject: 'Lisbon',
           body: 'Keep Saturday free. A plan for the whole day follows.',
         },
@@ -94,7 +94,7 @@ test('a reply in progress', async ({ page, provider, companion, look }) => {
   await addServer(page, companion);
   await openNewChat(page);
   await enableParticipants(page, 'Scout', 'Mail');
-  await sendMessage(page, 'Plan Saturday and invite Ana.');
+  await sendMessage(page, 'Plan Saturday and invite the team.');
   await expect(page.getByRole('progressbar', { name: 'Waiting for the reply' })).toBeVisible();
   await look('transcript-waiting');
 

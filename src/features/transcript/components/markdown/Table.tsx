@@ -1,8 +1,9 @@
-import { memo, useMemo } from 'react';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, useMemo, useState } from 'react';
 import { useWindowDimensions, View, type StyleProp, type TextStyle } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { column, hairline, makeStyles, radius, space, typeScale } from '@/ui';
+import { column, hairline, Icon, makeStyles, radius, space, typeScale } from '@/ui';
 
 import type { BlockOf } from '../../model/markdown/blocks';
 import { estimateColumnWidths, fitColumns } from '../../model/markdown/columns';
@@ -74,20 +75,37 @@ const RowGroup = memo(function RowGroup({
   );
 });
 
+/** Marks hidden columns. A table that is cut at a column's edge would otherwise look complete. */
+const OverflowHint = memo(function OverflowHint() {
+  const styles = useStyles();
+  const background = useCodeBackground();
+  return (
+    <View style={[styles.overflowHint, background]}>
+      <Icon icon={ChevronRight} size={16} />
+    </View>
+  );
+});
+
 export function Table({ block, live }: { block: BlockOf<'table'>; live: boolean }) {
   const { header, rowGroups, alignments } = block;
   const styles = useStyles();
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const availableWidth = Math.min(windowWidth, column.maxWidth) - 2 * space.lg;
+  const [hasScrolled, setHasScrolled] = useState(false);
+  const availableWidth = (Math.min(windowWidth, column.maxWidth) - 2 * space.lg) / fontScale;
   const contentWidths = useShallow(estimateColumnWidths)(block);
+  const columns = useMemo(
+    () => fitColumns(contentWidths, availableWidth),
+    [contentWidths, availableWidth],
+  );
   const columnStyles = useMemo(
     () =>
-      fitColumns(contentWidths, availableWidth / fontScale).map(({ width, flexGrow }, index) => [
+      columns.map(({ width, flexGrow }, index) => [
         styles.cell,
         { width: width * fontScale, flexGrow, textAlign: alignments[index] },
       ]),
-    [contentWidths, availableWidth, alignments, fontScale, styles],
+    [columns, alignments, fontScale, styles],
   );
+  const isOverflowing = columns.reduce((total, { width }) => total + width, 0) > availableWidth;
 
   return (
     <View style={styles.frame}>
@@ -97,7 +115,7 @@ export function Table({ block, live }: { block: BlockOf<'table'>; live: boolean 
         live={live}
       >
         {(visibleGroups) => (
-          <Sideways contentContainerStyle={styles.fullWidth}>
+          <Sideways contentContainerStyle={styles.fullWidth} onScroll={() => setHasScrolled(true)}>
             <View role="table" style={styles.fullWidth}>
               <HeaderRow cells={header} columnStyles={columnStyles} />
               {visibleGroups.map((rows, index) => (
@@ -112,6 +130,7 @@ export function Table({ block, live }: { block: BlockOf<'table'>; live: boolean 
           </Sideways>
         )}
       </Portions>
+      {isOverflowing && !hasScrolled && <OverflowHint />}
     </View>
   );
 }
@@ -122,6 +141,14 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.md,
     borderWidth: hairline,
     borderColor: colors.border,
+  },
+  overflowHint: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    paddingVertical: 10,
+    paddingRight: space.xs,
+    pointerEvents: 'none',
   },
   fullWidth: { flexGrow: 1 },
   header: { flexDirection: 'row' },

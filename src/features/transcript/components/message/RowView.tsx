@@ -17,7 +17,6 @@ import { Notice } from '../Notice';
 import { PlainText } from '../PlainText';
 import { Portions } from '../Portions';
 import { ApprovalCard } from '../steps/ApprovalCard';
-import { Reasoning } from '../steps/Reasoning';
 import { StepRow } from '../steps/StepRow';
 import { SubThread } from '../steps/SubThread';
 import { TimelineHeader } from '../steps/TimelineHeader';
@@ -47,8 +46,8 @@ function Undrawable({ row }: { row: Row }) {
   );
 }
 
-function StepView({ step }: { step: Step }) {
-  if (step.type !== 'delegate') return <StepRow step={step} />;
+function StepView({ step, isOnlyStep }: { step: Step; isOnlyStep?: boolean }) {
+  if (step.type !== 'delegate') return <StepRow step={step} isOnlyStep={isOnlyStep} />;
   return (
     <SubThread step={step}>
       {step.thread?.messages.map((message) => (
@@ -61,12 +60,10 @@ function StepView({ step }: { step: Step }) {
 function TimelineStep({ row }: { row: Extract<Row, { type: 'step' }> }) {
   const { step, timelineKey, isFirst, isLast } = row;
   const timelinePath = joinFoldPath(use(OuterFoldContext), timelineKey);
-  // The timeline's header already folds reasoning that is its only step.
-  const isOnlyReasoning = step.type === 'reasoning' && isFirst && isLast;
   return (
     <OuterFoldContext value={timelinePath}>
       <View style={isLast && styles.lastStep}>
-        {isOnlyReasoning ? <Reasoning step={step} /> : <StepView step={step} />}
+        <StepView step={step} isOnlyStep={isFirst && isLast} />
       </View>
     </OuterFoldContext>
   );

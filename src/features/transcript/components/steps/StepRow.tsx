@@ -54,14 +54,24 @@ function Details({ step }: { step: Step }) {
   );
 }
 
+interface Props {
+  step: Step;
+  /** The step's timeline has no other step. */
+  isOnlyStep?: boolean;
+}
+
 /** Reasoning, a tool call or a tool's result. */
-export const StepRow = memo(function StepRow({ step }: { step: Step }) {
+export const StepRow = memo(function StepRow({ step, isOnlyStep }: Props) {
   const { t } = useTranslation('transcript');
   const styles = useStyles();
-  const fold = useFold(step.id);
+  const isReasoning = step.type === 'reasoning';
+  const fold = useFold(step.id, isReasoning && step.status === 'running');
   const time = useWorkingTime([step]);
+  // The timeline's header already names and folds it.
+  if (isReasoning && isOnlyStep) return <Reasoning step={step} />;
+
   const failure = failureOf(step);
-  const name = step.type === 'reasoning' ? t('step.reasoning') : (step.name ?? t('step.result'));
+  const name = isReasoning ? t('step.reasoning') : (step.name ?? t('step.result'));
   const progressText = step.awaitingApproval ? t('timeline.waiting') : step.progress?.text;
   // The details of an open step already show its failure and its arguments.
   const subtitle = fold.open ? progressText : (failure?.title ?? progressText ?? previewOf(step));

@@ -53,7 +53,7 @@ export function TimelineHeader({ foldId, steps, live }: Props) {
         {getSummaryParts().filter(Boolean).join(' · ')}
       </Text>
       {failureCount > 0 && (
-        <Text variant="label" tone="danger">
+        <Text variant="label" tone="danger" style={styles.failureCount}>
           {t('timeline.failed', { count: failureCount })}
         </Text>
       )}
@@ -62,4 +62,7 @@ export function TimelineHeader({ foldId, steps, live }: Props) {
   return <Folded fold={fold} summary={summary} />;
 }
 
-const styles = StyleSheet.create({ summaryText: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  summaryText: { flexShrink: 1 },
+  failureCount: { flexShrink: 0 },
+});

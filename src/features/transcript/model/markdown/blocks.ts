@@ -4,8 +4,8 @@ import { runsOf, textRunsOf } from '../runs';
 
 /** Deeper quotes and lists are drawn at this depth, where a phone still has room for words. */
 const DEEPEST = 8;
-const ITEMS_PER_LIST = 12;
-const ROWS_PER_GROUP = 10;
+export const ITEMS_PER_LIST = 12;
+export const ROWS_PER_GROUP = 10;
 const LONGEST_PARAGRAPH = 8000;
 
 const TASK_BOX = /^\[([ xX])\](?:\s+|$)/;
@@ -49,21 +49,27 @@ function itemOf(node: ASTNode, depth: number): ListItem {
   };
 }
 
-function listsOf(node: ASTNode, depth: number): Block[] {
-  const start = Number(node.attributes.start ?? 1);
+export const isListNode = ({ type }: ASTNode): boolean =>
+  type === 'bullet_list' || type === 'ordered_list';
+
+/** Converts a list node, which continues a list that ends in `previousItem` if that is given. */
+function convertList(node: ASTNode, depth: number, previousItem?: ListItem): Block[] {
+  const startNumber = previousItem?.number
+    ? previousItem.number + 1
+    : Number(node.attributes.start ?? 1);
   const items = node.children.map((child, index) => ({
     ...itemOf(child, depth),
-    ...(node.type === 'ordered_list' && { number: start + index }),
+    ...(node.type === 'ordered_list' && { number: startNumber + index }),
   }));
   return runsOf(items, ITEMS_PER_LIST).map((run, index) => ({
     type: 'list',
     items: run,
     depth,
-    continued: index > 0,
+    continued: index > 0 || !!previousItem,
   }));
 }
 
-function convertTable(node: ASTNode): Block {
+function convertTable(node: ASTNode): BlockOf<'table'> {
   const rows = node.children.flatMap((section) => section.children);
   const alignments = (rows[0]?.children ?? []).map(({ attributes }) =>
     (['left', 'center', 'right'] as const).find((side) => attributes.style?.endsWith(side)),
@@ -102,7 +108,18 @@ export function convertNodes(nodes: ASTNode[], depth = 0): Block[] {
         if (depth >= DEEPEST) return convertNodes(node.children, depth);
         return node.type === 'blockquote'
           ? { type: 'quote', blocks: convertNodes(node.children, depth + 1) }
-          : listsOf(node, depth);
+          : convertList(node, depth);
     }
   });
+}
+
+/** Returns `block` extended by `node`, which holds the rest of the same list or table. */
+export function extendBlock(block: Block, node: ASTNode): Block[] {
+  if (block.type === 'table' && node.type === 'table') {
+    return [{ ...block, rowGroups: [...block.rowGroups, ...convertTable(node).rowGroups] }];
+  }
+  if (block.type === 'list' && isListNode(node)) {
+    return [block, ...convertList(node, block.depth, block.items.at(-1))];
+  }
+  return [block, ...convertNodes([node])];
 }

@@ -1,30 +1,31 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { tokensToAST } from 'react-native-markdown-renderer';
+import { tokensToAST, type ASTNode } from 'react-native-markdown-renderer';
 
 import { runsOf } from '../runs';
-import { convertNodes, type Block } from './blocks';
+import { convertNodes, extendBlock, type Block } from './blocks';
 import { blockParser, type References } from './parser';
+import { findSplitPoint, type ParsedSource } from './split-point';
 
 const BLOCKS_PER_RUN = 6;
 
 /** A last line that could still become a list item, rule, fence, heading or formula. */
 const MARKER_ONLY_LINE = /^(?:[\s\-=*_+#>`~$\\]+|\s*\d+\.?|\|\s*)$/;
-const TERMINATED_LINE = /[^\r\n]*(?:\r\n?|\n)/gy;
-const BLANK_LINE = /^[ \t]*[\r\n]/;
 
 export interface MarkdownDocument {
   runs: Block[][];
   references: References;
 }
 
-/** The start of a streaming text, whose blocks no appended text can change. */
+/** The start of a streaming text, up to its last split point. It is not parsed again. */
 interface StablePrefix {
   text: string;
-  blockCount: number;
+  blocks: Block[];
   references: References;
+  /** Set when the last of `blocks` continues after `text`. */
+  preamble?: string;
 }
 
-const EMPTY_PREFIX: StablePrefix = { text: '', blockCount: 0, references: {} };
+const EMPTY_PREFIX: StablePrefix = { text: '', blocks: [], references: {} };
 
 function removeMarkerOnlyLine(text: string): string {
   const lastLineOffset = text.lastIndexOf('\n') + 1;
@@ -34,53 +35,41 @@ function removeMarkerOnlyLine(text: string): string {
 /** Paragraphs and body cells only wrap one inline token, and each AST node is slow to create. */
 const isWrapperTag = (tag: string) => tag === 'p' || tag === 'td';
 
-function parseNodes(text: string, knownReferences: References) {
+function parseSource(source: string, knownReferences: References) {
   const references = { ...knownReferences };
-  const tokens = blockParser.parse(text, { references }).filter(({ tag }) => !isWrapperTag(tag));
+  const tokens = blockParser.parse(source, { references }).filter(({ tag }) => !isWrapperTag(tag));
   const nodes = tokensToAST(tokens as unknown as Parameters<typeof tokensToAST>[0]);
-  const startLines = nodes.map((node) => tokens[node.tokenIndex]?.map?.[0] ?? 0);
-  return { nodes, references, startLines };
+  const getStartLine = (node: ASTNode) => tokens[node.tokenIndex]?.map?.[0] ?? 0;
+  return { source, nodes, references, getStartLine };
 }
 
-/**
- * Finds the text that precedes a blank line and two more nodes. One more node is not enough,
- * because the last node can still merge with the one before it.
- */
-function findStableText(text: string, startLines: number[]) {
-  if (startLines.length <= 2) return undefined;
-  const lines = text.match(TERMINATED_LINE) ?? [];
-  const nodeCount = startLines
-    .slice(0, -1)
-    .findLastIndex((line) => BLANK_LINE.test(lines[line - 1] ?? ''));
-  if (nodeCount <= 0) return undefined;
-  return { nodeCount, text: lines.slice(0, startLines[nodeCount]).join('') };
+/** Returns the blocks of `prefix`, followed by those of `nodes`. */
+function appendNodes({ blocks, preamble }: StablePrefix, nodes: ASTNode[]): Block[] {
+  const lastBlock = blocks.at(-1);
+  const [firstNode, ...otherNodes] = nodes;
+  if (preamble === undefined || !lastBlock || !firstNode) return blocks.concat(convertNodes(nodes));
+  return blocks.slice(0, -1).concat(extendBlock(lastBlock, firstNode), convertNodes(otherNodes));
 }
 
-/** Parses the part of `text` after `prefix`, and returns its blocks and the extended prefix. */
-function parseTail(text: string, prefix: StablePrefix) {
-  const tail = removeMarkerOnlyLine(text.slice(prefix.text.length));
-  const { nodes, references, startLines } = parseNodes(tail, prefix.references);
-  const stable = findStableText(tail, startLines);
-  if (!stable) return { blocks: convertNodes(nodes), references, nextPrefix: prefix };
-
-  const stableBlocks = convertNodes(nodes.slice(0, stable.nodeCount));
+/** Extends `prefix` to the last split point in `tail`, which is the parsed text after it. */
+function advancePrefix(
+  prefix: StablePrefix,
+  tail: ParsedSource,
+  document: MarkdownDocument,
+): StablePrefix {
+  const split = findSplitPoint(tail);
+  if (!split) return prefix;
+  const stableSource = tail.source.slice(0, split.offset);
   return {
-    blocks: [...stableBlocks, ...convertNodes(nodes.slice(stable.nodeCount))],
-    references,
-    nextPrefix: {
-      text: text.slice(0, prefix.text.length + stable.text.length),
-      blockCount: prefix.blockCount + stableBlocks.length,
-      // The first definition of a label wins, so an incomplete one in the tail must not be kept.
-      references: stable.text.includes(']:')
-        ? parseNodes(stable.text, prefix.references).references
-        : prefix.references,
-    },
+    text: prefix.text + stableSource.slice(prefix.preamble?.length),
+    // Sharing the objects of `document` lets later updates compare them by identity.
+    blocks: replaceEqualDeep(document.runs.flat(), appendNodes(prefix, split.nodes)),
+    // The first definition of a label wins, so an incomplete one after the split must not be kept.
+    references: stableSource.includes(']:')
+      ? parseSource(stableSource, prefix.references).references
+      : prefix.references,
+    preamble: split.preamble,
   };
-}
-
-function parseWholeText(text: string) {
-  const { nodes, references } = parseNodes(text, {});
-  return { blocks: convertNodes(nodes), references, nextPrefix: EMPTY_PREFIX };
 }
 
 export type MarkdownParser = (text: string, streaming: boolean) => MarkdownDocument;
@@ -95,15 +84,16 @@ export function createMarkdownParser(): MarkdownParser {
     if (text === previousInput.text && streaming === previousInput.streaming) return document;
     if (!streaming || text.slice(0, prefix.text.length) !== prefix.text) prefix = EMPTY_PREFIX;
 
-    const prefixBlocks = document.runs.flat().slice(0, prefix.blockCount);
-    const { blocks, references, nextPrefix } = streaming
-      ? parseTail(text, prefix)
-      : parseWholeText(text);
+    const tailSource = (prefix.preamble ?? '') + text.slice(prefix.text.length);
+    const tail = parseSource(
+      streaming ? removeMarkerOnlyLine(tailSource) : tailSource,
+      prefix.references,
+    );
     document = replaceEqualDeep(document, {
-      runs: runsOf([...prefixBlocks, ...blocks], BLOCKS_PER_RUN),
-      references,
+      runs: runsOf(appendNodes(prefix, tail.nodes), BLOCKS_PER_RUN),
+      references: tail.references,
     });
-    prefix = nextPrefix;
+    if (streaming) prefix = advancePrefix(prefix, tail, document);
     previousInput = { text, streaming };
     return document;
   };
