@@ -1,4 +1,3 @@
-import { clearInterval, clearTimeout, setInterval, setTimeout } from 'node:timers';
 import { createContext, runInContext } from 'node:vm';
 
 import type { Bundle, BundleModule } from './bundle';
@@ -27,9 +26,9 @@ function createHermesGlobals(realm: Realm) {
 
 /** React Native's timers, whose handles are numbers. */
 function createTimers() {
-  const timers = new Map<number, NodeJS.Timeout>();
-  function registerTimer(timer: NodeJS.Timeout): number {
-    timers.set(Number(timer), timer);
+  const timerIds = new Set<number>();
+  function registerTimer(timer: NodeJS.Timeout | number): number {
+    timerIds.add(Number(timer));
     return Number(timer);
   }
   return {
@@ -43,7 +42,7 @@ function createTimers() {
       clearInterval,
       cancelAnimationFrame: clearTimeout,
     },
-    clearAll: () => timers.forEach((timer) => clearTimeout(timer)),
+    clearAll: () => timerIds.forEach((timerId) => clearTimeout(timerId)),
   };
 }
 

@@ -6,4 +6,4 @@ export { DELEGATION_SCHEMA, functionNamesOf } from './functions';
 export { NOTES_LIMIT, ROUND_LIMIT, TARGET_LIMIT, TOOL_TIME_LIMIT_MS } from './limits';
 export { checkNotes } from './notes';
 export { directJournal } from './reply-writer';
-export type { Journal, JournalEntry, Turn } from './turn';
+export type { Journal, Turn } from './turn';

@@ -3,5 +3,5 @@ export { startDeadline, type Deadline } from './deadline';
 export type { Fetch } from './fetch';
 export { guardedFetch } from './guarded-fetch';
 export { redact } from './redact';
-export { cleanSecret, type SecretProblem } from './secret-text';
+export { cleanSecret } from './secret-text';
 export { untilAborted } from './until-aborted';

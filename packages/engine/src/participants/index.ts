@@ -9,7 +9,6 @@ export type {
   AgentTarget,
   DelegationContext,
   Target,
-  ToolCallContext,
   ToolResult,
   ToolTarget,
 } from './target';

@@ -6,7 +6,7 @@ export {
 } from './built-in';
 export { costOf } from './cost';
 export { createProvider } from './create-provider';
-export { parseEndpoint, type Endpoint } from './endpoint-address';
+export { parseEndpoint } from './endpoint-address';
 export { isTextMediaType, takesMediaType } from './media';
 export { modelInfoSchema, priceSchema, type ModelInfo, type Price } from './model-info';
 export { pickDefaultModel } from './models/default-model';

@@ -22,10 +22,8 @@ export type {
   Round,
   Shortening,
   Step,
-  StepFailure,
-  Thread,
   ThreadStatus,
   Usage,
 } from './records';
-export { answerOf, isCall, segmentsOf, type Segment } from './segments';
+export { answerOf, isCall, segmentsOf } from './segments';
 export { addUsage, subtractUsage } from './usage';

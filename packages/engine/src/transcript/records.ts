@@ -64,7 +64,7 @@ export const stepFailureSchema = z.enum([
   'outcome_unknown',
 ]);
 
-export const threadStateSchema = z.enum([
+const threadStateSchema = z.enum([
   'submitted',
   'working',
   'input_required',
