@@ -13,7 +13,7 @@ import { createLaunchResolver } from './mcp-config';
 import { modelRoutes, openModels } from './models';
 import { repeat } from './repeat';
 import { launchRunner } from './runs';
-import { fireDueSchedules, recordSuccess, scheduleRoutes } from './schedules';
+import { recordSuccess, scheduleRoutes, startScheduler } from './schedules';
 import type { Settings } from './settings';
 import { taskRoutes } from './tasks';
 import { createToolServers, ToolServerPool, toolServerRoutes } from './tool-servers';
@@ -55,7 +55,7 @@ export async function start(settings: Settings, log: Logger, onStop: OnStop): Pr
   const services = { settings, log, db, agents, tools, publicUrl };
   const runner = await launchRunner(services, models, (run) => recordSuccess(db, run));
   onStop(() => runner.stop());
-  onStop(repeat(REFRESH_MS, () => fireDueSchedules(services, models, runner), log));
+  onStop(startScheduler(services, models, runner));
 
   const routers: Router[] = [
     gateway.routes,

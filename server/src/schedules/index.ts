@@ -1,2 +1,2 @@
-export { fireDueSchedules, recordSuccess } from './fire';
+export { recordSuccess, startScheduler } from './fire';
 export { scheduleRoutes } from './routes';
