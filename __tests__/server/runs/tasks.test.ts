@@ -174,6 +174,11 @@ describe('a run', () => {
     expect(fixture.provider.requests).toHaveLength(1);
   });
 
+  it('fails with a sentence when the provider gives no cause', async () => {
+    fixture.provider.script({ text: 'Half', end: 'drop' });
+    expect((await runJob(createJob([]))).error).toBe("The provider's answer broke off.");
+  });
+
   it('fails when the model runs none of the plan', async () => {
     fixture.provider.script('Nothing to do.');
     expect(await runJob(createJob([createReadStep('x')]))).toMatchObject({
@@ -298,6 +303,20 @@ it('cancels a run, its agent and their tool call from another replica', async ()
   ]);
   await pollValue(async () => (await other.client.agent(clerk)).status).toBe('online');
   await other.stop();
+});
+
+it('cancels a delegation whose parent ended without cancelling it', async () => {
+  fixture.breakpoints.set('orphan');
+  const { id } = await submitJob(server, createJob([createAgentStep(clerk, 'orphan')]));
+  await pollValue(fixture.breakpoints.getHits).toEqual(['orphan']);
+  // The state that a replica leaves if it crashes between the two cancellations.
+  await fixture.runQuery(
+    "update runs set status = 'cancelled', ended_at = started_at, writer = null where id = $1",
+    id,
+  );
+  await pollValue(() => fixture.upstream.toolCalls).toMatchObject([
+    { args: { line: 'orphan' }, cancelled: true },
+  ]);
 });
 
 it("pages through a job's runs, newest first", async () => {

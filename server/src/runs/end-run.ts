@@ -1,7 +1,7 @@
 import { applyEvent, type TranscriptEvent } from '@consort/engine/transcript';
 import { DBOS } from '@dbos-inc/dbos-sdk';
 
-import { endingOf } from './ending';
+import { createEnding } from './ending';
 import type { Replica } from './replica';
 import { delegatedIds, readReply } from './store';
 import { RunWriter } from './writer';
@@ -26,7 +26,7 @@ export async function endRun(replica: Replica, id: string, cause: Cause): Promis
       reply = applyEvent(reply, end);
       writer.add(end);
     }
-    await writer.flush({ ending: endingOf(writer.run, reply) });
+    await writer.flush({ ending: createEnding(writer.run, reply) });
   }
   await DBOS.cancelWorkflows([id]);
   for (const child of await delegatedIds(replica.db, [id]))

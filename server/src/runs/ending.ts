@@ -1,3 +1,4 @@
+import type { FaultCode } from '@consort/engine/core';
 import { runOutcome, type RunFailure } from '@consort/engine/jobs';
 import type { Message } from '@consort/engine/transcript';
 
@@ -16,12 +17,34 @@ const FAILURES: Record<RunFailure, string> = {
   no_step_ran: 'The model ran none of the planned steps.',
 };
 
-export function endingOf({ work }: Run, reply: Message): Ending {
+/** A run's own network and key faults come from its provider: a tool's fail only its step. */
+const PROVIDER_FAULTS: Partial<Record<FaultCode, string>> = {
+  offline: 'The server cannot reach the provider.',
+  unreachable: 'The server cannot reach the provider.',
+  certificate: "The server does not trust the provider's certificate.",
+  redirected: "The provider's address redirects. Check the server's base URL setting.",
+  key_rejected: "The provider refuses the server's key.",
+  rate_limited: "The provider's rate limit was reached.",
+  no_credit: "The server's account at the provider has no credit.",
+  context_length: 'The text is too long for the model.',
+  provider_error: 'The provider failed.',
+  bad_response: "The provider's answer is not in the expected format.",
+  dropped: "The provider's answer broke off.",
+};
+
+function describeFailure(failure: RunFailure, { refusal, fault }: Message): string {
+  const providerSummary = fault && PROVIDER_FAULTS[fault.code];
+  const sentences = providerSummary
+    ? [providerSummary, fault.detail]
+    : [FAILURES[failure], refusal ?? fault?.detail ?? (fault && `(${fault.code})`)];
+  return sentences.filter(Boolean).join(' ');
+}
+
+export function createEnding({ work }: Run, reply: Message): Ending {
   const { status, failure, resultText } = runOutcome(
     work.kind === 'job' ? work.job.steps : [],
     reply,
   );
-  const cause = reply.refusal ?? reply.fault?.detail ?? (reply.fault && `(${reply.fault.code})`);
-  const error = failure ? [FAILURES[failure], cause].filter(Boolean).join(' ') : null;
+  const error = failure ? describeFailure(failure, reply) : null;
   return { status, result: { text: resultText, error }, endedAt: reply.endedAt ?? Date.now() };
 }

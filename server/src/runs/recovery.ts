@@ -1,5 +1,18 @@
 import { DBOS } from '@dbos-inc/dbos-sdk';
-import { and, eq, gt, inArray, isNull, lt, notExists, notInArray, or, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gt,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  notExists,
+  notInArray,
+  or,
+  sql,
+} from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 
 import { endRun } from './end-run';
 import type { Replica } from './replica';
@@ -56,6 +69,17 @@ async function endOverdue(replica: Replica): Promise<void> {
     await endRun(replica, id, { reason: 'error', fault: { code: 'timeout', detail } });
 }
 
+/** `endRun` misses a delegation that starts at the same time, or if its replica crashes midway. */
+async function cancelOrphanedRuns(replica: Replica): Promise<void> {
+  const parents = alias(runs, 'parents');
+  const orphans = await replica.db
+    .select({ id: runs.id })
+    .from(runs)
+    .innerJoin(parents, eq(parents.id, runs.parentId))
+    .where(and(isNull(runs.endedAt), isNotNull(parents.endedAt)));
+  for (const { id } of orphans) await endRun(replica, id, { reason: 'stopped' });
+}
+
 /** One statement, so that of several reapers only one gets each run. */
 function claimAbandoned({ db }: Replica, worker: Worker, mayJudge: boolean) {
   const vouchedFor = db
@@ -97,6 +121,7 @@ export function createReaper(replica: Replica, worker: Worker): () => Promise<vo
   let inTouchSince = 0;
   return async () => {
     await endOverdue(replica);
+    await cancelOrphanedRuns(replica);
     // After an outage every heartbeat is old, so the others get their full time to be heard again.
     if (Date.now() - lastContact > SILENCE_LIMIT_MS / 2) inTouchSince = Date.now();
     lastContact = Date.now();

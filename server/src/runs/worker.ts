@@ -1,6 +1,6 @@
 import { DBOS, DBOSWorkflowConflictError } from '@dbos-inc/dbos-sdk';
 
-import { endingOf } from './ending';
+import { createEnding } from './ending';
 import { writeReply } from './execute';
 import { requireHold } from './journal';
 import type { Replica } from './replica';
@@ -25,7 +25,7 @@ export function createWorker(replica: Replica, runner: Runner, onSuccess: OnSucc
     const markIdle = run.agentId ? agents.markBusy(run.agentId) : undefined;
     writers.add(writer);
     try {
-      const ending = endingOf(run, await writeReply(replica, runner, writer));
+      const ending = createEnding(run, await writeReply(replica, runner, writer));
       requireHold(writer);
       if (ending.status === 'succeeded') await throughOutage(() => onSuccess(run));
       await writer.flush({ ending });
