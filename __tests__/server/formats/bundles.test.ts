@@ -1,7 +1,7 @@
-import { rm, symlink, truncate } from 'node:fs/promises';
+import { rename, rm, symlink, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { createCatalog } from '../../../server/src/catalog';
 import { writeFiles, type Files } from '../../support/real-server';
@@ -241,6 +241,25 @@ describe('the catalog', () => {
     expect(ids.sort()).toEqual(['maps', 'repo-planner', 'repo-reviewer', 'repo-scout']);
   });
 
+  test('takes no document for an agent in a repository that is itself named agents', async () => {
+    const { ids } = await readCatalog({
+      'agents/.git/HEAD': '',
+      'agents/ARCHITECTURE.md': 'Not an agent.',
+      'agents/scout.md': createAgentFile(),
+    });
+    expect(ids).toEqual(['agents-scout']);
+  });
+
+  test('names the agents of a .claude directory that has skills after their repository', async () => {
+    const { ids } = await readCatalog({
+      'shop/.claude/agents/reviewer.md': 'Review.',
+      'shop/.claude/skills/style/SKILL.md': 'Use tabs.',
+      'blog/.claude/agents/reviewer.md': 'Review.',
+      'blog/.claude/skills/style/SKILL.md': 'Use spaces.',
+    });
+    expect(ids.sort()).toEqual(['blog-reviewer', 'shop-reviewer']);
+  });
+
   test.each([
     ['scout.zip', 'It is an archive. Unpack it.'],
     ['scout.md.txt', 'Its name must end in .md.'],
@@ -266,5 +285,30 @@ describe('the catalog', () => {
       'Added.',
       'Edited.',
     ]);
+  });
+});
+
+describe('findEntries', () => {
+  test('returns only the requested agents of a plugin', async () => {
+    const { catalog } = await openCatalog({ ...PLUGIN, 'scout/agents/mapper.md': 'Draw maps.' });
+    expect(await catalog.findEntries(['scout-mapper'])).toMatchObject([{ id: 'scout-mapper' }]);
+  });
+
+  test('returns an edit at once', async () => {
+    const { root, catalog } = await openCatalog(PLUGIN);
+    await catalog.read();
+    await writeFiles(root, { 'scout/plugin.json': { version: '2.0.0' } });
+    expect(await catalog.findEntries(['scout'])).toMatchObject([{ agent: { version: '2.0.0' } }]);
+  });
+
+  test('scans for a moved bundle only once the last scan is 30 s old', async () => {
+    vi.setSystemTime(0);
+    onTestFinished(() => void vi.useRealTimers());
+    const { root, catalog } = await openCatalog(PLUGIN);
+    await catalog.read();
+    await rename(join(root, 'scout'), join(root, 'moved'));
+    expect(await catalog.findEntries(['scout'])).toEqual([]);
+    vi.setSystemTime(30_000);
+    expect(await catalog.findEntries(['scout'])).toMatchObject([{ id: 'scout' }]);
   });
 });

@@ -10,7 +10,7 @@ import { createActivity } from './activity';
 import { toolServerIdOf } from './bundle-tools';
 import { createCustomAgents } from './custom-agents';
 import { profileOf } from './definition';
-import { describer, type Surroundings } from './describe';
+import { createDescriber, type Surroundings } from './describe';
 import type { AgentDirectory } from './directory';
 import { createInstalls } from './installs';
 import { createRemoteAgents } from './remote-agents';
@@ -46,7 +46,7 @@ export function createAgents(parts: Parts): Agents {
   const remote = createRemoteAgents(db, vault);
 
   const noteFailure = (err: unknown) => log.warn({ err }, 'A remote agent’s status was not saved');
-  const describeRow = async (row: AgentRow) => (await describer(parts, activity))(row);
+  const describeRow = async (row: AgentRow) => (await createDescriber(parts, activity, [row]))(row);
 
   /** Remote agents are probed only while someone looks, and nobody waits for that. */
   const probe = (rows: AgentRow[]) => void remote.probe(rows).catch(noteFailure);
@@ -62,7 +62,7 @@ export function createAgents(parts: Parts): Agents {
       await refreshTools();
       const rows = await allRows(db);
       probe(rows);
-      return rows.map(await describer(parts, activity));
+      return rows.map(await createDescriber(parts, activity, rows));
     },
 
     async describe(id) {

@@ -17,20 +17,27 @@ export interface Surroundings {
   publicUrl: () => string;
 }
 
-/** Looks once at the catalog and at who is busy, and gives a function that describes any agent. */
-export async function describer(
+/** Reads the catalog versions and busy state of `rows` once, for the function that it returns. */
+export async function createDescriber(
   { catalog, pool, models, publicUrl }: Surroundings,
   activity: Activity,
+  rows: AgentRow[],
 ): Promise<(row: AgentRow) => Agent> {
-  const [{ entries }, busyIds] = await Promise.all([catalog.read(), activity.busyIds()]);
+  const bundleIds = rows.filter((row) => row.definition.type === 'bundle').map(({ id }) => id);
+  const [entries, busyIds] = await Promise.all([
+    catalog.findEntries(bundleIds),
+    activity.busyIds(),
+  ]);
+  const catalogVersions = new Map(entries.map(({ id, agent }) => [id, agent.version]));
 
   return (row) => {
     const { id, definition } = row;
     const profile = profileOf(id, definition);
     const hosted = profile.kind === 'hosted';
     const bundleId = definition.type === 'bundle' ? id : null;
-    const offered = bundleId && entries.get(bundleId)?.agent.version;
-    const latestVersion = offered && isNewer(offered, profile.version) ? offered : profile.version;
+    const catalogVersion = catalogVersions.get(id);
+    const latestVersion =
+      catalogVersion && isNewer(catalogVersion, profile.version) ? catalogVersion : profile.version;
     const updateAvailable = latestVersion !== profile.version;
     const { tools, problem } = heldTools(row, pool);
     const [status, statusReason = null] = statusOf(row, {

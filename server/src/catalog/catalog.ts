@@ -11,42 +11,48 @@ import { listFiles, readFiles, Unreadable, type Source } from './source';
 
 /** Files are read synchronously, which is several times faster, in slices of this length. */
 const SLICE_MS = 5;
+/** How long `findEntries` reuses the bundle locations of the last full scan. */
+const LOCATION_TTL_MS = 30_000;
 
-type Readings = Map<string, Findings>;
+/** Keyed by a bundle's file paths, sizes and times, so only a changed bundle is parsed again. */
+type FindingsCache = Map<string, Findings>;
 
-/** The bundles in these folders. Where two folders have one id, the later folder's counts. */
+/** The bundles under `roots`. Where two roots have the same id, the later one takes precedence. */
 export function createCatalog(roots: string[]) {
-  /** By a bundle's list of files with their sizes and times, so only what changed is read again. */
-  let earlier: Readings = new Map();
+  let cache: FindingsCache = new Map();
+  let lastScan = { entries: new Map<string, CatalogEntry>(), expiresAt: 0 };
 
-  function examine(source: Source | Unreadable, readings: Readings): Findings {
+  /** Looks `source` up in `cache`, and stores the result in `nextCache`. */
+  function readSource(source: Source | Unreadable, nextCache: FindingsCache): Findings {
     if (source instanceof Unreadable) return { entries: [], skipped: [source] };
     let key: string | undefined;
     let findings: Findings;
     try {
       const listed = listFiles(source);
       key = JSON.stringify([source, listed]);
-      findings = earlier.get(key) ?? readBundle(source, readFiles(source, listed));
+      findings = cache.get(key) ?? readBundle(source, readFiles(source, listed));
     } catch (error) {
       const path = join(source.folder, source.agentFile ?? '');
       findings = { entries: [], skipped: [Unreadable.from(error, path)] };
     }
-    if (key) readings.set(key, findings);
+    if (key) nextCache.set(key, findings);
     return findings;
   }
 
-  async function scan(root: string, readings: Readings) {
-    const shown = (path: string) => relative(dirname(root), path);
+  async function scanRoot(root: string, nextCache: FindingsCache) {
+    const formatPath = (path: string) => relative(dirname(root), path);
     const entries = new Map<string, CatalogEntry>();
     const skipped: Catalog['skipped'] = [];
-    const skip = (path: string, reason: string) => skipped.push({ path: shown(path), reason });
+    const skipPath = (path: string, reason: string) =>
+      skipped.push({ path: formatPath(path), reason });
     let sliceEnd = performance.now() + SLICE_MS;
     for (const source of discover(root)) {
-      const findings = examine(source, readings);
-      for (const { path, message } of findings.skipped) skip(path, message);
+      const findings = readSource(source, nextCache);
+      for (const { path, message } of findings.skipped) skipPath(path, message);
       for (const entry of findings.entries) {
         const first = entries.get(entry.id);
-        if (first) skip(entry.path, `${shown(first.path)} has the id ${entry.id} already.`);
+        if (first)
+          skipPath(entry.path, `${formatPath(first.path)} has the id ${entry.id} already.`);
         else entries.set(entry.id, entry);
       }
       if (performance.now() > sliceEnd) {
@@ -59,15 +65,28 @@ export function createCatalog(roots: string[]) {
 
   /** The catalog as it is on disk now. */
   const read = coalesce(async () => {
-    const readings: Readings = new Map();
+    const nextCache: FindingsCache = new Map();
     const scans = [];
-    for (const root of roots) scans.push(await scan(root, readings));
-    earlier = readings;
-    return {
-      entries: new Map(scans.flatMap(({ entries }) => [...entries])),
-      skipped: scans.flatMap(({ skipped }) => skipped),
-    };
+    for (const root of roots) scans.push(await scanRoot(root, nextCache));
+    const entries = new Map(scans.flatMap((scan) => [...scan.entries]));
+    cache = nextCache;
+    lastScan = { entries, expiresAt: Date.now() + LOCATION_TTL_MS };
+    return { entries, skipped: scans.flatMap(({ skipped }) => skipped) };
   });
+
+  /**
+   * Rereads only the bundles of `ids`, so its cost does not grow with the catalog. An edit shows at
+   * once, and a bundle at a new path after the next full scan.
+   */
+  async function findEntries(ids: string[]): Promise<CatalogEntry[]> {
+    if (ids.length === 0) return [];
+    const { entries } = Date.now() < lastScan.expiresAt ? lastScan : await read();
+    const knownEntries = ids.flatMap((id) => entries.get(id) ?? []);
+    const paths = new Set(knownEntries.map(({ path }) => path));
+    return [...new Set(knownEntries.map(({ source }) => source))]
+      .flatMap((source) => readSource(source, cache).entries)
+      .filter(({ path }) => paths.has(path));
+  }
 
   /** An agent and its files from one reading, so that they agree even while the owner edits. */
   async function snapshot(id: string) {
@@ -81,7 +100,7 @@ export function createCatalog(roots: string[]) {
     return { agent: entry.agent, files };
   }
 
-  return { read, snapshot };
+  return { read, findEntries, snapshot };
 }
 
 export type BundleCatalog = ReturnType<typeof createCatalog>;

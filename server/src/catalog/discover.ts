@@ -9,6 +9,7 @@ import { refuseLinkOut, Unreadable, type Source } from './source';
 const OTHER_CONTENT = new Set(['node_modules', 'skills', 'commands', 'hooks', 'docs', 'workflows']);
 /** Repositories keep agent files in `.claude/agents` and `.github/agents`. */
 const HIDDEN = /^(\.(?!(claude|github)$)|__MACOSX$)/;
+const REPOSITORY_MARKERS = ['.git', '.github'];
 const ARCHIVE = /\.(zip|tar|tgz|gz|mcpb|dxt)$/i;
 const RENAMED_BY_EDITOR = /\.md\.txt$/i;
 
@@ -19,11 +20,19 @@ function isPlugin(folder: string): boolean {
   return has('agents') && [...MCP_FILES, 'skills'].some(has) && !has('plugins');
 }
 
-function isAgentAmongDocuments(folder: string, name: string): boolean {
+/** A cloned repository can itself be named `agents`, and its root has documents too. */
+function isAgentDirectory(directory: string): boolean {
   return (
-    basename(folder) === 'agents' ||
+    basename(directory) === 'agents' &&
+    !REPOSITORY_MARKERS.some((name) => existsSync(join(directory, name)))
+  );
+}
+
+function isAgentAmongDocuments(directory: string, name: string): boolean {
+  return (
     /\.(agent|chatmode)\.md$/i.test(name) ||
-    introducesAgent(readFileSync(join(folder, name), 'utf8'))
+    isAgentDirectory(directory) ||
+    introducesAgent(readFileSync(join(directory, name), 'utf8'))
   );
 }
 

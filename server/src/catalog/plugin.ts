@@ -1,4 +1,4 @@
-import { basename, join, posix } from 'node:path';
+import { basename, dirname, join, posix } from 'node:path';
 
 import { isJsonObject } from '@consort/engine/core';
 import { findNodeAtLocation, parseTree } from 'jsonc-parser';
@@ -67,6 +67,11 @@ export function fileReader(folder: string, files: BundleFile[]) {
   };
 }
 
+/** Every repository has its own `.claude` or `.github`, so those take the repository's name. */
+function getDefaultName(directory: string): string {
+  return basename(basename(directory).startsWith('.') ? dirname(directory) : directory);
+}
+
 /** What a plugin folder gives to each of its agents, and where those are. */
 export function readPlugin(folder: string, files: BundleFile[]) {
   const read = fileReader(folder, files);
@@ -86,7 +91,7 @@ export function readPlugin(folder: string, files: BundleFile[]) {
           (path) => !posix.relative(place, path).startsWith('..') && mayBeAgentFile(basename(path)),
         );
   return {
-    name: manifest.name || basename(folder),
+    name: manifest.name || getDefaultName(folder),
     description: manifest.description || undefined,
     version: manifest.version,
     agentPaths: [...new Set(['agents', ...manifest.agents].flatMap(agentsAt))],
