@@ -80,7 +80,7 @@ describe('the file', () => {
 });
 
 describe('an entry', () => {
-  test.each([undefined, 'stdio', 'STDIO', 'local'])(
+  test.each([undefined, 'stdio', 'STDIO', 'local', 'remote'])(
     'with a command and the type %s is stdio',
     async (type) => {
       expect(await readLaunch({ ...STDIO_ENTRY, type })).toMatchObject({
@@ -94,6 +94,7 @@ describe('an entry', () => {
     [undefined, 'http'],
     ['http', 'http'],
     ['HTTP', 'http'],
+    ['remote', 'http'],
     ['streamable-http', 'http'],
     ['streamableHttp', 'http'],
     ['sse', 'sse'],
@@ -170,6 +171,24 @@ describe('a variable', () => {
     expect((await readLaunch({ url: TOOL_URL, headers: { A: variable } })).headers).toEqual({
       A: expected,
     });
+  });
+
+  test.each([
+    ['$KEY', 'secret'],
+    ['Bearer $KEY', 'Bearer secret'],
+    ['COPILOT_MCP_KEY', 'other'],
+    ['pa$KEY', 'pa$KEY'],
+    ['$ecret1', '$ecret1'],
+  ])('without braces, %s, is %s in env and headers', async (value, expected) => {
+    const secretsEnv = 'KEY=secret\nCOPILOT_MCP_KEY=other';
+    const { env } = await readLaunch({ command: 'npx', env: { A: value } }, secretsEnv);
+    const { headers } = await readLaunch({ url: TOOL_URL, headers: { A: value } }, secretsEnv);
+    expect([env.A, headers.A]).toEqual([expected, expected]);
+  });
+
+  test('without braces is left to the command in args', async () => {
+    const args = ['-c', 'exec $SERVER'];
+    expect((await readLaunch({ command: 'sh', args })).args).toEqual(args);
   });
 
   test('of VS Code’s inputs is read from secrets.env in upper case', async () => {

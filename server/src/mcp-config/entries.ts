@@ -50,7 +50,7 @@ const entrySchema = z.object({
         .toLowerCase()
         .replace(/^streamable[-_]?/, ''),
     )
-    .pipe(z.enum(['stdio', 'local', 'http', 'sse'], 'must be stdio, http or sse'))
+    .pipe(z.enum(['stdio', 'local', 'remote', 'http', 'sse'], 'must be stdio, http or sse'))
     .nullish(),
   command: text,
   args: z.array(scalar).nullish(),
@@ -70,9 +70,11 @@ function wordsOf(command: string): string[] {
   return [...command.matchAll(/(["'])(.*?)\1|\S+/g)].map(([word, , quoted]) => quoted ?? word);
 }
 
-function launchOf(entry: z.infer<typeof entrySchema>): Launch {
+function createLaunch(entry: z.infer<typeof entrySchema>): Launch {
   const url = entry.url ?? entry.serverUrl;
-  const type = entry.type ?? (entry.command || !url ? 'stdio' : 'http');
+  const inferredType = entry.command || !url ? 'stdio' : 'http';
+  // Files use `remote` both for an address and for a proxy command such as `mcp-remote`.
+  const type = !entry.type || entry.type === 'remote' ? inferredType : entry.type;
   if (type === 'http' || type === 'sse') {
     if (!url) throw new Fault('invalid', 'It needs a "url".');
     return { type, url, headers: entry.headers ?? {} };
@@ -94,7 +96,7 @@ function readEntry(name: string, value: Json): McpEntry {
     const entry = validate(entrySchema, value);
     return {
       name,
-      launch: launchOf(entry),
+      launch: createLaunch(entry),
       ...(entry.tools && !entry.tools.includes('*') && { allowed: entry.tools }),
       ...(entry.disabledTools && { withheld: entry.disabledTools }),
     };
@@ -126,7 +128,10 @@ function listServers(json: unknown): [name: string, entry: Json][] {
     return Object.entries(file).filter(([name]) => !OTHER_SETTINGS.has(name));
   }
   const { servers, mcpServers } = file;
-  return Object.entries({ ...requireServerMap(servers ?? {}), ...requireServerMap(mcpServers ?? {}) });
+  return Object.entries({
+    ...requireServerMap(servers ?? {}),
+    ...requireServerMap(mcpServers ?? {}),
+  });
 }
 
 /** The tool servers in a parsed MCP file. A broken entry is returned as such, and harms no other. */

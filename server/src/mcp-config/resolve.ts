@@ -9,7 +9,7 @@ import type { Home } from '../home';
 import { messageOf } from '../problems';
 import type { Launch } from './entries';
 import { readEnvFile } from './env-file';
-import { fillVariables, settingNameOf } from './variables';
+import { braceBareVariable, fillVariables, settingNameOf } from './variables';
 
 /** Local model servers take placeholder keys such as "ollama", which a tool may share. */
 const SHORTEST_REAL_SECRET = 12;
@@ -53,7 +53,7 @@ function fillLaunch(
   fill: (text: string) => string,
 ): Launch {
   const fillEach = (values: Record<string, string>) =>
-    Object.entries(values).map(([name, value]) => [name, fill(value)] as const);
+    Object.entries(values).map(([name, value]) => [name, fill(braceBareVariable(value))] as const);
   if (launch.type === 'broken') return launch;
   if (launch.type !== 'stdio') {
     const headers = Object.fromEntries(fillEach(launch.headers).filter(([, value]) => value));
