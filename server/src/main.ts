@@ -18,6 +18,9 @@ async function runServer(): Promise<void> {
   const log = createLogger(settings);
   // One promise that a library drops during an outage must not end everyone's runs.
   process.on('unhandledRejection', (err) => log.error({ err }, 'Unhandled promise rejection'));
+  // Node's own listener prints library warnings as plain text, which breaks a JSON log.
+  process.removeAllListeners('warning');
+  process.on('warning', (err) => log.warn({ err }, 'Process warning'));
 
   const cleanups: (() => unknown)[] = [];
   async function runCleanups(): Promise<void> {

@@ -82,6 +82,16 @@ test.each([
   );
 });
 
+test('a process warning is logged as JSON only', async () => {
+  const preload = "process.on('SIGUSR2',()=>process.emitWarning('Outdated'))";
+  const server = await site.start({ NODE_OPTIONS: `--import=data:text/javascript,${preload}` });
+  server.signal('SIGUSR2');
+  await pollValue(server.output).toContain('Outdated');
+  await server.stop();
+  const lines = server.output().match(/.*Outdated.*/g)!;
+  expect(lines.map((line) => JSON.parse(line))).toMatchObject([{ err: { message: 'Outdated' } }]);
+});
+
 describe('a shutdown by two SIGINTs, as npm delivers Ctrl-C, during an open call', () => {
   let server: RealServer;
   let exitCode: number | null;

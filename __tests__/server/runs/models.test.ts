@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startProviderStandIn, type ProviderStandIn } from '../../../dev/stand-ins/provider';
 import { TEST_KEY } from '../../../dev/test-logins';
@@ -22,7 +22,8 @@ function createModels(overrides: Record<string, string> = {}) {
     CONSORT_AGENT_MODEL: `anthropic/${DEFAULT_MODEL_ID}`,
     ...overrides,
   });
-  return openModels(settings, createLogger(settings));
+  const log = createLogger(settings);
+  return { ...openModels(settings, log), log };
 }
 
 it.each([
@@ -53,4 +54,23 @@ it.each([
   ['ANTHROPIC_BASE_URL', 'not an address'],
 ])('names an invalid %s', (name, value) => {
   expect(() => createModels({ [name]: value })).toThrow(name);
+});
+
+it('fetches the model list again after 30 s', async () => {
+  vi.setSystemTime(0);
+  onTestFinished(() => void vi.useRealTimers());
+  const models = createModels();
+  const fetchTimes = [];
+  for (const now of [0, 29_999, 30_000]) {
+    vi.setSystemTime(now);
+    fetchTimes.push((await models.list())[0]!.fetchedAt);
+  }
+  expect(fetchTimes).toEqual([0, 0, 30_000]);
+});
+
+it('logs a failed model list once, however many runs use it', async () => {
+  const models = createModels({ ANTHROPIC_API_KEY: 'revoked-key' });
+  const warn = vi.spyOn(models.log, 'warn').mockReturnValue();
+  await Promise.all([1, 2, 3].map(() => models.choose({ exact: null, hints: [] })));
+  expect(warn).toHaveBeenCalledOnce();
 });

@@ -13,7 +13,7 @@ import type { Logger } from '../log';
 import type { Settings } from '../settings';
 import { howToEnable, readAccess, readAgentModel } from './access';
 import { hintedModel } from './hints';
-import { unattended } from './unattended';
+import { createUnattendedProvider } from './unattended';
 
 const NO_PROVIDER =
   'The server has no model key. Set one, such as ANTHROPIC_API_KEY, and CONSORT_AGENT_MODEL.';
@@ -34,7 +34,12 @@ function withoutKey(provider: string): Provider {
 export function openModels({ env }: Settings, log: Logger) {
   const agentModel = readAgentModel(env);
   const byId = new Map(
-    readAccess(env).map((access) => [access.provider, unattended(createProvider(access))]),
+    readAccess(env).map((access) => [
+      access.provider,
+      createUnattendedProvider(createProvider(access), (err) =>
+        log.warn({ err, provider: access.provider }, 'A provider did not list its models'),
+      ),
+    ]),
   );
   const providers = [...byId.keys()];
 
@@ -45,10 +50,7 @@ export function openModels({ env }: Settings, log: Logger) {
     const lists = ids.map((id) =>
       provider(id)
         .listModels()
-        .catch((err: unknown) => {
-          log.warn({ err, provider: id }, 'A provider did not list its models');
-          return [];
-        }),
+        .catch(() => []),
     );
     return (await Promise.all(lists)).flat();
   }

@@ -3,55 +3,63 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { faultRecordOf, type FaultCode } from '@consort/engine/core';
 import type { ModelInfo, Provider } from '@consort/engine/providers';
 
-const LIST_FRESH_MS = 5 * 60_000;
-const LIST_RETRY_MS = 10_000;
-/** Well under the 15 s that the app waits for the server. */
-const LIST_TIME_LIMIT_MS = 8000;
+/** Short, because a job is refused while its model, such as a newly pulled one, is not listed. */
+const LIST_TTL_MS = 30_000;
+const FAILED_LIST_TTL_MS = 10_000;
+/** Below the app's 15 s request timeout. */
+const LIST_TIMEOUT_MS = 8000;
 
-const PASSING_FAULTS = new Set<FaultCode>([
+const TRANSIENT_FAULTS = new Set<FaultCode>([
   'rate_limited',
   'provider_error',
   'offline',
   'unreachable',
 ]);
-const RETRY_WAITS_MS = [1000, 4000, 15_000];
-const LONGEST_WAIT_MS = 60_000;
+const RETRY_DELAYS_MS = [1000, 4000, 15_000];
+const MAX_RETRY_DELAY_MS = 60_000;
 
-function waitAfter(error: unknown, retries: number): number | undefined {
+function getRetryDelayMs(error: unknown, retryCount: number): number | undefined {
   const { code, retryAfterMs = 0 } = faultRecordOf(error);
-  const wait = RETRY_WAITS_MS[retries];
-  if (!wait || !PASSING_FAULTS.has(code) || retryAfterMs > LONGEST_WAIT_MS) return undefined;
-  return Math.max(wait, retryAfterMs);
+  const delayMs = RETRY_DELAYS_MS[retryCount];
+  if (!delayMs || !TRANSIENT_FAULTS.has(code) || retryAfterMs > MAX_RETRY_DELAY_MS)
+    return undefined;
+  return Math.max(delayMs, retryAfterMs);
 }
 
 /**
- * A provider for runs with nobody there to tap Retry: a request that is turned away for a passing
- * reason, before any of its answer came, is sent again. Its model list is shared by all runs.
+ * Wraps `provider` for runs with no user to tap Retry: a transient failure before the first event
+ * is retried. All runs share one cached model list, and `onListError` gets each failed fetch of it.
  */
-export function unattended(provider: Provider): Provider {
+export function createUnattendedProvider(
+  provider: Provider,
+  onListError: (error: unknown) => void,
+): Provider {
   let list: Promise<ModelInfo[]> | undefined;
-  let staleAt = 0;
+  let expiresAt = 0;
   return {
     listModels() {
-      if (list && Date.now() < staleAt) return list;
-      staleAt = Date.now() + LIST_FRESH_MS;
-      list = provider.listModels(AbortSignal.timeout(LIST_TIME_LIMIT_MS));
-      list.catch(() => (staleAt = Date.now() + LIST_RETRY_MS));
+      if (list && Date.now() < expiresAt) return list;
+      expiresAt = Date.now() + LIST_TTL_MS;
+      list = provider.listModels(AbortSignal.timeout(LIST_TIMEOUT_MS));
+      list.catch((error: unknown) => {
+        expiresAt = Date.now() + FAILED_LIST_TTL_MS;
+        onListError(error);
+      });
       return list;
     },
     async *streamChat(messages, tools, signal, options) {
-      let answering = false;
-      for (let retries = 0; ; retries++) {
+      let hasStreamed = false;
+      for (let retryCount = 0; ; retryCount++) {
         try {
           for await (const event of provider.streamChat(messages, tools, signal, options)) {
-            answering = true;
+            hasStreamed = true;
             yield event;
           }
           return;
         } catch (error) {
-          const wait = answering ? undefined : waitAfter(error, retries);
-          if (!wait) throw error;
-          await sleep(wait, undefined, { signal });
+          const delayMs = hasStreamed ? undefined : getRetryDelayMs(error, retryCount);
+          if (!delayMs) throw error;
+          await sleep(delayMs, undefined, { signal });
         }
       }
     },
