@@ -8,18 +8,28 @@ import { column, Input, space, typeScale } from '@/ui';
 import { queueEdit } from '../autosave';
 import type { Note } from '../model/note';
 
-// Both inputs are uncontrolled, so a key press causes no render and sends no text to the native view.
+/**
+ * Returns the props of a controlled input for `fieldName`. On iOS an uncontrolled input reverts to
+ * its `defaultValue` whenever its text style changes, as it does with the colour scheme.
+ */
+function useNoteField(note: Note, fieldName: 'title' | 'body') {
+  const [value, setValue] = useState(note[fieldName]);
+  function handleChangeText(text: string) {
+    setValue(text);
+    queueEdit(note, { [fieldName]: text });
+  }
+  return { value, onChangeText: handleChangeText };
+}
 
 export function TitleInput({ note, autoFocus }: { note: Note; autoFocus: boolean }) {
   const { t } = useTranslation('notes');
-  const [initialNote] = useState(note);
+  const fieldProps = useNoteField(note, 'title');
   return (
     <Input
       label={t('editor.title')}
       placeholder={t('editor.title')}
       autoFocus={autoFocus}
-      defaultValue={initialNote.title}
-      onChangeText={(title) => queueEdit(initialNote, { title })}
+      {...fieldProps}
       style={styles.title}
     />
   );
@@ -27,15 +37,14 @@ export function TitleInput({ note, autoFocus }: { note: Note; autoFocus: boolean
 
 export function BodyInput({ note }: { note: Note }) {
   const { t } = useTranslation('notes');
-  const [initialNote] = useState(note);
+  const fieldProps = useNoteField(note, 'body');
   const { bottom } = useSafeAreaInsets();
   return (
     <Input
       multiline
       label={t('editor.body')}
       placeholder={t('editor.placeholder')}
-      defaultValue={initialNote.body}
-      onChangeText={(body) => queueEdit(initialNote, { body })}
+      {...fieldProps}
       style={[styles.body, { paddingBottom: bottom + space.lg }]}
     />
   );
