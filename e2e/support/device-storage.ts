@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-/** The IndexedDB databases that back the dev entry's key-value store and keychain. */
-type StoreName = 'consort-records' | 'consort-keychain';
+/** The IndexedDB databases that back the dev entry's key-value store, keychain and files. */
+type StoreName = 'consort-records' | 'consort-keychain' | 'consort-files';
 
 /** Returns all values of a store, joined into one string. */
 export function readStoreText(page: Page, storeName: StoreName) {
@@ -39,5 +39,20 @@ export function deleteStoreEntries(page: Page, storeName: StoreName, keyPart = '
         };
       }),
     [storeName, keyPart] as const,
+  );
+}
+
+export function writeStoreEntry(page: Page, storeName: StoreName, key: string, value: string) {
+  return page.evaluate(
+    (entry) =>
+      new Promise<void>((resolve) => {
+        const openRequest = indexedDB.open(entry.storeName);
+        openRequest.onsuccess = () => {
+          const transaction = openRequest.result.transaction('entries', 'readwrite');
+          transaction.objectStore('entries').put(entry.value, entry.key);
+          transaction.oncomplete = () => resolve();
+        };
+      }),
+    { storeName, key, value },
   );
 }

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { pickFiles, type ContentsByName } from './files';
+
 /** Creates a note in the editor, and returns to the Notes tab. */
 export async function addNote(page: Page, title: string, body: string) {
   await page.goto('/notes');
@@ -11,16 +13,8 @@ export async function addNote(page: Page, title: string, body: string) {
 }
 
 /** Imports notes from the Notes tab. `contentsByName` maps file names to their contents. */
-export async function importNoteFiles(page: Page, contentsByName: Record<string, string | Buffer>) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Import files' }).click();
-  const files = Object.entries(contentsByName).map(([name, content]) => ({
-    name,
-    mimeType: 'text/plain',
-    buffer: Buffer.from(content),
-  }));
-  await (await fileChooser).setFiles(files);
-}
+export const importNoteFiles = (page: Page, contentsByName: ContentsByName) =>
+  pickFiles(page, 'Import files', contentsByName);
 
 /** Chooses `action` in the menu of the list row named `rowName`. */
 export async function chooseRowAction(page: Page, rowName: string, action: string) {

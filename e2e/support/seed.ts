@@ -2,7 +2,7 @@ import type { Message } from '@consort/engine/transcript';
 import type { Page } from '@playwright/test';
 
 import { blankChat } from '../../src/features/chats/model/chat';
-import { getButton } from './controls';
+import { pickBackup } from './backup';
 
 /** A record of the collection `name`, with the messages that it owns. */
 export interface SeedRecord {
@@ -25,7 +25,12 @@ export const createChatRecord = (
   messages,
 });
 
-function serializeBackup(records: SeedRecord[]): Buffer {
+export const createNoteRecord = (title: string, body: string): SeedRecord => ({
+  name: 'notes',
+  value: { id: crypto.randomUUID(), folderId: null, title, body, updatedAt: Date.now() },
+});
+
+export function serializeBackup(records: SeedRecord[]): string {
   const lines = [
     { app: 'consort', version: 1 },
     ...records.map(({ name, value, messages }) => ({
@@ -36,21 +41,13 @@ function serializeBackup(records: SeedRecord[]): Buffer {
     })),
     { type: 'end', entryCount: records.length },
   ];
-  return Buffer.from(lines.map((line) => `${JSON.stringify(line)}\n`).join(''));
+  return lines.map((line) => `${JSON.stringify(line)}\n`).join('');
 }
 
 /** Stores `records` by restoring a backup, so that callers do not depend on the storage layout. */
 export async function seedRecords(page: Page, records: SeedRecord[]) {
   await page.goto('/settings/data');
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Restore from a backup').click();
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'seed.jsonl',
-    mimeType: 'application/octet-stream',
-    buffer: serializeBackup(records),
-  });
+  await pickBackup(page, serializeBackup(records));
   await page.getByText('Backup restored').waitFor();
 }
 
