@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { getAnnouncement } from '@/features/transcript/model/announcements';
 import { createThreadRowBuilder } from '@/features/transcript/model/rows';
-import { argumentsOf, resultsOf, workingTime } from '@/features/transcript/model/steps';
+import { getArguments, resultsOf, workingTime } from '@/features/transcript/model/steps';
 
 import {
   createReply,
@@ -24,6 +24,17 @@ describe('rows', () => {
     const previousRows = buildRows([...history, reply]);
     const rows = buildRows([...history, { ...reply, content: `${reply.content} token` }]);
     expect(rows.filter((row) => !previousRows.includes(row))).toEqual([rows.at(-1)]);
+  });
+
+  test("a step's new output keeps the identity of its timeline's header row", () => {
+    const buildRows = createThreadRowBuilder();
+    const step = createStep({ type: 'reasoning', status: 'running' });
+    const reply = createReply('', { status: 'streaming', steps: [step] });
+    const [expectedHeader] = buildRows([reply]);
+    const [header] = buildRows([
+      { ...reply, steps: [{ ...step, output: createTextOutput('Hm') }] },
+    ]);
+    expect(header).toBe(expectedHeader);
   });
 
   test('a call that awaits approval comes after the running steps', () => {
@@ -48,7 +59,7 @@ describe('rows', () => {
 describe('step details', () => {
   test('arguments reveal invisible and reordering characters', () => {
     const step = createStep({ input: { path: 'a\u202Etxt.exe\u{E0041}' } });
-    expect(argumentsOf(step)).toMatchObject([{ text: 'a\\u{202e}txt.exe\\u{e0041}' }]);
+    expect(getArguments(step.input)).toMatchObject([{ text: 'a\\u{202e}txt.exe\\u{e0041}' }]);
   });
 
   test('a JSON result is not reformatted when that would round a number', () => {

@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useState } from 'react';
+import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import { usePreferences } from '@/stores/preferences';
@@ -58,14 +58,16 @@ export function useFold(id: string, live = false): Fold {
     if (shouldPinOpen) store.setState({ [path]: true });
   }, [shouldPinOpen, store, path]);
 
-  function toggle() {
-    // Enclosing folds are pinned open for the same reason.
-    const outerStates = path
-      .split(PATH_SEPARATOR)
-      .map((_, depth, ids) => [ids.slice(0, depth).join(PATH_SEPARATOR), true] as const);
-    onToggle();
-    store.setState({ ...Object.fromEntries(outerStates), [path]: !open });
-  }
+  return useMemo(() => {
+    function toggle() {
+      // Enclosing folds are pinned open for the same reason.
+      const outerStates = path
+        .split(PATH_SEPARATOR)
+        .map((_, depth, ids) => [ids.slice(0, depth).join(PATH_SEPARATOR), true] as const);
+      onToggle();
+      store.setState({ ...Object.fromEntries(outerStates), [path]: !open });
+    }
 
-  return { open, toggle, path };
+    return { open, toggle, path };
+  }, [open, path, store, onToggle]);
 }

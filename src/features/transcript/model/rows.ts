@@ -89,10 +89,20 @@ function createMessageRows(
   return rows;
 }
 
+/** Compares two steps without their streamed content, which a timeline's header does not show. */
+function hasSameSummary(a: Step, b: Step | undefined): boolean {
+  const withoutContent = { output: null, thread: undefined };
+  return shallow({ ...a, ...withoutContent }, b && { ...b, ...withoutContent });
+}
+
 function isSameRow(a: Row, b: Row): boolean {
-  return a.type === 'timeline' && b.type === 'timeline'
-    ? a.key === b.key && a.live === b.live && shallow(a.steps, b.steps)
-    : shallow(a, b);
+  if (a.type !== 'timeline' || b.type !== 'timeline') return shallow(a, b);
+  return (
+    a.key === b.key &&
+    a.live === b.live &&
+    a.steps.length === b.steps.length &&
+    a.steps.every((step, index) => hasSameSummary(step, b.steps[index]))
+  );
 }
 
 type MessageRowBuilder = (message: Message) => Row[];

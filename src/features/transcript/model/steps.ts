@@ -9,7 +9,8 @@ import {
 
 const PREVIEW_LENGTH = 160;
 /** Characters that show nothing, or that reorder those around them. */
-const UNSEEN = /[\u200B\u2060-\u2064\u2066-\u2069\u202A-\u202E\uFEFF\u{E0000}-\u{E007F}]/gu;
+const INVISIBLE_CHARACTER =
+  /[\u200B\u2060-\u2064\u2066-\u2069\u202A-\u202E\uFEFF\u{E0000}-\u{E007F}]/gu;
 
 export type FilePart = Extract<OutputPart, { type: 'file' }>;
 
@@ -24,10 +25,13 @@ function readable(value: Json): ReadableValue {
   return { text: JSON.stringify(value, null, 2), structured: typeof value === 'object' };
 }
 
-/** A call's arguments by name, with nothing in them hidden from the one who approves it. */
-export function argumentsOf({ input }: Step): (ReadableValue & { name: string })[] {
-  const reveal = (text: string) =>
-    text.replace(UNSEEN, (unseen) => `\\u{${unseen.codePointAt(0)?.toString(16)}}`);
+/** Lists the arguments in `input`, with invisible characters escaped so that an approval sees them. */
+export function getArguments(input: Json): (ReadableValue & { name: string })[] {
+  const escapeInvisible = (text: string) =>
+    text.replace(
+      INVISIBLE_CHARACTER,
+      (character) => `\\u{${character.codePointAt(0)?.toString(16)}}`,
+    );
   const entries = isJsonObject(input)
     ? Object.entries(input)
     : input === null
@@ -35,7 +39,7 @@ export function argumentsOf({ input }: Step): (ReadableValue & { name: string })
       : [['', input] as const];
   return entries.map(([name, value]) => {
     const { text, structured } = readable(value);
-    return { name: reveal(name), text: reveal(text), structured };
+    return { name: escapeInvisible(name), text: escapeInvisible(text), structured };
   });
 }
 
@@ -77,7 +81,7 @@ export function previewOf(step: Step): string {
   const oneLine = (text: string) => text.slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ').trim();
   if (isCall(step))
     return oneLine(
-      argumentsOf(step)
+      getArguments(step.input)
         .map(({ text }) => oneLine(text))
         .join(', '),
     );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space, Text } from '@/ui';
 
-import { argumentsOf } from '../../model/steps';
+import { getArguments } from '../../model/steps';
 import { PlainText } from '../PlainText';
 
 /** When a name and its value are longer than this together, the value starts on a new line. */
@@ -12,7 +12,7 @@ const MAX_INLINE_LENGTH = 32;
 
 export function Arguments({ step, whole }: { step: Step; whole?: boolean }) {
   const { t } = useTranslation('transcript');
-  const values = argumentsOf(step);
+  const values = getArguments(step.input);
   if (values.length === 0) {
     return (
       <Text variant="label" tone="muted">

@@ -16,7 +16,7 @@ import { useWorkingTime } from '../../hooks/use-working-time';
 import { failureOf, type Ending } from '../../model/ending';
 import { previewOf } from '../../model/steps';
 import { Arguments } from './Arguments';
-import { Folded } from './Folded';
+import { FoldContent, FoldToggle } from './Fold';
 import { Labelled } from './Labelled';
 import { Outcome } from './Outcome';
 import { Reasoning } from './Reasoning';
@@ -76,33 +76,30 @@ export const StepRow = memo(function StepRow({ step, isOnlyStep }: Props) {
   // The details of an open step already show its failure and its arguments.
   const subtitle = fold.open ? progressText : (failure?.title ?? progressText ?? previewOf(step));
 
-  const summary = (
-    <>
-      <Marker step={step} failure={failure} />
-      <View style={styles.labels}>
-        <Text variant="label" numberOfLines={fold.open ? undefined : 1}>
-          {name}
-          {!!step.source && <Text variant="detail" tone="subtle">{` · ${step.source}`}</Text>}
-        </Text>
-        {!!subtitle && (
-          <Text variant="detail" tone={failure?.tone ?? 'subtle'} numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
-      </View>
-      {!step.awaitingApproval && step.failure !== 'denied' && step.endedAt !== step.startedAt && (
-        <Text variant="caption" tone="subtle">
-          {time}
-        </Text>
-      )}
-    </>
-  );
-
   return (
     <View role="group" aria-label={name}>
-      <Folded fold={fold} summary={summary} style={styles.summary}>
+      <FoldToggle fold={fold} style={styles.summary}>
+        <Marker step={step} failure={failure} />
+        <View style={styles.labels}>
+          <Text variant="label" numberOfLines={fold.open ? undefined : 1}>
+            {name}
+            {!!step.source && <Text variant="detail" tone="subtle">{` · ${step.source}`}</Text>}
+          </Text>
+          {!!subtitle && (
+            <Text variant="detail" tone={failure?.tone ?? 'subtle'} numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {!step.awaitingApproval && step.failure !== 'denied' && step.endedAt !== step.startedAt && (
+          <Text variant="caption" tone="subtle">
+            {time}
+          </Text>
+        )}
+      </FoldToggle>
+      <FoldContent fold={fold}>
         <Details step={step} />
-      </Folded>
+      </FoldContent>
       {step.progress?.fraction !== undefined && (
         <View style={styles.progress}>
           <ProgressBar label={name} fraction={step.progress.fraction} tone="muted" />

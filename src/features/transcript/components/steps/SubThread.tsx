@@ -1,98 +1,108 @@
 import type { Step } from '@consort/engine/transcript';
-import type { PropsWithChildren } from 'react';
+import { memo, type ComponentProps, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { hairline, makeStyles, radius, space, Status, Text, Tile } from '@/ui';
 
-import { useFold } from '../../hooks/use-fold';
+import { useFold, type Fold } from '../../hooks/use-fold';
 import { HostContext, NO_HOST } from '../../hooks/use-host';
 import { useWorkingTime } from '../../hooks/use-working-time';
 import { failureOf } from '../../model/ending';
-import { argumentsOf } from '../../model/steps';
+import { getArguments } from '../../model/steps';
 import { VoiceContext } from '../markdown/contexts';
 import { PlainText } from '../PlainText';
-import { Folded } from './Folded';
+import { FoldContent, FoldToggle } from './Fold';
 import { Labelled } from './Labelled';
 import { Outcome } from './Outcome';
 
-const LONGEST_STATUS = 80;
+const MAX_STATUS_LENGTH = 80;
 
-function AgentStatus({ step }: { step: Step }) {
+type AgentStatus = ComponentProps<typeof Status>;
+
+function useAgentStatus(step: Step): AgentStatus {
   const { t } = useTranslation('transcript');
   const { thread, status, awaitingApproval, fault } = step;
   const failure = failureOf(step);
-  if (failure)
-    return (
-      <Status
-        label={fault?.code === 'unreachable' ? t('agent.offline') : failure.title}
-        tone={failure.tone}
-      />
-    );
-  if (awaitingApproval) return <Status label={t('timeline.waiting')} tone="warning" />;
-  if (status === 'running') {
-    return (
-      <Status
-        busy
-        label={
-          thread?.statusText?.slice(0, LONGEST_STATUS) ||
-          t(thread?.state === 'working' ? 'agent.working' : 'agent.starting')
-        }
-      />
-    );
+  if (failure) {
+    const label = fault?.code === 'unreachable' ? t('agent.offline') : failure.title;
+    return { label, tone: failure.tone };
   }
-  return thread?.state === 'input_required' ? (
-    <Status label={t('agent.question')} tone="warning" />
-  ) : (
-    <Status label={t('agent.done')} tone="success" />
-  );
+  if (awaitingApproval) return { label: t('timeline.waiting'), tone: 'warning' };
+  if (status === 'running') {
+    const defaultLabel = t(thread?.state === 'working' ? 'agent.working' : 'agent.starting');
+    return { label: thread?.statusText?.slice(0, MAX_STATUS_LENGTH) || defaultLabel, busy: true };
+  }
+  if (thread?.state === 'input_required') return { label: t('agent.question'), tone: 'warning' };
+  return { label: t('agent.done'), tone: 'success' };
 }
 
-/** A delegation: who was asked what, the agent's own messages as `children`, and what came back. */
+interface HeaderProps extends AgentStatus {
+  name: string;
+  time: string | undefined;
+  fold: Fold;
+}
+
+// The step's identity changes with every streamed token, so these two take only its stable fields.
+
+const Header = memo(function Header({ name, time, fold, ...status }: HeaderProps) {
+  const styles = useStyles();
+  return (
+    <FoldToggle fold={fold} style={styles.header}>
+      <Tile name={name} />
+      <View style={styles.labels}>
+        <Text variant="label" strong numberOfLines={fold.open ? undefined : 1}>
+          {name}
+        </Text>
+        <Status {...status} />
+      </View>
+      {!!time && (
+        <Text variant="caption" tone="subtle">
+          {time}
+        </Text>
+      )}
+    </FoldToggle>
+  );
+});
+
+const DelegatedRequest = memo(function DelegatedRequest({ input }: Pick<Step, 'input'>) {
+  const { t } = useTranslation('transcript');
+  const styles = useStyles();
+  return (
+    <View style={styles.request}>
+      <Labelled label={t('agent.asked')}>
+        {getArguments(input).map(({ name, text }) => (
+          <PlainText key={name} text={text} variant="label" />
+        ))}
+      </Labelled>
+    </View>
+  );
+});
+
+/** The card of a delegation: its request, the agent's messages as `children`, and its result. */
 export function SubThread({ step, children }: PropsWithChildren<{ step: Step }>) {
   const { t } = useTranslation('transcript');
   const styles = useStyles();
   const fold = useFold(step.id, step.status === 'running');
   const time = useWorkingTime([step]);
+  const status = useAgentStatus(step);
   const name = step.name ?? t('agent.unnamed');
-
-  const summary = (
-    <>
-      <Tile name={name} />
-      <View style={styles.words}>
-        <Text variant="label" strong numberOfLines={fold.open ? undefined : 1}>
-          {name}
-        </Text>
-        <AgentStatus step={step} />
-      </View>
-      {step.thread && (
-        <Text variant="caption" tone="subtle">
-          {time}
-        </Text>
-      )}
-    </>
-  );
 
   return (
     <View role="group" aria-label={name} style={styles.card}>
-      <Folded fold={fold} summary={summary} style={styles.summary}>
-        {/* An agent's steps are its own account. Nothing in them may reach the screen's approvals. */}
+      <Header name={name} time={step.thread && time} fold={fold} {...status} />
+      <FoldContent fold={fold}>
+        {/* An agent's steps are untrusted, so they must not reach the host's `onApproval`. */}
         <HostContext value={NO_HOST}>
           <VoiceContext value="compact">
             <View style={styles.body}>
-              <View style={styles.asked}>
-                <Labelled label={t('agent.asked')}>
-                  {argumentsOf(step).map(({ name, text }) => (
-                    <PlainText key={name} text={text} variant="label" />
-                  ))}
-                </Labelled>
-              </View>
+              <DelegatedRequest input={step.input} />
               {children}
               <Outcome step={step} />
             </View>
           </VoiceContext>
         </HostContext>
-      </Folded>
+      </FoldContent>
     </View>
   );
 }
@@ -105,8 +115,8 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  summary: { padding: space.md },
-  words: { flex: 1, gap: 2, paddingLeft: space.xs },
+  header: { padding: space.md },
+  labels: { flex: 1, gap: 2, paddingLeft: space.xs },
   body: { gap: space.md, padding: space.md, paddingTop: 0 },
-  asked: { padding: space.md, borderRadius: radius.md, backgroundColor: colors.fill },
+  request: { padding: space.md, borderRadius: radius.md, backgroundColor: colors.fill },
 }));

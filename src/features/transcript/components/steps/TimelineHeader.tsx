@@ -6,7 +6,7 @@ import { Spinner, Text } from '@/ui';
 
 import { useFold } from '../../hooks/use-fold';
 import { useWorkingTime } from '../../hooks/use-working-time';
-import { Folded } from './Folded';
+import { FoldToggle } from './Fold';
 
 interface Props {
   foldId: string;
@@ -46,8 +46,8 @@ export function TimelineHeader({ foldId, steps, live }: Props) {
     ];
   }
 
-  const summary = (
-    <>
+  return (
+    <FoldToggle fold={fold}>
       {live && !isAwaitingApproval && !hasSpinnerBelow && <Spinner />}
       <Text variant="label" tone="muted" numberOfLines={1} style={styles.summaryText}>
         {getSummaryParts().filter(Boolean).join(' · ')}
@@ -57,9 +57,8 @@ export function TimelineHeader({ foldId, steps, live }: Props) {
           {t('timeline.failed', { count: failureCount })}
         </Text>
       )}
-    </>
+    </FoldToggle>
   );
-  return <Folded fold={fold} summary={summary} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,9 @@
 import type { Message } from '@consort/engine/transcript';
 import type { LegendListRef } from '@legendapp/list/react-native';
+import { useMutation } from '@tanstack/react-query';
 import {
   memo,
+  useCallback,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -12,7 +14,6 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePending } from '@/hooks/use-pending';
 import { Button, showFault } from '@/ui';
 
 import { useAnnouncements } from '../../hooks/use-announcements';
@@ -49,7 +50,13 @@ export const ThreadList = memo(function ThreadList({
 }: Props) {
   const { t } = useTranslation('transcript');
   const listRef = useRef<LegendListRef>(null);
-  const [loadOlder, isLoadingOlder] = usePending(() => onLoadOlder?.(), showFault);
+  const { mutate, isPending: isLoadingOlder } = useMutation({
+    mutationFn: async () => onLoadOlder?.(),
+    onError: (error) => showFault(error),
+  });
+  const loadOlder = useCallback(() => {
+    if (onLoadOlder && !isLoadingOlder) mutate();
+  }, [onLoadOlder, isLoadingOlder, mutate]);
   const { isScrolledBack, startFollowing, stopFollowing, listProps } = useFollowing(listRef);
   const [store] = useState(createFoldStore);
   const folds = useMemo(
@@ -60,14 +67,19 @@ export const ThreadList = memo(function ThreadList({
   useAnnouncements(messages.at(-1));
   useImperativeHandle(ref, () => ({ showLatest: startFollowing }), [startFollowing]);
 
-  const loadOlderButton = onLoadOlder && (
-    <Button
-      compact
-      variant="plain"
-      label={t('earlier')}
-      busy={isLoadingOlder}
-      onPress={loadOlder}
-    />
+  // Memoized because the thread renders again for every streamed token.
+  const loadOlderButton = useMemo(
+    () =>
+      onLoadOlder && (
+        <Button
+          compact
+          variant="plain"
+          label={t('earlier')}
+          busy={isLoadingOlder}
+          onPress={loadOlder}
+        />
+      ),
+    [onLoadOlder, isLoadingOlder, loadOlder, t],
   );
   return (
     <HostContext value={host}>
