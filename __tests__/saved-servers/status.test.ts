@@ -131,6 +131,18 @@ describe('polling', () => {
     expect(agents.all()).toBe(recordsBefore);
   });
 
+  test('a response that predates an install does not remove the new agent', async () => {
+    await startAppWithServer();
+    vi.spyOn(platform(), 'fetch').mockImplementation(async (url, init) => {
+      const response = await fetch(url, init);
+      const isAgentList = init?.method === 'GET' && response.url.endsWith('/v1/agents');
+      if (isAgentList) await addAgent('home', { bundleId: 'proofreader' });
+      return response;
+    });
+    await checkServer('home');
+    expect(agents.get('home:proofreader')?.status).toBe('installing');
+  });
+
   test('a crashed tool server keeps its last known tools', async () => {
     const { companion } = await startAppWithServer();
     companion.addToolServer({ id: 'weather', status: 'error', tools: [] });

@@ -5,14 +5,14 @@ import { announceScheduleRemoved } from '@/services/lifecycle';
 import { queryClient } from '@/services/query';
 
 import { callServer } from './call-server';
-import { inventoryQuery, isChanging } from './checks';
+import { discardPendingRefreshes, inventoryQuery, isChanging } from './checks';
 import { revokeOrphanedGrants } from './grants';
 import { serverKey } from './ids';
 import { storeAgent, storeToolServer } from './inventory';
 import { agents, toolServers, type StoredAgent, type StoredToolServer } from './records';
 
-/** Shows the server's answer at once, and drops any poll that began before the change. */
-async function change<Answer>(
+/** Sends `call`, passes its response to `store`, and then refreshes the server's inventory. */
+async function applyChange<Answer>(
   serverId: string,
   call: (client: CompanionClient) => Promise<Answer>,
   store: (serverId: string, answer: Answer) => void,
@@ -21,6 +21,7 @@ async function change<Answer>(
     store(serverId, await callServer(serverId, call));
     revokeOrphanedGrants();
   } finally {
+    discardPendingRefreshes(serverId);
     const inventory = inventoryQuery(serverId);
     void queryClient.cancelQueries(inventory).then(() => queryClient.invalidateQueries(inventory));
   }
@@ -32,31 +33,31 @@ function unlessGone(error: unknown): void {
 }
 
 export const addAgent = (serverId: string, agent: NewAgent) =>
-  change(serverId, (client) => client.addAgent(agent), storeAgent);
+  applyChange(serverId, (client) => client.addAgent(agent), storeAgent);
 
 export const changeAgent = (
   { serverId, idOnServer }: Pick<StoredAgent, 'serverId' | 'idOnServer'>,
   fields: AgentChange,
-) => change(serverId, (client) => client.changeAgent(idOnServer, fields), storeAgent);
+) => applyChange(serverId, (client) => client.changeAgent(idOnServer, fields), storeAgent);
 
 export const canUpdate = ({ updateAvailable, status }: StoredAgent): boolean =>
   updateAvailable && !isChanging(status);
 
 export const updateAgent = ({ serverId, idOnServer }: StoredAgent) =>
-  change(serverId, (client) => client.updateAgent(idOnServer), storeAgent);
+  applyChange(serverId, (client) => client.updateAgent(idOnServer), storeAgent);
 
 export const removeAgent = ({ id, serverId, idOnServer }: StoredAgent) =>
-  change(
+  applyChange(
     serverId,
     (client) => client.removeAgent(idOnServer).catch(unlessGone),
     () => agents.remove(id),
   );
 
 export const addToolServer = (serverId: string, toolServer: NewToolServer) =>
-  change(serverId, (client) => client.addToolServer(toolServer), storeToolServer);
+  applyChange(serverId, (client) => client.addToolServer(toolServer), storeToolServer);
 
 export const removeToolServer = ({ id, serverId, idOnServer }: StoredToolServer) =>
-  change(
+  applyChange(
     serverId,
     (client) => client.removeToolServer(idOnServer).catch(unlessGone),
     () => toolServers.remove(id),

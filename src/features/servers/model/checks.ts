@@ -12,14 +12,23 @@ const POLL_WHILE_CHANGING_MS = 1000;
 export const isChanging = (status: string): boolean =>
   ['installing', 'updating', 'starting'].includes(status);
 
+/** By server id: the number of changes that this device has made to the server since launch. */
+const changeCounts = new Map<string, number>();
+
+/** Discards the results of refreshes that are in flight, since they may predate a change. */
+export function discardPendingRefreshes(serverId: string): void {
+  changeCounts.set(serverId, (changeCounts.get(serverId) ?? 0) + 1);
+}
+
 /** Returns the fault instead of throwing it, because a query without data clears its error on refetch. */
 async function refreshInventory(
   serverId: string,
   signal?: AbortSignal,
 ): Promise<FaultRecord | null> {
+  const changeCount = changeCounts.get(serverId);
   try {
     const inventory = await callServer(serverId, (client) => fetchInventory(client, signal));
-    if (!signal?.aborted) storeInventory(serverId, inventory);
+    if (changeCounts.get(serverId) === changeCount) storeInventory(serverId, inventory);
     return null;
   } catch (error) {
     return faultRecordOf(error);

@@ -8,6 +8,7 @@ import { readSecret, removeSecret, saveSecret } from '@/services/secrets';
 import { saved } from '@/services/storage';
 
 import { refusals } from './call-server';
+import { discardPendingRefreshes } from './checks';
 import { disconnect } from './connections';
 import { revokeServerGrants } from './grants';
 import { serverKey } from './ids';
@@ -39,6 +40,7 @@ export async function saveServer(
 
   await saveSecret(tokenRef, baseUrl, token);
   disconnect(id);
+  discardPendingRefreshes(id);
   // Another origin can serve different tools under the same ids.
   if (!sameOrigin(baseUrl, servers.get(id)?.baseUrl)) revokeServerGrants(id);
   servers.put({
