@@ -1,3 +1,4 @@
+export { AddressField } from './components/AddressField';
 export { FaultBanner } from './components/FaultBanner';
 export { SecretField } from './components/SecretField';
 export { SubmitButton } from './components/SubmitButton';

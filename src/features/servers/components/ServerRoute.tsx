@@ -18,10 +18,10 @@ export interface ServerRouteProps {
 export function ServerRoute({ screen: ServerScreen }: { screen: ComponentType<ServerRouteProps> }) {
   const { id, item = '' } = useLocalSearchParams<{ id: string; item?: string }>();
   const server = useServer(id);
-  return server ? <ServerScreen server={server} item={item} /> : <GoneScreen />;
+  return server ? <ServerScreen server={server} item={item} /> : <MissingItemScreen />;
 }
 
-export function GoneScreen() {
+export function MissingItemScreen() {
   const { t } = useTranslation(['servers', 'common']);
   const goBack = useGoBack();
   return (

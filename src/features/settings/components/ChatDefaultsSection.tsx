@@ -20,7 +20,7 @@ export function ChatDefaultsSection() {
         icon={ScrollText}
         title={t('instructions.title')}
         detail={instructions}
-        lines={1}
+        lines={2}
         value={instructions ? undefined : t('none')}
       />
       <EffortRow value={effort} onChange={(defaultEffort) => setPreferences({ defaultEffort })} />

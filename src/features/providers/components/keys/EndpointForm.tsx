@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v4';
 
 import {
+  AddressField,
   addressField,
   confirmExposure,
   nameField,
@@ -53,12 +54,9 @@ export function EndpointForm({ provider, savedKey, onSaved }: Props) {
 
   return (
     <>
-      <FormField
+      <AddressField
         control={form.control}
         name="address"
-        verbatim
-        inputMode="url"
-        label={t('access:addressLabel')}
         placeholder="http://nas.local:11434"
         hint={
           'problem' in endpoint

@@ -13,21 +13,21 @@ import { promptForToken } from '../../model/token-dialog';
 import { formatUpdateLabel } from '../../model/labels';
 import { ApprovalRow } from '../ApprovalRow';
 import { ServerStatusBanner } from '../server/ServerStatusBanner';
-import { GoneScreen, ServerRoute, type ServerRouteProps } from '../ServerRoute';
+import { MissingItemScreen, ServerRoute, type ServerRouteProps } from '../ServerRoute';
 import { AgentRow } from './AgentRow';
 import { Skills } from './Skills';
 
-export const AgentScreen = () => <ServerRoute screen={AgentOfRoute} />;
+export const AgentScreen = () => <ServerRoute screen={AgentRoute} />;
 
-function AgentOfRoute({ server, item }: ServerRouteProps) {
+function AgentRoute({ server, item }: ServerRouteProps) {
   const agent = agents.useOne(scopedId(server.id, item));
-  return agent ? <AgentDetails server={server} agent={agent} /> : <GoneScreen />;
+  return agent ? <AgentDetails server={server} agent={agent} /> : <MissingItemScreen />;
 }
 
 function AgentDetails({ server, agent }: { server: Server; agent: StoredAgent }) {
   const { t } = useTranslation('servers');
-  const uninstall = useLeaveAfter(() => askToUninstall(agent));
-  const edit = () => router.push(serverPageHref(server.id, 'custom-agent', agent.idOnServer));
+  const uninstallAgent = useLeaveAfter(() => askToUninstall(agent));
+  const openEditor = () => router.push(serverPageHref(server.id, 'custom-agent', agent.idOnServer));
   const replaceToken = () =>
     promptForToken({ title: t('remote.replaceToken'), message: t('relay.tokenHint') }, (token) =>
       changeAgent(agent, { token }),
@@ -58,11 +58,11 @@ function AgentDetails({ server, agent }: { server: Server; agent: StoredAgent })
             <Row title={t('remote.replaceToken')} chevron onPress={replaceToken} />
           )}
           {agent.kind === 'custom' && !agent.bundleId && (
-            <Row title={t('custom.edit')} chevron onPress={edit} />
+            <Row title={t('custom.edit')} chevron onPress={openEditor} />
           )}
         </Card>
         <Skills skills={agent.skills} />
-        <Button variant="danger" label={t('agent.uninstall')} onPress={uninstall} />
+        <Button variant="danger" label={t('agent.uninstall')} onPress={uninstallAgent} />
       </Page>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v4';
 
 import {
+  AddressField,
   addressField,
   confirmExposure,
   optionalSecretField,
@@ -40,15 +41,7 @@ export function RelayForm({ hasNameField, placeholder, hint, save }: Props) {
   return (
     <>
       {hasNameField && <FormField control={control} name="name" label={t('access:nameLabel')} />}
-      <FormField
-        control={control}
-        name="address"
-        verbatim
-        inputMode="url"
-        label={t('access:addressLabel')}
-        placeholder={placeholder}
-        hint={hint}
-      />
+      <AddressField control={control} name="address" placeholder={placeholder} hint={hint} />
       <SecretField
         control={control}
         name="token"

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
+  AddressField,
   confirmExposure,
   rethrowWithLoopbackHint,
   sameOrigin,
@@ -62,13 +63,10 @@ export function ServerForm({ id, savedServer, pairing, onSaved }: Props) {
 
   return (
     <>
-      <FormField
+      <AddressField
         control={form.control}
         name="address"
         rules={{ onChange: () => applyPairingLink('address') }}
-        verbatim
-        inputMode="url"
-        label={t('access:addressLabel')}
         placeholder="http://nas.local:8787"
         hint={
           'problem' in address

@@ -14,7 +14,11 @@ export function ServersScreen() {
   const { t } = useTranslation('servers');
   const servers = useServers();
   useLiveParticipants(useIsFocused());
-  const add = { label: t('add'), icon: Plus, onPress: () => router.push('/settings/servers/new') };
+  const addAction = {
+    label: t('add'),
+    icon: Plus,
+    onPress: () => router.push('/settings/servers/new'),
+  };
 
   return (
     <Screen title={t('title')}>
@@ -24,7 +28,7 @@ export function ServersScreen() {
             icon={ServerIcon}
             title={t('empty.title')}
             hint={t('empty.hint')}
-            actions={[add]}
+            actions={[addAction]}
           />
           <ServerGuide />
         </Page>
@@ -45,7 +49,7 @@ export function ServersScreen() {
               </Row>
             ))}
           </Card>
-          <Button {...add} />
+          <Button {...addAction} />
         </Page>
       )}
     </Screen>

@@ -48,7 +48,7 @@ function ScheduleRow({
   lastRunAt,
 }: Schedule & { serverId: string }) {
   const { t } = useTranslation(['servers', 'common']);
-  const remove = async () => {
+  const handleDelete = async () => {
     const question = {
       title: t('schedules.deleteTitle', { name }),
       message: t('schedules.deleteMessage'),
@@ -72,7 +72,7 @@ function ScheduleRow({
           variant="danger"
           label={t('common:delete')}
           aria-label={t('schedules.deleteNamed', { name })}
-          onPress={remove}
+          onPress={handleDelete}
         />
       }
     >

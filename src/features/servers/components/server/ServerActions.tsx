@@ -15,7 +15,7 @@ import { askToRemoveServer } from '../../model/removals';
 
 export function ServerActions({ server }: { server: Server }) {
   const { t } = useTranslation(['servers', 'common']);
-  const [remove, removing] = usePending(
+  const [handleRemove, isRemoving] = usePending(
     useLeaveAfter(() => askToRemoveServer(server)),
     showFault,
   );
@@ -29,11 +29,12 @@ export function ServerActions({ server }: { server: Server }) {
           icon: Pencil,
           onPress: () => router.push(serverPageHref(server.id, 'edit')),
         },
-        { label: t('remove.action'), icon: Trash, danger: true, onPress: remove },
+        { label: t('remove.action'), icon: Trash, danger: true, onPress: handleRemove },
       ],
     });
 
-  if (!removing) return <IconButton icon={Ellipsis} label={t('common:more')} onPress={openMenu} />;
+  if (!isRemoving)
+    return <IconButton icon={Ellipsis} label={t('common:more')} onPress={openMenu} />;
   return (
     <View role="status" aria-label={t('remove.pending')} style={styles.pending}>
       <Spinner />

@@ -10,20 +10,20 @@ import { toolServers, type Server, type StoredToolServer } from '../../model/rec
 import { askToRemoveToolServer } from '../../model/removals';
 import { ApprovalRow } from '../ApprovalRow';
 import { ServerStatusBanner } from '../server/ServerStatusBanner';
-import { GoneScreen, ServerRoute, type ServerRouteProps } from '../ServerRoute';
+import { MissingItemScreen, ServerRoute, type ServerRouteProps } from '../ServerRoute';
 import { ToolServerRow } from './ToolServerRow';
 
 const MINUTE_MS = 60_000;
 const TIMEOUT_OPTIONS_MINUTES = [1, 2, 5, 15, 30];
 
-export const ToolServerScreen = () => <ServerRoute screen={ToolServerOfRoute} />;
+export const ToolServerScreen = () => <ServerRoute screen={ToolServerRoute} />;
 
-function ToolServerOfRoute({ server, item }: ServerRouteProps) {
+function ToolServerRoute({ server, item }: ServerRouteProps) {
   const toolServer = toolServers.useOne(scopedId(server.id, item));
   return toolServer ? (
     <ToolServerDetails server={server} toolServer={toolServer} />
   ) : (
-    <GoneScreen />
+    <MissingItemScreen />
   );
 }
 
@@ -36,7 +36,7 @@ function ToolServerDetails({
 }) {
   const { t } = useTranslation('servers');
   const { id, origin, enabled, timeLimitMs } = toolServer;
-  const remove = useLeaveAfter(() => askToRemoveToolServer(toolServer));
+  const handleRemove = useLeaveAfter(() => askToRemoveToolServer(toolServer));
   const tools = toolsOf(toolServer);
 
   return (
@@ -76,7 +76,7 @@ function ToolServerDetails({
           </Section>
         )}
         {origin === 'api' ? (
-          <Button variant="danger" label={t('tools.remove')} onPress={remove} />
+          <Button variant="danger" label={t('tools.remove')} onPress={handleRemove} />
         ) : (
           <FieldNote hint={t(`tools.removeHint.${origin}`)} />
         )}

@@ -13,7 +13,7 @@ import { ToolServerRow } from './ToolServerRow';
 export function ToolsTab({ server }: { server: Server }) {
   const { t } = useTranslation('servers');
   const serverToolServers = onServer(toolServers.useAll(), server.id);
-  const add = {
+  const addAction = {
     label: t('tools.add'),
     icon: Plus,
     onPress: () => router.push(serverPageHref(server.id, 'new-tool-server')),
@@ -36,13 +36,13 @@ export function ToolsTab({ server }: { server: Server }) {
           icon={Wrench}
           title={t('tools.empty')}
           hint={t('tools.emptyHint')}
-          actions={[add]}
+          actions={[addAction]}
         />
       }
       ListFooterComponent={
         serverToolServers.length > 0 ? (
           <ListFooter>
-            <Button {...add} />
+            <Button {...addAction} />
           </ListFooter>
         ) : null
       }
