@@ -2,12 +2,13 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { MAX_MESSAGE_HITS, searchMessages } from '@/features/chats/model/search';
 import { chats } from '@/features/chats/store';
+import { addVersion } from '@/services/storage';
 import { createMatcher } from '@/services/text-search';
 
 import type { MemoryPhone } from '../../dev/memory';
 import { startOfflineApp } from '../support/app-state';
 import { appendTexts, seedChat } from '../support/chats';
-import { getContents } from '../support/stored-messages';
+import { createReply, getContents } from '../support/stored-messages';
 
 let phone: MemoryPhone;
 
@@ -101,6 +102,12 @@ describe('results', () => {
     await seedChat('b', ['tide 2'], { updatedAt: 2 });
     await appendTexts('a', ['tide 3'], 3);
     expect(await findTexts('tide')).toEqual(['tide 3', 'tide 2', 'tide 1']);
+  });
+
+  it('leave out a version that is not shown, which a hit could not open', async () => {
+    await seedChat('chat', ['Question', 'tide at noon']);
+    await addVersion('chat', 'tide at noon', [createReply('chat', 'tide at six')]);
+    expect(await findTexts('tide')).toEqual(['tide at six']);
   });
 
   it('arrive before the older chats are read', async () => {

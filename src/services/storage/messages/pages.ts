@@ -34,7 +34,7 @@ export class Pages {
 
   async open(): Promise<void> {
     if (this.state !== 'new') return;
-    const stored = this.storedNumbers();
+    const stored = this.listStoredPages();
     const [text] = stored.length > 0 ? await this.database.read([this.keyOf('outline')]) : [];
     if (this.state !== 'new') return;
     // Without its outline, a transcript is still all there in the order that it was written.
@@ -122,7 +122,7 @@ export class Pages {
     if (outline.length > 0) this.database.write(this.keyOf('outline'), JSON.stringify(outline));
     else this.database.write(this.keyOf('outline'), null);
     const used = new Set(itemsOf(outline));
-    for (const page of this.storedNumbers()) {
+    for (const page of this.listStoredPages()) {
       if (used.has(page)) continue;
       this.held.delete(page);
       this.database.write(this.keyOf(page), null);
@@ -139,7 +139,7 @@ export class Pages {
     return `${this.folder}/${name}`;
   }
 
-  private storedNumbers(): number[] {
+  listStoredPages(): number[] {
     const numbers = this.database.namesIn(this.folder).map(Number).filter(Number.isInteger);
     return numbers.sort((a, b) => a - b);
   }

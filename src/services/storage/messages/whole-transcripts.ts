@@ -7,7 +7,7 @@ import { parseRecord } from '../lines';
 import { itemsOf, mapVersions, type Line, type Place } from './branches';
 import { mergeHistories, type MergePreference } from './merge';
 import { hold, withTranscript } from './open-transcript';
-import { TRANSCRIPTS, type Pages } from './pages';
+import { Pages, TRANSCRIPTS } from './pages';
 
 /** The whole line that is shown, oldest first. */
 export function readMessages(ownerId: string): Promise<Message[]> {
@@ -19,15 +19,26 @@ export function readMessages(ownerId: string): Promise<Message[]> {
 
 const contentSchema = z.object({ content: z.string() });
 
-/** The shown messages whose text matches. It is fast because it tests pages before parsing them. */
-export function findMessages(ownerId: string, { test }: Matcher): Promise<Message[]> {
-  return withTranscript(ownerId, async (_, pages) => {
-    const texts = await pages.readText(pages.shown);
-    return texts
-      .flatMap((text) => (text && test(text) ? text.split('\n') : []))
-      .filter((line) => test(line) && test(parseRecord(line, contentSchema)?.content ?? ''))
-      .flatMap((line) => parseRecord(line, messageSchema) ?? []);
-  });
+/**
+ * Returns the messages of the active versions whose text matches. Pages are tested as raw text, so
+ * a transcript without a match costs one read and no parsing.
+ */
+export async function findMessages(ownerId: string, { test }: Matcher): Promise<Message[]> {
+  const pages = new Pages(ownerId);
+  const pageNumbers = pages.listStoredPages();
+  const texts = await pages.readText(pageNumbers);
+  const matchingTextByPage = new Map<number, string>();
+  for (const [index, pageNumber] of pageNumbers.entries()) {
+    const text = texts[index];
+    if (text && test(text)) matchingTextByPage.set(pageNumber, text);
+  }
+  if (matchingTextByPage.size === 0) return [];
+
+  await pages.open();
+  return pages.shown
+    .flatMap((pageNumber) => matchingTextByPage.get(pageNumber)?.split('\n') ?? [])
+    .filter((line) => test(line) && test(parseRecord(line, contentSchema)?.content ?? ''))
+    .flatMap((line) => parseRecord(line, messageSchema) ?? []);
 }
 
 /** Returns every stored message of `ownerId`, with all versions. */
