@@ -4,7 +4,7 @@ export { EffortRow } from './components/models/EffortRow';
 export { ModelPicker } from './components/models/ModelPicker';
 export { ModelSettingsScreen } from './components/models/ModelSettingsScreen';
 export { useHasKey, useProviderKeys } from './hooks/use-keys';
-export { useModelInfo } from './hooks/use-model-info';
+export { useModelInfo, useModelLookup } from './hooks/use-model-info';
 export type { ModelSource } from './hooks/use-own-models';
 export { modelKeyOf } from './model/corrections';
 export { providersFeature } from './model/feature';

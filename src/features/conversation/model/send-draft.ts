@@ -8,7 +8,7 @@ import { newId } from '@/services/ids';
 import { isOnline } from '@/services/network';
 import { addVersion, appendMessages, removeMessages } from '@/services/storage';
 
-import { clearRejections } from './attachments/attach-files';
+import { clearRejections, isAttaching } from './attachments/attach-files';
 import { createReply, generateChatReply } from './chat-replies';
 import { getChatSettings } from './chat-settings';
 import { EMPTY_CONTENT, formatMessageText, isContentEmpty, type Draft } from './draft';
@@ -86,7 +86,8 @@ export async function sendDraft(
 ): Promise<void> {
   const draft = getDraft(chatId);
   const settings = getChatSettings(chatId);
-  if (!settings.model || isTurnActive(chatId) || !hasSendableContent(draft.content)) return;
+  if (isTurnActive(chatId) || isAttaching(chatId)) return;
+  if (!settings.model || !hasSendableContent(draft.content)) return;
   if (validateDraft(draft.content, modelInfoOf(settings.model))) return;
   if (!isOnline()) return setSendFault(chatId, { code: 'offline' });
 

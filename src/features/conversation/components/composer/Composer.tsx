@@ -43,6 +43,7 @@ export function Composer() {
 
 const useStyles = makeStyles((colors) => ({
   card: {
+    flexShrink: 1,
     marginTop: space.xs,
     borderRadius: radius.xl,
     borderWidth: hairline,

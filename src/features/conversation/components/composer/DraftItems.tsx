@@ -48,6 +48,7 @@ export function DraftItems() {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
       contentContainerStyle={styles.items}
     >
       {attachments.map((attachment, index) => (
@@ -84,6 +85,7 @@ export function DraftItems() {
 const MAX_ITEM_WIDTH = 220;
 
 const useStyles = makeStyles((colors) => ({
+  scroller: { flexGrow: 0, flexShrink: 0 },
   items: {
     alignItems: 'flex-end',
     gap: space.xs,

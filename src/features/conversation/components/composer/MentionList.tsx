@@ -1,5 +1,5 @@
 import Bot from 'lucide-react-native/icons/bot';
-import NotebookText from 'lucide-react-native/icons/notebook-text';
+import FileText from 'lucide-react-native/icons/file-text';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { useChatContext } from '../../hooks/use-chat-context';
 import { useMentionCandidates, type MentionCandidate } from '../../hooks/use-mention-candidates';
 import { filterMentions } from '../../model/mentions';
 
-const ICONS = { agent: Bot, toolServer: Wrench, note: NotebookText };
+const ICONS = { agent: Bot, toolServer: Wrench, note: FileText };
 
 /** Half of the fourth row shows that the list scrolls. */
 const VISIBLE_ROW_COUNT = 3.5;
@@ -62,7 +62,12 @@ export function MentionList({
 }
 
 const useStyles = makeStyles((colors) => ({
-  frame: { padding: space.xs, borderBottomWidth: hairline, borderColor: colors.border },
+  frame: {
+    flexShrink: 1,
+    padding: space.xs,
+    borderBottomWidth: hairline,
+    borderColor: colors.border,
+  },
   list: { maxHeight: TARGET * VISIBLE_ROW_COUNT },
   row: {
     flexDirection: 'row',

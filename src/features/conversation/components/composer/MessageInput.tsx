@@ -44,5 +44,11 @@ export function MessageInput({ readOnly }: { readOnly: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  input: { maxHeight: 160, paddingHorizontal: space.lg, paddingTop: 14, paddingBottom: space.xs },
+  input: {
+    flexShrink: 1,
+    maxHeight: 160,
+    paddingHorizontal: space.lg,
+    paddingTop: 14,
+    paddingBottom: space.xs,
+  },
 });

@@ -10,6 +10,9 @@ import { Icon, space, Tappable, Text } from '@/ui';
 import { useChatContext } from '../../hooks/use-chat-context';
 import { useChatModel } from '../../hooks/use-chat-model';
 
+/** Keeps the two-line header from taking the transcript's room at the largest text sizes. */
+const MAX_FONT_SCALE = 1.5;
+
 /** The header's title: the chat's name above its model, which opens the model picker. */
 export function ModelButton() {
   const { t } = useTranslation('conversation');
@@ -25,11 +28,17 @@ export function ModelButton() {
       accessibilityHint={title}
       onPress={() => openSheet('model')}
     >
-      <Text strong numberOfLines={1} style={styles.title}>
+      <Text strong numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.title}>
         {title}
       </Text>
       <View style={styles.model}>
-        <Text variant="detail" tone="muted" numberOfLines={1} style={styles.modelName}>
+        <Text
+          variant="detail"
+          tone="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.modelName}
+        >
           {model?.displayName ?? t('model.choose')}
         </Text>
         <Icon icon={ChevronDown} size={14} />

@@ -12,16 +12,15 @@ import { useChangeModel } from '../../hooks/use-change-model';
 import { useChatContext } from '../../hooks/use-chat-context';
 import { useChatModel } from '../../hooks/use-chat-model';
 import { ThreadContext } from '../../hooks/use-thread-context';
+import { useTranscriptHost } from '../../hooks/use-transcript-host';
 import { regenerateReply } from '../../model/chat-replies';
 import { useDraft } from '../../model/draft-store';
-import { transcriptHost } from '../../model/transcript-host';
 import { useIsTurnActive } from '../../model/turn/active-turns';
 import { MessageActions } from './MessageActions';
 import { ForkDivider, ImportDivider } from './OriginDividers';
 import { ReplyRemedy } from './ReplyRemedy';
 
-const HOST: TranscriptHost = {
-  ...transcriptHost,
+const SLOTS: TranscriptHost = {
   Actions: MessageActions,
   Remedy: ReplyRemedy,
   After: ForkDivider,
@@ -44,6 +43,8 @@ export function MessageList({ transcript, initialMessageId }: Props) {
   const isEditing = useDraft(chatId, ({ edit }) => !!edit);
   const changeModel = useChangeModel(chatId);
   const [isPickerOpen, setPickerOpen] = useState(false);
+  const sharedHost = useTranscriptHost();
+  const host = useMemo(() => ({ ...sharedHost, ...SLOTS }), [sharedHost]);
   const loadOlder = useCallback(() => loadOlderMessages(chatId), [chatId]);
 
   const lastMessage = messages.at(-1);
@@ -82,7 +83,7 @@ export function MessageList({ transcript, initialMessageId }: Props) {
       <ThreadList
         ref={listRef}
         messages={messages}
-        host={HOST}
+        host={host}
         header={HEADER}
         initialMessageId={initialMessageId}
         onLoadOlder={hasOlder ? loadOlder : undefined}

@@ -18,6 +18,9 @@ import { UsageSheet } from './UsageSheet';
 /** The conductor reserves up to a quarter of the context for the answer, and shortens from here. */
 const WARNING_FRACTION = 0.75;
 
+/** A chat with any message is never shown as empty. */
+const MIN_FRACTION = 0.01;
+
 const RING = { cx: 8, cy: 8, r: 6.5, strokeWidth: 2.5, fill: 'none' };
 const RING_LENGTH = 2 * Math.PI * RING.r;
 
@@ -49,9 +52,11 @@ function Meter({ messages }: { messages: Message[] }) {
     targets: targetsFor(chat.participants),
     instructions: chat.instructions,
   });
-  const fraction = limit ? Math.min(1, tokens / limit) : 0;
+  const fraction = limit ? Math.min(1, Math.max(MIN_FRACTION, tokens / limit)) : 0;
   const tone = fraction >= WARNING_FRACTION ? 'warning' : 'muted';
-  const label = limit ? formatNumber(fraction, 'percent') : t('usage.tokens', { total: tokens });
+  const label = limit
+    ? t('usage.share', { percent: formatNumber(fraction, 'percent') })
+    : t('usage.tokens', { total: tokens });
   return (
     <>
       <Tappable
@@ -60,7 +65,7 @@ function Meter({ messages }: { messages: Message[] }) {
         style={styles.meter}
       >
         {!!limit && <ProgressRing fraction={fraction} tone={tone} />}
-        <Text variant="caption" tone={tone}>
+        <Text variant="caption" tone={tone} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
       </Tappable>
@@ -88,6 +93,13 @@ export function ContextMeter() {
 }
 
 const styles = StyleSheet.create({
-  meter: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: space.sm },
+  label: { flexShrink: 1 },
+  meter: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: space.sm,
+  },
   ring: { transform: [{ rotate: '-90deg' }] },
 });

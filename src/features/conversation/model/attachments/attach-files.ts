@@ -14,6 +14,8 @@ import {
 const useAttachingFlags = create<Record<string, boolean>>(() => ({}));
 export const useRejectionLists = create<Record<string, Rejection[] | undefined>>(() => ({}));
 
+export const isAttaching = (chatId: string): boolean => !!useAttachingFlags.getState()[chatId];
+
 export const useIsAttaching = (chatId: string): boolean =>
   useAttachingFlags((flags) => !!flags[chatId]);
 

@@ -2,7 +2,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { transcriptHost } from '@/features/conversation';
+import { useTranscriptHost } from '@/features/conversation';
 import { ThreadList } from '@/features/transcript';
 import { loadOlderMessages, useTranscript } from '@/services/storage';
 import { EmptyState, Loading } from '@/ui';
@@ -13,6 +13,7 @@ import { RunPlan } from './RunPlan';
 export function RunTranscript({ run }: { run: Run }) {
   const { t } = useTranslation(['jobs', 'common']);
   const { status, messages } = useTranscript(run.id);
+  const host = useTranscriptHost();
   const reply = messages.at(-1);
   const { steps } = run.snapshot;
   return (
@@ -29,7 +30,7 @@ export function RunTranscript({ run }: { run: Run }) {
         <ThreadList
           fromTop
           messages={messages}
-          host={transcriptHost}
+          host={host}
           header={reply && steps.length > 0 && <RunPlan steps={steps} reply={reply} />}
         />
       )}
