@@ -83,13 +83,13 @@ export async function chooseReplyMenuItem(page: Page, name: string, replyIndex =
   await page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
-/** Waits for the last timeline to fold itself, then opens it and the step or sub-thread `name`. */
+/** Waits for the steps to fold themselves, then opens the last timeline and its step `name`. */
 export async function expandStep(page: Page, name: string) {
-  const summary = getThread(page)
+  await expect(getThread(page).getByRole('button', { expanded: true })).toHaveCount(0);
+  await getThread(page)
     .getByRole('button', { name: /^\d+ steps?/ })
-    .last();
-  await expect(summary).toHaveAttribute('aria-expanded', 'false');
-  await summary.click();
+    .last()
+    .click();
   const card = getThread(page).getByRole('group', { name, exact: true });
   await card.getByRole('button', { expanded: false }).click();
   return card;
