@@ -1,7 +1,7 @@
 import { Fault } from '@consort/engine/core';
 import type { Fetch } from '@consort/engine/net';
 
-/** The limit for one message from a tool server, and for an agent card. */
+/** The limit for one message from a tool server or a remote agent. */
 const MAX_MESSAGE_MB = 32;
 export const MAX_MESSAGE_BYTES = MAX_MESSAGE_MB * 1024 * 1024;
 export const OVERSIZED_MESSAGE_REASON = `It sent a message of more than ${MAX_MESSAGE_MB} MB.`;

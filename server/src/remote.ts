@@ -1,7 +1,9 @@
 import { Fault, type FaultCode } from '@consort/engine/core';
 import { cleanSecret } from '@consort/engine/net';
+import { connectA2a } from '@consort/engine/participants';
 import { parseRemoteAddress } from '@consort/protocol';
 
+import { fetchWithSizeLimit } from './limited-fetch';
 import { messageOf } from './problems';
 
 const CONTACT_FAILURES: Partial<Record<FaultCode, string>> = {
@@ -16,6 +18,10 @@ const CONTACT_FAILURES: Partial<Record<FaultCode, string>> = {
 /** Why a tool server or remote agent could not be used, as a sentence about it. */
 export function describeContactFailure(error: unknown): string {
   return (error instanceof Fault && CONTACT_FAILURES[error.code]) || messageOf(error);
+}
+
+export function connectRemoteAgent(agent: Omit<Parameters<typeof connectA2a>[0], 'fetch'>) {
+  return connectA2a({ ...agent, fetch: fetchWithSizeLimit });
 }
 
 /** Returns the normalized URL of a remote agent or tool server, or throws an `invalid` Fault. */

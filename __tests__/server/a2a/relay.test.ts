@@ -195,6 +195,22 @@ it("removes the token from a remote agent's error", async () => {
   expect(responseText).not.toContain(REMOTE_TOKEN);
 });
 
+it('refuses a response of more than 32 MB', async () => {
+  const { id } = await addFaultyAgent(async (context) => {
+    const result = { id: 'task', metadata: { padding: 'x'.repeat(33 * 1024 * 1024) } };
+    return context.json({ jsonrpc: '2.0', id: (await context.req.json()).id, result });
+  });
+  const body = JSON.stringify({
+    jsonrpc: '2.0',
+    id: 1,
+    method: 'tasks/get',
+    params: { id: 'task' },
+  });
+  const response = await server.fetch(`/a2a/${id}`, { method: 'POST', body });
+  expect(response.status).toBe(502);
+  expect(await response.text()).toContain('more than 32 MB');
+});
+
 it('marks an unreachable remote agent offline', async () => {
   const { id, remote } = await addFaultyAgent((context) => context.body(null));
   await remote.close();

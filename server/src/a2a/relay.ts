@@ -3,11 +3,10 @@ import type { Client } from '@a2a-js/sdk/client';
 import { A2AError } from '@a2a-js/sdk/errors';
 import { Fault, faultRecordOf } from '@consort/engine/core';
 import { redact } from '@consort/engine/net';
-import { connectA2a } from '@consort/engine/participants';
 import { HTTPException } from 'hono/http-exception';
 
 import type { AgentDirectory, RemoteAgent } from '../agents';
-import { describeContactFailure } from '../remote';
+import { connectRemoteAgent, describeContactFailure } from '../remote';
 import type { AgentService } from './handler';
 
 /** Counts the relays that a request has passed, so that agents which point at each other stop. */
@@ -44,7 +43,7 @@ export function createRelayService(
         `Agents may pass a request on at most ${DEPTH_LIMIT} times. These point at each other.`,
       );
     try {
-      return await connectA2a({ ...agent, fetch }).client(signal);
+      return await connectRemoteAgent(agent).client(signal);
     } catch (error) {
       throw createUnavailableError(await reportFailure(error));
     }

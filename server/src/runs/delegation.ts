@@ -1,12 +1,8 @@
 import { Fault } from '@consort/engine/core';
-import {
-  connectA2a,
-  type AgentReply,
-  type AgentTarget,
-  type DelegationContext,
-} from '@consort/engine/participants';
+import type { AgentReply, AgentTarget, DelegationContext } from '@consort/engine/participants';
 
 import type { HostedAgent, RemoteAgent } from '../agents';
+import { connectRemoteAgent } from '../remote';
 import { delegatedRunId } from './journal';
 import type { Replica } from './replica';
 import type { Runner } from './runner';
@@ -63,7 +59,7 @@ export function createDelegator({ agents }: Replica, runner: Runner, parent: Run
     context: DelegationContext,
   ) {
     try {
-      const reply = await connectA2a({ ...agent, fetch }).send(request, context);
+      const reply = await connectRemoteAgent(agent).send(request, context);
       await agents.reportContact(agent.id);
       return reply;
     } catch (error) {

@@ -1,10 +1,9 @@
 import { Fault } from '@consort/engine/core';
 import type { JobStep, JobTarget } from '@consort/engine/jobs';
 import { untilAborted } from '@consort/engine/net';
-import { connectA2a } from '@consort/engine/participants';
 
 import type { Models } from '../models';
-import { describeContactFailure } from '../remote';
+import { connectRemoteAgent, describeContactFailure } from '../remote';
 import { findOutline } from '../runs';
 import type { Services } from '../services';
 
@@ -29,7 +28,7 @@ async function assertAgentAvailable(
     return;
   }
   try {
-    await connectA2a({ ...agent, fetch }).client(signal);
+    await connectRemoteAgent(agent).client(signal);
   } catch (error) {
     throw new Fault('unreachable', describeContactFailure(error));
   }
