@@ -319,6 +319,16 @@ it('cancels a delegation whose parent ended without cancelling it', async () => 
   ]);
 });
 
+it("cancels an uninstalled agent's run and fails the job that delegated to it", async () => {
+  const agentId = await addClerkAgent(server);
+  fixture.breakpoints.set('uninstalled');
+  const task = await submitJob(server, createJob([createAgentStep(agentId, 'uninstalled')]));
+  await pollValue(fixture.breakpoints.getHits).toEqual(['uninstalled']);
+  await server.client.removeAgent(agentId);
+  await pollValue(() => fixture.upstream.toolCalls).toMatchObject([{ cancelled: true }]);
+  expect((await waitForTaskEnd(server, task)).error).toBe('A planned step failed.');
+});
+
 it("pages through a job's runs, newest first", async () => {
   await fixture.runQuery(
     `insert into runs (id, name, work, status, job_id, started_at, ended_at)

@@ -14,6 +14,7 @@ import {
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
+import { agentTable } from '../agents';
 import { endRun } from './end-run';
 import type { Replica } from './replica';
 import { heartbeats, runs } from './tables';
@@ -69,14 +70,19 @@ async function endOverdue(replica: Replica): Promise<void> {
     await endRun(replica, id, { reason: 'error', fault: { code: 'timeout', detail } });
 }
 
-/** `endRun` misses a delegation that starts at the same time, or if its replica crashes midway. */
+/**
+ * Cancels a hosted agent's run if the agent is uninstalled or the parent run has ended. `endRun`
+ * misses a delegation that starts at the same time, or if its replica crashes midway.
+ */
 async function cancelOrphanedRuns(replica: Replica): Promise<void> {
   const parents = alias(runs, 'parents');
+  const isOrphaned = or(isNull(agentTable.id), isNotNull(parents.endedAt));
   const orphans = await replica.db
     .select({ id: runs.id })
     .from(runs)
-    .innerJoin(parents, eq(parents.id, runs.parentId))
-    .where(and(isNull(runs.endedAt), isNotNull(parents.endedAt)));
+    .leftJoin(agentTable, eq(agentTable.id, runs.agentId))
+    .leftJoin(parents, eq(parents.id, runs.parentId))
+    .where(and(isNull(runs.endedAt), isNotNull(runs.agentId), isOrphaned));
   for (const { id } of orphans) await endRun(replica, id, { reason: 'stopped' });
 }
 
