@@ -2,14 +2,15 @@ import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { startCompanionStandIn } from '../../../dev/stand-ins/companion';
 import { waitForAgentStatus } from '../../support/poll';
-import { createSite, type RealServer } from '../../support/real-server';
+import { createSite, type RealServer, type Site } from '../../support/real-server';
 
 const CUSTOM_AGENT = { name: 'Poet', description: 'Rhymes.', instructions: 'Answer in verse.' };
 
+let site: Site;
 let client: RealServer['client'];
 
 beforeAll(async () => {
-  const site = await createSite();
+  site = await createSite();
   ({ client } = await site.start());
   return () => site.close();
 });
@@ -44,6 +45,9 @@ describe('a remote agent', () => {
     return remote;
   }
 
+  /** Skips the 5 s between two probes of an agent. */
+  const makeProbesDue = () => site.queryDatabase("update agents set probed_at = 'epoch'");
+
   test('is offline while it is unreachable, and online again afterwards', async () => {
     const remote = await startRemote();
     const { id } = await client.addAgent({
@@ -51,10 +55,12 @@ describe('a remote agent', () => {
       token: remote.token,
     });
     await remote.goDown();
+    await makeProbesDue();
     expect((await waitForAgentStatus(client, id, 'offline')).statusReason).toBe(
       'It cannot be reached.',
     );
     await remote.comeBack();
+    await makeProbesDue();
     await waitForAgentStatus(client, id, 'online');
   });
 
@@ -65,6 +71,7 @@ describe('a remote agent', () => {
       token: remote.token,
     });
     remote.token = 'rotated-token';
+    await makeProbesDue();
     expect((await waitForAgentStatus(client, id, 'error')).statusReason).toContain(
       'refused the token',
     );

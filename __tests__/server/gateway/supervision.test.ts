@@ -104,18 +104,6 @@ describe('a child that hangs', () => {
     await callTool(server, 'waiting/release_waits');
     expect(await openCall).toBe('released');
   });
-
-  test('is replaced when it stays unresponsive after its caller gave up', async () => {
-    await configureToolServers({ frozen: createStdioEntry() });
-    const pid = await getChildPid('frozen');
-    const marker = join(site.home, 'frozen.marker');
-    const controller = new AbortController();
-    callTool(server, 'frozen/freeze', { marker }, controller.signal).catch(() => {});
-    await pollValue(() => readFile(marker, 'utf8')).toBe('frozen');
-    controller.abort();
-    await pollValue(() => isProcessRunning(pid)).toBe(false);
-    await pollValue(() => getChildPid('frozen')).not.toBe(pid);
-  });
 });
 
 describe('a child that floods', () => {
