@@ -63,6 +63,7 @@ it('closes a code fence that a stopped reply left open', async () => {
 it.each([
   ['../a/b: "c"?', 'a b c.md'],
   ['???', 'Consort.md'],
+  ['[Draft] plan', 'Draft plan.md'],
   ['旅'.repeat(100), `${'旅'.repeat(60)}.md`],
 ])('turns the title %j into a safe file name', async (title, expectedName) => {
   await shareTranscript('chat', title);

@@ -53,7 +53,7 @@ interface SharedFile {
 }
 
 export function shareFile({ name, mediaType, content }: SharedFile): Promise<void> {
-  return platform().files.share(safeFileName(name), mediaType, encode(content));
+  return platform().files.share(sanitizeFileName(name), mediaType, encode(content));
 }
 
 async function* encode(content: SharedFile['content']) {
@@ -63,11 +63,12 @@ async function* encode(content: SharedFile['content']) {
   else for await (const text of content) yield encoder.encode(text);
 }
 
-function safeFileName(name: string): string {
+/** Also removes `[` and `]`, which Expo leaves unescaped in a file URI and Android rejects. */
+function sanitizeFileName(name: string): string {
   const extension = /\.\w{1,8}$/.exec(name)?.[0] ?? '';
   const stem = name
     .slice(0, name.length - extension.length)
-    .replace(/[\p{Cc}\s/\\:*?"<>|#%]+/gu, ' ')
+    .replace(/[\p{Cc}\s/\\:*?"<>|#%[\]]+/gu, ' ')
     .replace(/^[. ]+/, '');
   return ([...stem].slice(0, NAME_LIMIT).join('').trim() || 'Consort') + extension;
 }
