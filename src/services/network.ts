@@ -1,13 +1,26 @@
-import type { Fetch } from '@consort/engine/net';
+import { Fault } from '@consort/engine/core';
+import { isHomeHost, type Fetch } from '@consort/engine/net';
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 import { platform } from './platform/current';
 
-export const appFetch: Fetch = (input, init) => {
-  // A browser's fetch refuses to be called as a method of another object.
+/** Matches iOS's description of NSURLErrorNotConnectedToInternet in each of the app's languages. */
+const NOT_CONNECTED_MESSAGE = /internet connection|conexión a internet|互联网/i;
+
+/** iOS reports a denied Local Network permission as a missing internet connection. */
+function isLocalNetworkDenial(error: unknown, input: string | URL | Request): boolean {
+  if (!isOnline() || !NOT_CONNECTED_MESSAGE.test(String(error))) return false;
+  return isHomeHost(new URL(input instanceof Request ? input.url : input).hostname);
+}
+
+export const appFetch: Fetch = async (input, init) => {
   const { fetch } = platform();
-  return fetch(input, init);
+  try {
+    return await fetch(input, init);
+  } catch (error) {
+    throw isLocalNetworkDenial(error, input) ? new Fault('local_network_denied') : error;
+  }
 };
 
 /** There is a network interface. It may reach a home server and still have no internet. */

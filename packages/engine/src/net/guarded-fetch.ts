@@ -1,9 +1,9 @@
 import { Fault, type FaultCode } from '../core';
 import type { Fetch } from './fetch';
 
+/** iOS reports only a description, localized in the app's language. */
 const CERTIFICATE =
-  /certificate|cert_|trust anchor|SSLHandshake|SSLPeerUnverified|hostname .* not verified/i;
-const LOCAL_NETWORK = /local network (prohibited|permission|access)/i;
+  /certificate|certificado|证书|cert_|trust anchor|SSLHandshake|SSLPeerUnverified|hostname .* not verified/i;
 
 /** Fetch reports these only in words, and Node keeps the words in the error's causes. */
 function wordsOf(error: unknown): string {
@@ -14,7 +14,6 @@ function connectionFault(error: unknown, otherwise: FaultCode): Fault {
   if (error instanceof Fault) return error;
   const words = wordsOf(error);
   if (CERTIFICATE.test(words)) return new Fault('certificate');
-  if (LOCAL_NETWORK.test(words)) return new Fault('local_network_denied');
   return new Fault(otherwise);
 }
 
