@@ -8,6 +8,7 @@ export default ({ config }: ConfigContext) => ({
   plugins: [
     ...(config.plugins ?? []),
     './plugins/with-no-cloud-backup.ts',
+    './plugins/with-no-url-cache.ts',
     './plugins/with-own-hosts.ts',
     './plugins/with-storage-limit.ts',
   ],

@@ -1,6 +1,6 @@
-import { withAppDelegate, type ConfigPlugin } from 'expo/config-plugins';
+import type { ConfigPlugin } from 'expo/config-plugins';
 
-const LAUNCH_END = '    return super.application(application, didFinishLaunchingWithOptions:';
+import { withLaunchCode } from './with-launch-code';
 
 /** Attachments live in Documents, and only native code can take a folder out of iCloud backup. */
 const EXCLUDE_DOCUMENTS = `    var documents = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
@@ -17,14 +17,7 @@ const withNoCloudBackup: ConfigPlugin = (config) => {
     ...config.ios,
     infoPlist: { ...config.ios?.infoPlist, RCTAsyncStorageExcludeFromBackup: true },
   };
-  return withAppDelegate(config, (project) => {
-    const { contents } = project.modResults;
-    if (!contents.includes(LAUNCH_END))
-      throw new Error('The AppDelegate template has changed: update with-no-cloud-backup.');
-    if (!contents.includes(EXCLUDE_DOCUMENTS))
-      project.modResults.contents = contents.replace(LAUNCH_END, EXCLUDE_DOCUMENTS + LAUNCH_END);
-    return project;
-  });
+  return withLaunchCode(config, EXCLUDE_DOCUMENTS);
 };
 
 export default withNoCloudBackup;

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { BUILT_IN_PROVIDERS } from '@consort/engine/providers';
-import configPlugins from 'expo/config-plugins';
+import { XML } from 'expo/config-plugins';
 import { parse as parsePlist } from 'plist';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
@@ -11,8 +11,7 @@ import { ROOT, runExpo } from '../../scripts/expo';
 
 const project = mkdtempSync(join(tmpdir(), 'consort-prebuild-'));
 const read = (path) => readFileSync(join(project, path), 'utf8');
-const readXml = (path): Promise<any> =>
-  configPlugins.XML.parseXMLAsync(read(`android/app/src/main/${path}`));
+const readXml = (path): Promise<any> => XML.parseXMLAsync(read(`android/app/src/main/${path}`));
 const providerHosts = Object.values(BUILT_IN_PROVIDERS).map(({ baseUrl }) => new URL(baseUrl).host);
 
 beforeAll(() => {
@@ -83,6 +82,10 @@ describe('iOS', () => {
   test('records and files stay out of iCloud backup', () => {
     expect(info().RCTAsyncStorageExcludeFromBackup).toBe(true);
     expect(read('ios/Consort/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
+  });
+
+  test('the URL cache is disabled', () => {
+    expect(read('ios/Consort/AppDelegate.swift')).toContain('diskCapacity: 0');
   });
 
   test('pairing links open the app', () => {

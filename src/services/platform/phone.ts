@@ -11,8 +11,15 @@ import type { Platform } from './types';
 /** Never copied to another device, and readable by a reply that goes on after the phone locks. */
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+/** Android would otherwise keep responses, such as run results, in a cache that outlives a wipe. */
+const fetchWithoutCache: Platform['fetch'] = (input, init) => {
+  const headers = new Headers(init?.headers ?? (input instanceof Request ? input.headers : {}));
+  headers.set('Cache-Control', 'no-store');
+  return fetch(input, { ...init, headers });
+};
+
 export const phonePlatform: Platform = {
-  fetch,
+  fetch: fetchWithoutCache,
   keyValue: phoneKeyValue,
   keychain: {
     get: (name) => SecureStore.getItemAsync(name, KEYCHAIN),
