@@ -60,7 +60,7 @@ test.for([['5'], ['true'], [' padded '], ['plain'], [5], [null], [{ a: [1] }]])(
 
 test.for([
   ['{"city": "Lisbon",}', 'syntax'],
-  ['{“city”: “Lisbon”}', 'curly_quotes'],
+  ['{"city": "Lisbon”}', 'curly_quotes'],
   ['["Lisbon"]', 'not_object'],
   ['{"id": 12345678901234567890}', 'unsafe_number'],
   ['{"id": 1e999}', 'unsafe_number'],
@@ -71,6 +71,16 @@ test.for([
 test('arguments nested 5,000 deep are refused', () => {
   expect(parseArguments(`{"a":${'['.repeat(5000)}${']'.repeat(5000)}}`)).toEqual({
     error: 'too_deep',
+  });
+});
+
+test('JSON typed with the curly quotes of an iOS keyboard is accepted', () => {
+  expect(parseArguments('{“city”: “Lisbon”}')).toEqual({ value: { city: 'Lisbon' } });
+});
+
+test('curly quotes inside a JSON string are kept', () => {
+  expect(parseArguments('{“title”: "The “Lisbon” plan"}')).toEqual({
+    value: { title: 'The “Lisbon” plan' },
   });
 });
 

@@ -10,12 +10,18 @@ function hasUnsafeNumber(value: Json): boolean {
   return typeof value === 'object' && value !== null && Object.values(value).some(hasUnsafeNumber);
 }
 
+const STRING_OR_CURLY_QUOTE = /("[^"\\]*(?:\\.[^"\\]*)*"?)|[“”„«»]/g;
+
+/** iOS keyboards type curly quotes. Those inside a JSON string are content, and are kept. */
+function straightenQuotes(text: string): string {
+  return text.replace(STRING_OR_CURLY_QUOTE, (_, jsonString?: string) => jsonString ?? '"');
+}
+
 export function parseJson(text: string): ParseResult<Json> {
   let value: Json;
   try {
-    value = JSON.parse(text.trim()) as Json;
+    value = JSON.parse(straightenQuotes(text.trim())) as Json;
   } catch {
-    // Phone keyboards substitute curly quotes as the user types.
     return { error: /[“”„]/.test(text) ? 'curly_quotes' : 'syntax' };
   }
   if (nestsTooDeep(value)) return { error: 'too_deep' };
