@@ -1,3 +1,5 @@
+import { compareNames } from '@/i18n';
+
 import type { Folder, FolderItem } from './folder';
 
 export interface FolderTreeRow {
@@ -33,7 +35,7 @@ export function flattenTree<Item extends FolderItem>(
   items: Item[],
   isExpanded: (folder: Folder) => boolean = () => true,
 ): TreeRow<Item>[] {
-  const sortedFolders = [...folders].sort((a, b) => a.name.localeCompare(b.name));
+  const sortedFolders = [...folders].sort((a, b) => compareNames(a.name, b.name));
   const folderIds = new Set(folders.map(({ id }) => id));
   const resolveParentId = (id: string | null) => (id !== null && folderIds.has(id) ? id : null);
   const foldersByParent = groupByParent(sortedFolders, ({ parentId }) => resolveParentId(parentId));

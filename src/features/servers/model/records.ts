@@ -1,6 +1,7 @@
 import { agentSchema, toolServerSchema } from '@consort/protocol';
 import { z } from 'zod/v4';
 
+import { compareNames } from '@/i18n';
 import { defineCollection } from '@/services/storage';
 
 const serverSchema = z.object({
@@ -54,7 +55,7 @@ export const grants = defineCollection({ name: 'grants', schema: z.object({ id: 
 export const { get: serverOf, useOne: useServer } = servers;
 
 export const byName = (a: { name: string }, b: { name: string }): number =>
-  a.name.localeCompare(b.name);
+  compareNames(a.name, b.name);
 
 /** One server's share of the agents or tool servers, in order. */
 export function onServer<Item extends StoredAgent | StoredToolServer>(

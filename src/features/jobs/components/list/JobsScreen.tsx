@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { addFolder, FolderTree } from '@/features/folders';
 import { useOpenDetail } from '@/hooks/use-panes';
+import { compareNames } from '@/i18n';
 import { createMatcher } from '@/services/text-search';
 import { EmptyState, IconButton, NoMatches, Screen, SearchField } from '@/ui';
 
@@ -20,7 +21,7 @@ export function JobsScreen() {
   const [query, setQuery] = useState('');
   const storedJobs = jobs.useAll();
   const sortedJobs = useMemo(
-    () => [...storedJobs].sort((a, b) => a.name.localeCompare(b.name)),
+    () => [...storedJobs].sort((a, b) => compareNames(a.name, b.name)),
     [storedJobs],
   );
   const searchResults = useMemo(() => {
