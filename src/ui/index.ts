@@ -24,6 +24,7 @@ export { Status } from './feedback/Status';
 export { Icon, type Glyph } from './Icon';
 export { Card, CardSlice } from './layout/Card';
 export { Cluster } from './layout/Cluster';
+export { KeyboardAvoidingScreen } from './layout/KeyboardAvoidingScreen';
 export { List } from './layout/List';
 export { Page } from './layout/Page';
 export { Row } from './layout/Row';

@@ -3,12 +3,11 @@ import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useChat } from '@/features/chats';
 import { useGoBack } from '@/hooks/use-go-back';
-import { column, EmptyState, Screen, showFault, space } from '@/ui';
+import { column, EmptyState, KeyboardAvoidingScreen, Screen, showFault, space } from '@/ui';
 
 import { ChatContext, type SheetName } from '../hooks/use-chat-context';
 import { discardUnusedNewChatSettings } from '../model/chat-settings';
@@ -67,7 +66,7 @@ const Conversation = memo(function Conversation({ chatId, initialMessageId }: Co
 
   return (
     <ChatContext value={context}>
-      <Screen
+      <KeyboardAvoidingScreen
         title={<ModelButton />}
         actions={
           <>
@@ -76,25 +75,17 @@ const Conversation = memo(function Conversation({ chatId, initialMessageId }: Co
           </>
         }
       >
-        <KeyboardAvoidingView
-          behavior="padding"
-          automaticOffset
-          keyboardVerticalOffset={-bottomInset}
-          style={styles.body}
-        >
-          <Thread key={chatId} initialMessageId={initialMessageId} />
-          <View style={[styles.footer, { paddingBottom: bottomInset + space.sm }]}>
-            <ChatBanner />
-            <Composer />
-          </View>
-        </KeyboardAvoidingView>
-      </Screen>
+        <Thread key={chatId} initialMessageId={initialMessageId} />
+        <View style={[styles.footer, { paddingBottom: bottomInset + space.sm }]}>
+          <ChatBanner />
+          <Composer />
+        </View>
+      </KeyboardAvoidingScreen>
       <ChatSheets openName={sheetName} onClose={() => setSheetName(undefined)} />
     </ChatContext>
   );
 });
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
   footer: { ...column, flexShrink: 1, paddingHorizontal: space.md },
 });

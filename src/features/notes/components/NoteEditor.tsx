@@ -4,12 +4,21 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { FolderPicker, useFolderName } from '@/features/folders';
 import { Markdown } from '@/features/transcript';
 import { useGoBack } from '@/hooks/use-go-back';
-import { Chip, Cluster, column, IconButton, Page, Screen, Segmented, space, Text } from '@/ui';
+import {
+  Chip,
+  Cluster,
+  column,
+  IconButton,
+  KeyboardAvoidingScreen,
+  Page,
+  Segmented,
+  space,
+  Text,
+} from '@/ui';
 
 import { deleteNote, shareNote } from '../actions';
 import { queueEdit, flushEdits } from '../autosave';
@@ -38,7 +47,7 @@ export function NoteEditor({ note, isNew }: { note: Note; isNew: boolean }) {
   };
 
   return (
-    <Screen
+    <KeyboardAvoidingScreen
       title={
         <View style={styles.modes}>
           <Segmented
@@ -79,9 +88,7 @@ export function NoteEditor({ note, isNew }: { note: Note; isNew: boolean }) {
         </Cluster>
       </View>
       {mode === 'edit' ? (
-        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.body}>
-          <BodyInput note={note} />
-        </KeyboardAvoidingView>
+        <BodyInput note={note} />
       ) : (
         <Page>
           {note.body.trim() ? (
@@ -101,7 +108,7 @@ export function NoteEditor({ note, isNew }: { note: Note; isNew: boolean }) {
           flushEdits();
         }}
       />
-    </Screen>
+    </KeyboardAvoidingScreen>
   );
 }
 
@@ -109,5 +116,4 @@ const styles = StyleSheet.create({
   modes: { maxWidth: 240 },
   heading: { ...column, paddingHorizontal: space.lg },
   details: { justifyContent: 'space-between' },
-  body: { flex: 1 },
 });
