@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePending } from '@/hooks/use-pending';
 import { describeFault } from '@/i18n';
@@ -12,7 +13,12 @@ import { Text } from '../Text';
 import { radius, space } from '../theme/tokens';
 import { makeStyles } from '../theme/use-theme';
 import { useDialogs, type Dialog } from './dialog';
+import { useOverlay } from './use-overlay';
 
+/**
+ * Renders the first queued dialog. It is not a Modal, which iOS fails to present, without retrying,
+ * while a picker is open or another Modal is closing. That would block the queue.
+ */
 export function DialogHost() {
   const dialog = useDialogs(({ waiting }) => waiting[0]);
   return dialog ? <DialogBox key={dialog.id} {...dialog} /> : null;
@@ -33,7 +39,9 @@ function DialogBox({
   const styles = useStyles();
   const [text, setText] = useState(field?.defaultValue ?? '');
   const [error, setError] = useState<string>();
+  const { top: topInset } = useSafeAreaInsets();
   const cancel = () => answer(null);
+  useOverlay({ isOpen: true, title, onClose: cancel, hasAutoFocus: !!field });
   const [submit, checking] = usePending(
     async () => {
       const problem = await check?.(text);
@@ -44,14 +52,14 @@ function DialogBox({
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <View
+      role="dialog"
       aria-label={title}
-      onRequestClose={cancel}
+      accessibilityViewIsModal
+      onAccessibilityEscape={cancel}
+      style={StyleSheet.absoluteFill}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: topInset }]}>
         <View style={styles.box}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text role="heading" aria-level={2} variant="title">
@@ -90,7 +98,7 @@ function DialogBox({
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </View>
   );
 }
 

@@ -2,26 +2,36 @@ import { PortalProvider } from '@gorhom/portal';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDialogs } from './dialog';
 import { DialogHost } from './DialogHost';
 import { MenuHost } from './MenuHost';
 import { useOpenSheets } from './open-sheets';
 import { ToastHost } from './ToastHost';
 
-/** Draws sheets, toasts and dialogs over its children. */
+/** Renders sheets, toasts and dialogs over `children`. */
 export function Overlays({ children }: PropsWithChildren) {
-  const covered = useOpenSheets(({ count }) => count > 0);
+  const isSheetOpen = useOpenSheets(({ count }) => count > 0);
+  const isDialogOpen = useDialogs(({ waiting }) => waiting.length > 0);
+  // A collapsable view exists natively only while it is hidden from screen readers, so each overlay
+  // would detach the whole navigator and attach it to another parent.
   return (
     <>
-      <PortalProvider>
-        <View aria-hidden={covered} style={styles.behind}>
-          {children}
-        </View>
-        <MenuHost />
-      </PortalProvider>
-      <ToastHost />
+      <View
+        collapsable={false}
+        importantForAccessibility={isDialogOpen ? 'no-hide-descendants' : 'auto'}
+        style={styles.fill}
+      >
+        <PortalProvider>
+          <View collapsable={false} aria-hidden={isSheetOpen} style={styles.fill}>
+            {children}
+          </View>
+          <MenuHost />
+        </PortalProvider>
+        <ToastHost />
+      </View>
       <DialogHost />
     </>
   );
 }
 
-const styles = StyleSheet.create({ behind: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,16 +1,16 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, useId, useState } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { useEffect, useId, useState } from 'react';
 
 import { countOpenSheet } from './open-sheets';
 import { SheetPanel, SLIDE_MS, type SheetProps } from './SheetPanel';
+import { useOverlay } from './use-overlay';
 
 /**
  * A bottom sheet. Its content is mounted only while it shows, at the root of the app, so state
  * that an input edits belongs in a component inside the sheet.
  */
 export function Sheet(props: SheetProps) {
-  const { open, onClose } = props;
+  const { open, title, onClose } = props;
   const sheetId = useId();
   const [isMounted, setIsMounted] = useState(open);
   const [wasOpen, setWasOpen] = useState(open);
@@ -23,10 +23,7 @@ export function Sheet(props: SheetProps) {
     }
   }
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useOverlay({ isOpen: open, title, onClose });
 
   useEffect(() => {
     if (open || !isMounted) return;
@@ -34,19 +31,7 @@ export function Sheet(props: SheetProps) {
     return () => clearTimeout(timer);
   }, [open, isMounted]);
 
-  useEffect(() => {
-    if (!open) return;
-    Keyboard.dismiss();
-    const backSubscription =
-      Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', () => handleBackPress())
-        : undefined;
-    const uncount = countOpenSheet();
-    return () => {
-      backSubscription?.remove();
-      uncount();
-    };
-  }, [open]);
+  useEffect(() => (open ? countOpenSheet() : undefined), [open]);
 
   if (!open && !isMounted) return null;
   // The portal host renders its nodes as an unkeyed array. Without a key for each opening, a new
