@@ -6,7 +6,7 @@ import { Platform as Device } from 'react-native';
 
 import { PlatformContext, type Platform } from '@/services/platform';
 
-import { browserPlatform, enableTextareaAutoGrow } from './browser';
+import { browserPlatform, enableTextareaAutoGrow, stubNativeColorScheme } from './browser';
 import { standInFetch } from './stand-in-fetch';
 
 /** Each browser test names a stand-in of its own, and `npm run dev` names one for the bundle. */
@@ -19,7 +19,10 @@ const handedIn: Partial<Platform> = {
   ...(providerStandIn && { fetch: standInFetch(providerStandIn) }),
 };
 
-if (Device.OS === 'web') enableTextareaAutoGrow();
+if (Device.OS === 'web') {
+  enableTextareaAutoGrow();
+  stubNativeColorScheme();
+}
 
 const routes = require.context('../src/app');
 

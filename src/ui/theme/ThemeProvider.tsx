@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type PropsWithChildren } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 
 import { usePreferences } from '@/stores/preferences';
 
@@ -12,6 +12,11 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   const chosen = usePreferences((preferences) => preferences.theme);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = chosen === 'system' ? system : chosen;
+
+  // Applies the choice to what the system draws: pickers, scroll indicators and selection menus.
+  useEffect(() => {
+    Appearance.setColorScheme(chosen === 'system' ? 'unspecified' : chosen);
+  }, [chosen]);
 
   useEffect(() => {
     void setBackgroundColorAsync(palettes[scheme].page);
