@@ -1,10 +1,16 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { Text } from '../Text';
 import { space } from '../theme/tokens';
 
 /** The line under a field or card: its error, or else its hint. */
 export function FieldNote({ hint, error }: { hint?: string; error?: string }) {
+  // VoiceOver and TalkBack do not announce the alert role by themselves.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   if (!error && !hint) return null;
   return (
     <Text
