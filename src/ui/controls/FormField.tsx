@@ -4,6 +4,7 @@ import {
   type FieldValues,
   type UseControllerProps,
 } from 'react-hook-form';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -12,6 +13,11 @@ type Props<Values extends FieldValues, Output> = Omit<TextFieldProps, 'value' | 
     UseControllerProps<Values, FieldPathByValue<Values, string>, Output>,
     'control' | 'name' | 'rules'
   >;
+
+const NEXT_FIELD_PROPS = {
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+} as const;
 
 /** A text field that takes its value and error from a form. */
 export function FormField<Values extends FieldValues, Output = Values>({
@@ -27,6 +33,7 @@ export function FormField<Values extends FieldValues, Output = Values>({
   return (
     <TextField
       error={fieldState.error?.message}
+      {...(props.enterKeyHint === 'next' && NEXT_FIELD_PROPS)}
       {...props}
       ref={ref}
       value={value}

@@ -9,5 +9,7 @@ export function AddressField<Input extends FieldValues, Output>(
   props: Omit<ComponentProps<typeof FormField<Input, Output>>, 'label'>,
 ) {
   const { t } = useTranslation('access');
-  return <FormField {...props} verbatim inputMode="url" label={t('addressLabel')} />;
+  return (
+    <FormField {...props} verbatim inputMode="url" enterKeyHint="next" label={t('addressLabel')} />
+  );
 }

@@ -32,7 +32,7 @@ export function CustomAgentForm({ serverId, definition, save }: Props) {
 
   return (
     <>
-      <FormField control={control} name="name" label={t('access:nameLabel')} />
+      <FormField control={control} name="name" enterKeyHint="next" label={t('access:nameLabel')} />
       <FormField
         control={control}
         name="description"

@@ -40,7 +40,14 @@ export function RelayForm({ hasNameField, placeholder, hint, save }: Props) {
 
   return (
     <>
-      {hasNameField && <FormField control={control} name="name" label={t('access:nameLabel')} />}
+      {hasNameField && (
+        <FormField
+          control={control}
+          name="name"
+          enterKeyHint="next"
+          label={t('access:nameLabel')}
+        />
+      )}
       <AddressField control={control} name="address" placeholder={placeholder} hint={hint} />
       <SecretField
         control={control}
