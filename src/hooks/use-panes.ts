@@ -1,6 +1,6 @@
 import { router, usePathname, type Href } from 'expo-router';
 import { createContext, use, useCallback } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 const TWO_PANES_FROM = 768;
 
@@ -14,6 +14,7 @@ export function useOpenDetail(): (href: Href) => void {
   const beside = use(SidePaneContext);
   return useCallback(
     (href) => {
+      Keyboard.dismiss();
       if (beside && router.canDismiss()) router.dismissAll();
       router.push(href);
     },

@@ -24,7 +24,8 @@ function openSection(section: Section) {
   router.navigate(`/${section}`);
 }
 
-export function TabBar() {
+/** `onReselect` is called when the selected tab is pressed again. */
+export function TabBar({ onReselect }: { onReselect?: () => unknown }) {
   const { t } = useTranslation('shell');
   const styles = useStyles();
   const current = sectionOf(usePathname());
@@ -37,7 +38,7 @@ export function TabBar() {
             key={section}
             role="tab"
             aria-selected={selected}
-            onPress={() => openSection(section)}
+            onPress={selected && onReselect ? onReselect : () => openSection(section)}
             style={styles.tab}
           >
             <View style={[styles.mark, selected && styles.selected]}>

@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, CardSlice, EmptyState, IconButton, List, Row, Section, space } from '@/ui';
 
 import { canUpdate, updateAgent } from '../../model/administration';
+import { checkServer } from '../../model/checks';
 import { serverPageHref } from '../../model/hrefs';
 import { agents, onServer, type Server } from '../../model/records';
 import { askToUninstall } from '../../model/removals';
@@ -22,6 +23,7 @@ export function InstalledTab({ server, onBrowse }: { server: Server; onBrowse: (
 
   return (
     <List
+      onRefresh={() => checkServer(server.id)}
       data={installed}
       renderItem={({ item: agent, index }) => (
         <CardSlice first={index === 0} last={index === installed.length - 1}>

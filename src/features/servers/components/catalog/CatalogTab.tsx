@@ -32,6 +32,7 @@ export function CatalogTab({ server }: { server: Server }) {
 
   return (
     <List
+      onRefresh={() => query.refetch()}
       data={matchingBundles}
       renderItem={({ item, index }) => (
         <CardSlice first={index === 0} last={index === matchingBundles.length - 1}>

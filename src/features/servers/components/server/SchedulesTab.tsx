@@ -17,6 +17,7 @@ export function SchedulesTab({ server }: { server: Server }) {
   const schedules = query.data ?? [];
   return (
     <List
+      onRefresh={() => query.refetch()}
       data={schedules}
       keyExtractor={({ jobId }) => jobId}
       renderItem={({ item, index }) => (

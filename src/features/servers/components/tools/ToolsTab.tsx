@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, CardSlice, EmptyState, List } from '@/ui';
 
+import { checkServer } from '../../model/checks';
 import { serverPageHref } from '../../model/hrefs';
 import { onServer, toolServers, type Server } from '../../model/records';
 import { ListFooter } from '../server/ListFooter';
@@ -20,6 +21,7 @@ export function ToolsTab({ server }: { server: Server }) {
   };
   return (
     <List
+      onRefresh={() => checkServer(server.id)}
       data={serverToolServers}
       renderItem={({ item, index }) => (
         <CardSlice first={index === 0} last={index === serverToolServers.length - 1}>
