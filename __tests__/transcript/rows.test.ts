@@ -37,6 +37,15 @@ describe('rows', () => {
     expect(header).toBe(expectedHeader);
   });
 
+  test('a long table is split into pages of 100 rows between its neighbours', () => {
+    const reply = createReply(`Before\n\n|a|\n|-|\n${'|1|\n'.repeat(250)}\nAfter`);
+    const textRows = createThreadRowBuilder()([reply]).filter((row) => row.type === 'text');
+    const outline = textRows.map(({ blocks }) =>
+      blocks.map((block) => (block.type === 'table' ? block.rowGroups.flat().length : block.type)),
+    );
+    expect(outline).toEqual([['paragraph', 100], [100], [50], ['paragraph']]);
+  });
+
   test('a call that awaits approval comes after the running steps', () => {
     const reply = createReply('', {
       status: 'streaming',

@@ -8,6 +8,7 @@ import {
   type MarkdownParser,
 } from './markdown/document';
 import type { References } from './markdown/parser';
+import { paginateTables } from './markdown/table-pages';
 import { filesOf } from './steps';
 
 type RowContent = { key: string } & (
@@ -56,12 +57,13 @@ function createTextRows(
   { runs, references }: MarkdownDocument,
   live: boolean,
 ): RowContent[] {
-  return runs.map((blocks, index) => ({
+  const pagedRuns = runs.flatMap(paginateTables);
+  return pagedRuns.map((blocks, index) => ({
     type: 'text',
     key: `${key}/${index}`,
     blocks,
     references,
-    live: live && index === runs.length - 1,
+    live: live && index === pagedRuns.length - 1,
     continued: index > 0,
   }));
 }
