@@ -16,6 +16,8 @@ const SLIDE = { duration: SLIDE_MS };
 const TALLEST_SHARE = 0.86;
 const TALL = [`${TALLEST_SHARE * 100}%`];
 const WIDEST = 560;
+/** The sheet's animated index runs from -1 (closed) to 0 (open). */
+const CLOSED_INDEX_THRESHOLD = -0.5;
 
 export interface SheetProps {
   open: boolean;
@@ -33,12 +35,17 @@ export function SheetPanel({ open, onClose, title, subtitle, tall, children }: S
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
-  const position = useSharedValue(-1);
-  const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
+  const animatedIndex = useSharedValue(-1);
+  const fade = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
   useEffect(() => {
     if (!open) sheet.current?.close();
   }, [open]);
+
+  // The library also reports a close when a resize moves the snap point during an animation.
+  const handleSheetClose = () => {
+    if (open && animatedIndex.get() < CLOSED_INDEX_THRESHOLD) onClose();
+  };
 
   const header = (
     <View style={styles.header}>
@@ -73,13 +80,13 @@ export function SheetPanel({ open, onClose, title, subtitle, tall, children }: S
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        animatedIndex={position}
+        animatedIndex={animatedIndex}
         animationConfigs={SLIDE}
         enablePanDownToClose
         enableDynamicSizing={!tall}
         snapPoints={tall ? TALL : undefined}
         maxDynamicContentSize={height * TALLEST_SHARE}
-        onClose={open ? onClose : undefined}
+        onClose={handleSheetClose}
         handleComponent={Handle}
         backgroundComponent={Background}
         containerStyle={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}

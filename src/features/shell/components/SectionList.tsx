@@ -7,7 +7,7 @@ import { SettingsScreen } from '@/features/settings';
 
 import type { Section } from '../model/sections';
 
-const LISTS: Partial<Record<Section, ComponentType>> = {
+const LISTS: Record<Section, ComponentType> = {
   chats: ChatsScreen,
   jobs: JobsScreen,
   notes: NotesScreen,
@@ -16,5 +16,5 @@ const LISTS: Partial<Record<Section, ComponentType>> = {
 
 export function SectionList({ section }: { section: Section }) {
   const List = LISTS[section];
-  return List ? <List /> : null;
+  return <List />;
 }
