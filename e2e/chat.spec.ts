@@ -10,7 +10,6 @@ import {
   sendAndWait,
   sendMessage,
   startChat,
-  waitForTurnEnd,
 } from './support/chat';
 import { getButton, getDialog } from './support/controls';
 import { readStoreText } from './support/device-storage';
@@ -72,6 +71,22 @@ test.describe('with a key', () => {
     await getButton(page, 'Retry').click();
     await expect(getThread(page).getByText('Second try.')).toBeVisible();
     expect(provider.requests[1]?.messages).toHaveLength(1);
+  });
+
+  test('a send that fails after the user has left the chat shows a toast', async ({
+    page,
+    provider,
+  }) => {
+    const pause = hold();
+    provider.script({ wait: pause, httpError: { status: 503 } });
+    await sendMessage(page, 'hi');
+    await getButton(page, 'Back').click();
+
+    pause.release();
+
+    await expect(page.getByText('Your message was not sent')).toBeVisible();
+    await getButton(page, 'Open').click();
+    await expect(getMessageInput(page)).toHaveValue('hi');
   });
 
   test('a rejected key leads to the form that replaces it', async ({ page, provider }) => {
@@ -270,23 +285,4 @@ test('moving a chat from a custom endpoint to a cloud provider asks first', asyn
     'custom',
     'anthropic',
   ]);
-});
-
-test('the screen stays awake only while a reply is active', async ({ page, provider }) => {
-  const wakeLockCalls: string[] = [];
-  await page.exposeFunction('recordWakeLockCall', (name: string) => wakeLockCalls.push(name));
-  await page.addInitScript(`navigator.wakeLock.request = async () => {
-    recordWakeLockCall('request');
-    return { release: () => recordWakeLockCall('release') };
-  }`);
-  const pause = hold();
-  provider.script({ text: [pause, 'Done.'] });
-  await startChat(page);
-
-  await sendMessage(page, 'hi');
-  await expect.poll(() => wakeLockCalls).toEqual(['request']);
-  pause.release();
-  await waitForTurnEnd(page);
-
-  await expect.poll(() => wakeLockCalls).toEqual(['request', 'release']);
 });

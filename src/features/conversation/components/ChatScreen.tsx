@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useChat } from '@/features/chats';
 import { useGoBack } from '@/hooks/use-go-back';
-import { column, EmptyState, KeyboardAvoidingScreen, Screen, showFault, space } from '@/ui';
+import { column, EmptyState, KeyboardAvoidingScreen, Screen, space } from '@/ui';
 
 import { ChatContext, type SheetName } from '../hooks/use-chat-context';
+import { useSend } from '../hooks/use-send';
 import { discardUnusedNewChatSettings } from '../model/chat-settings';
 import { NEW_CHAT_ID } from '../model/draft';
-import { sendDraft } from '../model/send-draft';
 import { ChatBanner } from './banners/ChatBanner';
 import { ChatSheets } from './ChatSheets';
 import { Composer } from './composer/Composer';
@@ -51,15 +51,10 @@ const Conversation = memo(function Conversation({ chatId, initialMessageId }: Co
   const { bottom: bottomInset } = useSafeAreaInsets();
   const [sheetName, setSheetName] = useState<SheetName>();
   const inputRef = useRef<TextInput>(null);
+  const send = useSend(chatId);
   const context = useMemo(
-    () => ({
-      chatId,
-      inputRef,
-      openSheet: setSheetName,
-      // Changing the param keeps the composer mounted, so the keyboard stays open.
-      send: () => void sendDraft(chatId, (id) => router.setParams({ id })).catch(showFault),
-    }),
-    [chatId],
+    () => ({ chatId, inputRef, openSheet: setSheetName, send }),
+    [chatId, send],
   );
 
   useEffect(() => (chatId === NEW_CHAT_ID ? discardUnusedNewChatSettings : undefined), [chatId]);

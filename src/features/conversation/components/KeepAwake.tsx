@@ -1,13 +1,13 @@
 import { useKeepAwake } from 'expo-keep-awake';
 
-import { useHasActiveTurns } from '../model/turn/active-turns';
+import { useHasUnblockedTurns } from '../model/turn/active-turns';
 
 function WakeLock() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;
 }
 
-/** Prevents the screen lock, which suspends the app, while any reply or device run is active. */
+/** Prevents the screen lock, which suspends the app, while a reply or device run is working. */
 export function KeepAwake() {
-  return useHasActiveTurns() && <WakeLock />;
+  return useHasUnblockedTurns() && <WakeLock />;
 }

@@ -39,4 +39,6 @@ export function ChatBanner() {
   );
 }
 
-const styles = StyleSheet.create({ scroller: { flexGrow: 0, marginBottom: space.xs } });
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 2, marginBottom: space.xs },
+});

@@ -3,6 +3,8 @@ import { create } from 'zustand';
 interface ActiveTurn {
   controller: AbortController;
   completion: Promise<void>;
+  /** Nothing is running until the user answers an approval card. */
+  isBlocked: boolean;
 }
 
 /** Keyed by owner id: a chat's or a run's. */
@@ -13,8 +15,15 @@ export const isTurnActive = (ownerId: string): boolean => ownerId in useActiveTu
 export const useIsTurnActive = (ownerId: string): boolean =>
   useActiveTurns((turns) => ownerId in turns);
 
-export const useHasActiveTurns = (): boolean =>
-  useActiveTurns((turns) => Object.keys(turns).length > 0);
+export const useHasUnblockedTurns = (): boolean =>
+  useActiveTurns((turns) => Object.values(turns).some(({ isBlocked }) => !isBlocked));
+
+export function setTurnBlocked(ownerId: string, isBlocked: boolean): void {
+  const turn = useActiveTurns.getState()[ownerId];
+  if (turn && turn.isBlocked !== isBlocked) {
+    useActiveTurns.setState({ [ownerId]: { ...turn, isBlocked } });
+  }
+}
 
 /**
  * Runs `task` as the only turn of `ownerId`, and ignores the call while another turn is active.
@@ -34,7 +43,7 @@ export async function runTurn(
       useActiveTurns.setState(({ [ownerId]: finishedTurn, ...otherTurns }) => otherTurns, true);
     }
   });
-  useActiveTurns.setState({ [ownerId]: { controller, completion } });
+  useActiveTurns.setState({ [ownerId]: { controller, completion, isBlocked: false } });
   await completion;
 }
 

@@ -4,12 +4,18 @@ import type { Message } from '@consort/engine/transcript';
 import { saveMessage, streamMessage } from '@/services/storage';
 
 import { createThrottle } from '../throttle';
+import { setTurnBlocked } from './active-turns';
 
 const RENDER_INTERVAL_MS = 16;
 
 interface ReplyRecorder extends Pick<Turn, 'journal' | 'onEvent'> {
   /** Cancels the pending render, which would otherwise overwrite the reply's final state. */
   dispose: () => void;
+}
+
+function isBlockedOnApproval({ steps }: Message): boolean {
+  const runningSteps = steps.filter(({ status }) => status === 'running');
+  return runningSteps.length > 0 && runningSteps.every((step) => step.awaitingApproval);
 }
 
 /** Connects the conductor to the screen and to device storage for one reply. */
@@ -35,6 +41,7 @@ export function createReplyRecorder(initialReply: Message): ReplyRecorder {
       if (event.type === 'end') return;
       reply = nextReply;
       renderThrottle.request();
+      setTurnBlocked(reply.ownerId, isBlockedOnApproval(reply));
     },
     dispose: renderThrottle.cancel,
   };
