@@ -81,6 +81,15 @@ test('Delete all data does nothing until DELETE is typed', async ({ page }) => {
   expect(await readStoreText(page, 'consort-records')).toContain('Garden');
 });
 
+test('the confirmation field stays in view in the space that a keyboard leaves', async ({
+  page,
+}) => {
+  await submitDeleteAllData(page, 'delete it');
+  await page.setViewportSize({ width: 320, height: 380 });
+  await expect(page.getByLabel('Type DELETE to confirm')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('Type DELETE, in capitals.')).toBeInViewport();
+});
+
 test('the key and the token appear in no record, log, export or backup', async ({
   page,
   provider,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -40,6 +40,7 @@ function DialogBox({
   const [text, setText] = useState(field?.defaultValue ?? '');
   const [error, setError] = useState<string>();
   const { top: topInset } = useSafeAreaInsets();
+  const scrollView = useRef<ScrollView>(null);
   const cancel = () => answer(null);
   useOverlay({ isOpen: true, title, onClose: cancel, hasAutoFocus: !!field });
   const [submit, checking] = usePending(
@@ -51,6 +52,11 @@ function DialogBox({
     (fault) => setError(describeFault(fault).title),
   );
 
+  /** Keeps the field and its error in view when the keyboard shrinks a long dialog. */
+  function scrollToField() {
+    if (field) scrollView.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <View
       role="dialog"
@@ -61,7 +67,13 @@ function DialogBox({
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: topInset }]}>
         <View style={styles.box}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollView}
+            onLayout={scrollToField}
+            onContentSizeChange={scrollToField}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <Text role="heading" aria-level={2} variant="title">
               {title}
             </Text>
