@@ -5,7 +5,7 @@ import { updateDraftContent } from '@/features/conversation/model/draft-store';
 import { deleteAllData } from '@/services/lifecycle';
 import { PERSISTED, queryClient } from '@/services/query';
 import { saveSecret } from '@/services/secrets';
-import { saved } from '@/services/storage';
+import { saved, useStorageHealth } from '@/services/storage';
 
 import type { MemoryPhone } from '../../dev/memory';
 import { hold } from '../../dev/stand-ins/provider';
@@ -93,4 +93,13 @@ it('reports a keychain failure, and keeps what the user saves afterwards', async
   const laterChat = await seedChat('later', ['Question']);
   await phone.restart();
   expect(chats.get('later')).toEqual(laterChat);
+});
+
+it('warns that changes are not saved if storage cannot be reopened afterwards', async () => {
+  const phone = await startSeededApp();
+  phone.faults.beforeRead = () => {
+    throw new Error('Simulated I/O error');
+  };
+  await expect(deleteAllData()).rejects.toThrow();
+  expect(useStorageHealth.getState().writeFailure).toBe('failed');
 });

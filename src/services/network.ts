@@ -1,7 +1,6 @@
 import { Fault } from '@consort/engine/core';
 import { isHomeHost, type Fetch } from '@consort/engine/net';
 import { onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 
 import { platform } from './platform/current';
 
@@ -25,7 +24,3 @@ export const appFetch: Fetch = async (input, init) => {
 
 /** There is a network interface. It may reach a home server and still have no internet. */
 export const isOnline = (): boolean => onlineManager.isOnline();
-
-const subscribe = (onChange: () => void) => onlineManager.subscribe(onChange);
-
-export const useIsOnline = (): boolean => useSyncExternalStore(subscribe, isOnline);

@@ -6,6 +6,7 @@ import { removeAllSecrets } from '../secrets';
 import { database, openDatabase } from '../storage/database';
 import { loadRecords } from '../storage/declarations';
 import { NewerFormatError } from '../storage/format';
+import { useStorageHealth } from '../storage/health';
 import { listenToSavedMessages } from '../storage/messages/edits';
 import { saveStreamingMessages, settleMessages } from '../storage/messages/live-replies';
 import { sweepOrphans } from '../storage/sweep';
@@ -57,6 +58,8 @@ export async function launch(features: Feature[]): Promise<void> {
     ];
     for (const feature of features) await feature.afterLoad?.();
   } catch (cause) {
+    // After Delete all data the screens stay mounted, and must show that nothing is being saved.
+    useStorageHealth.setState({ writeFailure: 'failed' });
     throw new LaunchError(cause);
   }
 }

@@ -1,2 +1,2 @@
 export { installPlatform, PlatformContext } from './install';
-export type { Files, Keychain, KeyValueStore, PickedFile, Platform, Watch } from './types';
+export type { Files, KeyValueStore, PickedFile, Platform, Watch } from './types';

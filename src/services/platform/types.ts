@@ -9,7 +9,7 @@ export interface KeyValueStore {
 }
 
 /** A keychain cannot list its entries. */
-export interface Keychain {
+interface Keychain {
   get(name: string): Promise<string | null>;
   set(name: string, value: string): Promise<void>;
   remove(name: string): Promise<void>;

@@ -2,7 +2,7 @@ import type { z } from 'zod/v4';
 
 import type { Identified } from './lines';
 
-export interface SecretReference {
+interface SecretReference {
   name: string;
   address: string;
   /** What the user calls the key or server. */
@@ -42,7 +42,7 @@ export interface DocumentDeclaration<T extends object> extends Declaration<T> {
   initial: NoInfer<T>;
 }
 
-export interface Removal {
+interface Removal {
   undo: () => void;
   /** Deletes the records' messages and files. Launch does so if this is never called. */
   finish: () => void;
