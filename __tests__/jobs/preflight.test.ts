@@ -4,7 +4,7 @@ import { describeProblemWithLocation } from '@/features/jobs/model/problem-text'
 import { runs } from '@/features/jobs/model/runs/run';
 import { deleteKey } from '@/features/providers/model/key-changes';
 import { callServer } from '@/features/servers';
-import { forgetServer } from '@/features/servers/model/server-changes';
+import { removeServer } from '@/features/servers/model/server-changes';
 
 import { startCompanionStandIn } from '../../dev/stand-ins/companion';
 import {
@@ -109,7 +109,7 @@ test("a server job may not use another server's tool", async () => {
 
 test('a server job whose server was removed asks for another', async () => {
   const job = await addJob({ ...ON_SERVER, steps: [] });
-  await forgetServer(SERVER_ID);
+  await removeServer(SERVER_ID);
   expect(await listBlockingMessages(job)).toEqual(['Choose the server that runs this job.']);
 });
 

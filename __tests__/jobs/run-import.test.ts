@@ -56,6 +56,17 @@ test('runs made while the app was closed are imported at launch', async ({ compa
   expect(getJobRuns(job.id)).toHaveLength(2);
 });
 
+test('1,000 runs are imported across the pages of the task list', async ({
+  companion,
+  network,
+}) => {
+  const job = await addJob({ ...SCHEDULED, steps: [] });
+  for (let count = 0; count < 1000; count++) await companion.fireSchedule(job.id);
+  await fireInterval(SYNC_MS);
+  expect(network.requests.filter((request) => request.includes('cursor='))).toHaveLength(9);
+  expect(getJobRuns(job.id).filter(({ status }) => status === 'succeeded')).toHaveLength(1000);
+});
+
 test('an active run that another phone started is followed to its end', async () => {
   const taskId = await submitFromOtherPhone(await addJob(ON_SERVER));
   await fireInterval(SYNC_MS);
@@ -98,6 +109,21 @@ test('an import that fails is completed by the next sync', async ({ companion, n
   network.dropRequests = undefined;
   await fireInterval(SYNC_MS);
   expect(getJobRuns(job.id)).toHaveLength(2);
+});
+
+test('an import that hits a storage failure stores no message twice', async ({
+  companion,
+  phone,
+}) => {
+  const taskId = await companion.fireSchedule((await addJob(SCHEDULED)).id);
+  phone.faults.beforeWrite = () => {
+    throw new Error('The disk is full.');
+  };
+  await fireInterval(SYNC_MS);
+  phone.faults = {};
+  await fireInterval(SYNC_MS);
+  expect((await waitForRunEnd(taskId)).status).toBe('succeeded');
+  expect(await readMessages(taskId)).toHaveLength(2);
 });
 
 test('a later sync lists only recent tasks and downloads none twice', async ({

@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import { deleteJobs } from '@/features/jobs/model/job-changes';
 import { runs } from '@/features/jobs/model/runs/run';
 import { cancelRun } from '@/features/jobs/model/runs/run-control';
-import { forgetServer } from '@/features/servers/model/server-changes';
+import { removeServer } from '@/features/servers/model/server-changes';
 import { readMessages, saved } from '@/services/storage';
 
 import {
@@ -196,7 +196,7 @@ test('a lost run recovers when its task turns up on the server', async ({ compan
 
 test('removing the server ends its active run', async () => {
   const runId = await startRun(await addJob(ON_SERVER));
-  await forgetServer(SERVER_ID);
+  await removeServer(SERVER_ID);
   expect(await waitForRunEnd(runId)).toMatchObject({ status: 'failed', failure: 'lost' });
 });
 

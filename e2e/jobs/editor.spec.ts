@@ -122,6 +122,14 @@ test('steps run in the order that moving and removing them leaves', async ({ pag
   expect(companion.toolCalls.map(({ args }) => args.city)).toEqual(['Faro', 'Porto']);
 });
 
+test("changing a step's tool keeps its arguments", async ({ page }) => {
+  await openNewJob(page, 'Forecast');
+  await addStep(page, 'get_forecast', { city: 'Porto' });
+  await chooseFromSheet(page, getButton(page, 'More for Step 1'), 'Change tool or agent');
+  await getButton(page, /^print_report/).click();
+  await expect(getStepEditor(page, 1)).toContainText(/print_report.*Porto/);
+});
+
 test('only a step that can change things is marked', async ({ page }) => {
   await openNewJob(page, 'Print');
   await addStep(page, 'get_forecast');

@@ -10,6 +10,7 @@ import {
   sendMessage,
 } from '../support/chat';
 import { getButton, getDialog } from '../support/controls';
+import { deleteStoreEntries } from '../support/device-storage';
 import {
   addInput,
   addStep,
@@ -213,6 +214,65 @@ test('Run asks only for the input that has no default', async ({ page, companion
   await getButton(dialog, 'Run').click();
   await expect(getRunStatus(page)).toContainText('Succeeded');
   expect(companion.toolCalls[0]!.args).toEqual({ city: 'Porto, Portugal' });
+});
+
+test("an input's value is checked against the tool's schema before the run", async ({
+  page,
+  companion,
+  provider,
+}) => {
+  const inputSchema = {
+    type: 'object',
+    properties: { count: { type: 'integer' } },
+    required: ['count'],
+  };
+  companion.addToolServer({ id: 'dice', tools: [{ name: 'roll_dice', inputSchema }] });
+  await openNewJob(page, 'Roll');
+  await addStep(page, 'roll_dice', { count: '{{dice}}' });
+  await addInput(page, 'dice');
+  await saveJob(page);
+  await pressRun(page);
+  const dialog = getDialog(page, 'Roll');
+  await getTextbox(dialog, 'dice').fill('a few');
+  await getButton(dialog, 'Run').click();
+  await expect(dialog).toContainText('Step 1, count: Enter a whole number.');
+  expect(provider.requests).toEqual([]);
+});
+
+test('a key that is missing at Run leads to the key form', async ({ page }) => {
+  await createForecastJob(page, 'Forecast');
+  await deleteStoreEntries(page, 'consort-keychain', 'anthropic');
+  await page.reload();
+  await pressRun(page);
+  const dialog = getDialog(page, "This job can't run yet");
+  await expect(dialog).toContainText('This device has no key for Anthropic');
+  await getButton(dialog, 'Add a key').click();
+  await expect(page.getByLabel('API key')).toBeVisible();
+});
+
+test('a long past run opens at its plan', async ({ page, provider }) => {
+  provider.script(
+    { calls: [{ tool: 'get_forecast', args: { city: 'Lisbon' } }] },
+    { text: ['Sunny.\n\n'.repeat(80)] },
+  );
+  await runForecastJob(page);
+  await goBack(page);
+  await getHistoryRows(page).click();
+  await expect(getButton(page, 'Latest')).toBeVisible();
+  await expect(getPlanItems(page)).toBeInViewport();
+});
+
+test("a server run's transcript has its agent's sub-thread", async ({ page }) => {
+  await openNewJob(page, 'Day out');
+  await addStep(page, 'Trip Planner', { 'Message to the agent': 'Plan a day in Lisbon' });
+  await chooseServerTarget(page);
+  await saveJob(page);
+  await pressRun(page);
+  await expect(getRunStatus(page)).toContainText('Succeeded');
+  await page.reload();
+  await getButton(page, /^1 step/).click();
+  await getButton(page, /^Trip Planner/).click();
+  await expect(getThread(page)).toContainText('search_places');
 });
 
 test('a removed tool is named before anything is billed, and the editor marks its step', async ({

@@ -63,6 +63,16 @@ test('a scheduled run is marked as new until it is opened', async ({ page, compa
   await expect(getHistoryRows(page)).not.toContainText('New');
 });
 
+test('all new runs of a job can be marked as read at once', async ({ page, companion }) => {
+  const jobId = await createScheduledJob(page, companion);
+  await companion.fireSchedule(jobId);
+  await companion.fireSchedule(jobId);
+  await page.goto('/jobs');
+  await expect(page.getByText('2 new')).toBeVisible();
+  await chooseFromSheet(page, getButton(page, 'More for Forecast'), 'Mark all runs as read');
+  await expect(getButton(page, /^Forecast Succeeded/)).not.toContainText('new');
+});
+
 test('a long history renders only the rows in view', async ({ page, companion }) => {
   await openNewJob(page, 'Hourly check');
   await chooseServerTarget(page);

@@ -21,7 +21,6 @@ import {
   getRunStatus,
   getStepEditor,
   getTextbox,
-  goBack,
   openNewJob,
   pressRun,
   pressSave,

@@ -17,6 +17,8 @@ import { bodyOf, lookUp, parse } from './api';
 import { prepareRun } from './job-runner';
 import { startTask, type StartedTask } from './task';
 
+const TASK_PAGE_SIZE = 100;
+
 const afterSchema = z.coerce.number().int().nonnegative().default(0);
 
 /** Tasks and schedules. A schedule starts a run only when a test fires it. */
@@ -45,11 +47,15 @@ export function createJobs(targets: () => Target[]) {
 
   const routes = new Hono()
     .get('/v1/tasks', (context) => {
-      const { jobId, since = 0 } = parse(taskFilterSchema, context.req.query());
+      const { jobId, since = 0, cursor } = parse(taskFilterSchema, context.req.query());
       const found = [...tasks.values()]
         .map((task) => task.view())
-        .filter((task) => task.startedAt >= since && (!jobId || task.jobId === jobId));
-      return context.json(taskListSchema.parse({ tasks: found.reverse(), next: null }));
+        .filter((task) => task.startedAt >= since && (!jobId || task.jobId === jobId))
+        .reverse();
+      const remaining = found.slice(found.findIndex(({ id }) => id === cursor) + 1);
+      const page = remaining.slice(0, TASK_PAGE_SIZE);
+      const next = remaining.length > page.length ? page.at(-1)?.id : null;
+      return context.json(taskListSchema.parse({ tasks: page, next }));
     })
     .put('/v1/tasks/:id', async (context) => {
       const id = parse(z.uuid(), context.req.param('id'));

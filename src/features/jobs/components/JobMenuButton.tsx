@@ -1,3 +1,4 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -21,7 +22,7 @@ import { runAndOpen } from '../actions/run-actions';
 import { getEditorHref } from '../model/hrefs';
 import type { Job } from '../model/job';
 import { duplicateJob } from '../model/job-changes';
-import { getJobRuns, isActive } from '../model/runs/run';
+import { getJobRuns, isActive, markRunsRead } from '../model/runs/run';
 
 export function JobMenuButton({ job, onDeleted }: { job: Job; onDeleted?: () => void }) {
   const { t } = useTranslation(['jobs', 'common']);
@@ -43,11 +44,17 @@ export function JobMenuButton({ job, onDeleted }: { job: Job; onDeleted?: () => 
   function showActions() {
     const hasDefaults = job.inputs.some(({ defaultValue }) => defaultValue);
     const hasHistory = getJobRuns(job.id).some((run) => !isActive(run));
+    const hasNewRuns = getJobRuns(job.id).some(({ isNew }) => isNew);
     const items: (MenuItem | false)[] = [
       hasDefaults && {
         icon: TextCursorInput,
         label: t('inputs.runWithOthers'),
         onPress: () => runAndOpen(job, openDetail, job.inputs),
+      },
+      hasNewRuns && {
+        icon: CheckCheck,
+        label: t('history.markRead'),
+        onPress: () => markRunsRead(job.id),
       },
       { icon: Pencil, label: t('common:edit'), onPress: () => openDetail(getEditorHref(job.id)) },
       { icon: FolderInput, label: t('common:move'), onPress: () => setIsFolderPickerOpen(true) },

@@ -5,7 +5,7 @@ import { makeStyles, radius, space, Text } from '@/ui';
 export function StepNumber({ index }: { index: number }) {
   const styles = useStyles();
   return (
-    <View style={styles.disc}>
+    <View style={styles.circle}>
       <Text variant="caption" tone="muted" strong centered>
         {index + 1}
       </Text>
@@ -14,7 +14,7 @@ export function StepNumber({ index }: { index: number }) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  disc: {
+  circle: {
     minWidth: 24,
     padding: space.xs,
     borderRadius: radius.full,

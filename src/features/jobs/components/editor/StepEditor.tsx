@@ -10,7 +10,7 @@ import { previewArguments } from '../../model/editor/argument-fields';
 import type { FormError } from '../../model/editor/form-errors';
 import type { JobFormValues } from '../../model/editor/job-form';
 import { parseArguments } from '../../model/editor/json-text';
-import { joinFacts } from '../../model/runs/run-text';
+import { joinLabels } from '../../model/runs/run-text';
 import type { StepTarget } from '../../model/step-targets';
 import { StepNumber } from '../StepNumber';
 import { ArgumentsEditor } from './ArgumentsEditor';
@@ -45,7 +45,7 @@ export function StepEditor({ index, name, target, errors, onShowActions }: Props
       <Row
         leading={<StepNumber index={index} />}
         title={name}
-        detail={joinFacts([target?.sourceName, !isExpanded && args && previewArguments(args)])}
+        detail={joinLabels([target?.sourceName, !isExpanded && args && previewArguments(args)])}
         lines={isExpanded ? undefined : 1}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}

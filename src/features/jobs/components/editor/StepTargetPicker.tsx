@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { createMatcher } from '@/services/text-search';
 import { EmptyState, NoMatches, Row, SearchField, Sheet, SheetList } from '@/ui';
 
-import { joinFacts } from '../../model/runs/run-text';
+import { joinLabels } from '../../model/runs/run-text';
 import type { StepTarget } from '../../model/step-targets';
 import { SideEffectMark } from './SideEffectMark';
 
@@ -55,7 +55,7 @@ function TargetList({ onClose, targets, onChoose }: Props) {
         <Row
           icon={target.kind === 'agent' ? Bot : Wrench}
           title={target.name}
-          detail={joinFacts([
+          detail={joinLabels([
             spansServers && target.kind === 'tool' && target.participant.serverName,
             target.sourceName,
             target.description,

@@ -23,8 +23,9 @@ export function JobOverview({ job }: { job: Job }) {
   const model = useModelInfo(job);
   const targets = useStepTargets();
   const activeRun = findActiveRun(job, useJobRuns(job.id));
-  const location =
-    job.target === 'device' ? t('target.onDevice') : (server?.name ?? t('target.serverRemoved'));
+  const serverLabel = server
+    ? t('target.onServer', { name: server.name })
+    : t('target.serverRemoved');
 
   return (
     <>
@@ -34,7 +35,7 @@ export function JobOverview({ job }: { job: Job }) {
             {job.name}
           </Text>
           <Cluster style={styles.badges}>
-            <Status pill label={location} />
+            <Status pill label={job.target === 'device' ? t('target.onDevice') : serverLabel} />
             <Status pill label={model?.displayName ?? job.modelId} />
             {job.noteIds.length > 0 && (
               <Status pill label={t('folders:count.notes', { count: job.noteIds.length })} />

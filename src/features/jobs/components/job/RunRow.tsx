@@ -7,7 +7,7 @@ import { Cluster, Row, Text } from '@/ui';
 
 import { getRunHref } from '../../model/hrefs';
 import type { Run } from '../../model/runs/run';
-import { describeFailure, describeRunFacts } from '../../model/runs/run-text';
+import { describeFailure, describeRunMetadata } from '../../model/runs/run-text';
 import { NewBadge } from '../NewBadge';
 import { RunDeviations } from '../RunDeviations';
 import { RunStatus } from '../RunStatus';
@@ -26,7 +26,7 @@ export const RunRow = memo(function RunRow({ run }: { run: Run }) {
         <RunStatus run={run} />
         <RunDeviations run={run} />
         <Text variant="detail" tone="subtle">
-          {describeRunFacts(run)}
+          {describeRunMetadata(run)}
         </Text>
       </Cluster>
       {!!summary && (

@@ -8,7 +8,7 @@ import { Button, Cluster, Screen, space, Text } from '@/ui';
 
 import { isActive, runs } from '../../model/runs/run';
 import { cancelRun } from '../../model/runs/run-control';
-import { describeRunFacts, joinFacts } from '../../model/runs/run-text';
+import { describeRunMetadata, joinLabels } from '../../model/runs/run-text';
 import { MissingRecordScreen } from '../MissingRecordScreen';
 import { RunDeviations } from '../RunDeviations';
 import { RunStatus } from '../RunStatus';
@@ -51,7 +51,7 @@ export function RunScreen() {
             <RunStatus pill run={run} />
             <RunDeviations run={run} />
             <Text variant="detail" tone="muted">
-              {joinFacts([formatRecent(run.startedAt), describeRunFacts(run)])}
+              {joinLabels([formatRecent(run.startedAt), describeRunMetadata(run)])}
             </Text>
           </Cluster>
           <RunNotice run={run} />

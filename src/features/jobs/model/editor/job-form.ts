@@ -16,7 +16,7 @@ export interface ScheduleValues {
   timeZone: string;
 }
 
-export interface StepValues extends Omit<JobStep, 'args'> {
+interface StepValues extends Omit<JobStep, 'args'> {
   /** JSON as the user typed it, which may not parse. */
   argumentsText: string;
 }

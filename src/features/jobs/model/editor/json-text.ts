@@ -1,6 +1,6 @@
 import { isJsonObject, nestsTooDeep, type Json, type JsonObject } from '@consort/engine/core';
 
-export type JsonError = 'syntax' | 'curly_quotes' | 'too_deep' | 'unsafe_number' | 'not_object';
+type JsonError = 'syntax' | 'curly_quotes' | 'too_deep' | 'unsafe_number' | 'not_object';
 
 type ParseResult<Value> = { value: Value } | { error: JsonError };
 

@@ -45,7 +45,7 @@ export async function resumeOnDevice(run: Run): Promise<void> {
 export function trackDeviceReply(message: Message): void {
   const run = runs.get(message.ownerId);
   if (run && !run.serverId && message.role === 'assistant')
-    updateRun(run.id, summarizeReply(run, message));
+    updateRun(run.id, summarizeReply(run.snapshot.steps, message));
 }
 
 export function interruptDeviceRuns(): void {

@@ -16,15 +16,15 @@ function countFailedSteps(steps: JobStep[], reply: Message): number {
 }
 
 /** The fields of a run that follow from its reply. */
-export function summarizeReply({ snapshot }: Run, reply: Message): Partial<Run> {
-  const outcome = reply.status === 'streaming' ? undefined : runOutcome(snapshot.steps, reply);
+export function summarizeReply(steps: JobStep[], reply: Message): Partial<Run> {
+  const outcome = reply.status === 'streaming' ? undefined : runOutcome(steps, reply);
   return {
     status: outcome?.status ?? 'running',
     failure: outcome?.failure,
     fault: reply.fault,
     resultSnippet: createSnippet(outcome?.resultText ?? ''),
     skippedStepCount: outcome?.skipped ?? 0,
-    failedStepCount: countFailedSteps(snapshot.steps, reply),
+    failedStepCount: countFailedSteps(steps, reply),
     usage: reply.usage,
     endedAt: reply.endedAt ?? null,
   };

@@ -98,3 +98,8 @@ export function selectJobRuns(allRuns: Run[], jobId: string): Run[] {
 }
 
 export const getJobRuns = (jobId: string): Run[] => selectJobRuns(runs.all(), jobId);
+
+export function markRunsRead(jobId: string): void {
+  const newRuns = getJobRuns(jobId).filter(({ isNew }) => isNew);
+  runs.put(...newRuns.map((run) => ({ ...run, isNew: false })));
+}

@@ -1,4 +1,3 @@
-import { runMessages } from '@consort/engine/jobs';
 import type { TaskSummary } from '@consort/protocol';
 
 import { callServer } from '@/features/servers';
@@ -6,9 +5,15 @@ import { appendMessages, readMessages } from '@/services/storage';
 
 import { jobs } from '../job';
 import { createRun, isActive, runs } from '../runs/run';
+import { updateRun } from '../runs/run-summary';
 import { advanceImportCursor, getImportCursor } from './import-cursors';
-import { applyTask, fetchTask, watchTask } from './server-runs';
-import { scopeDefinition } from './task-mapping';
+import { fetchTask, watchTask } from './server-runs';
+import {
+  applyTaskEvents,
+  createTaskMessages,
+  scopeDefinition,
+  summarizeTask,
+} from './task-mapping';
 
 /** Newest first. */
 async function listTasksSince(
@@ -31,24 +36,18 @@ async function importTask(serverId: string, taskId: string, signal: AbortSignal)
   if (!task?.ran || !task.jobId) return;
   const { jobId, trigger, startedAt } = task;
   const snapshot = scopeDefinition(serverId, task.ran.job);
-  const { request, reply } = runMessages(snapshot, {
-    runId: taskId,
-    startedAt,
-    notes: task.ran.notes,
-  });
+  const { request, reply: emptyReply } = createTaskMessages(snapshot, task);
+  const reply = applyTaskEvents(serverId, emptyReply, task);
   // An earlier attempt may have stored the messages and then failed.
   const hasMessages = (await readMessages(taskId)).length > 0;
   signal.throwIfAborted();
   if (!hasMessages) await appendMessages(taskId, [request, reply], { remote: true });
   // The job may have been deleted meanwhile. Launch then sweeps the orphaned transcript.
   if (!jobs.get(jobId)) return;
-  const run = createRun({ id: taskId, jobId, serverId, trigger, snapshot, startedAt, isNew: true });
-  runs.put(run);
-  try {
-    await applyTask(serverId, run, task);
-  } finally {
-    if (isActive(runs.get(taskId) ?? task)) watchTask(serverId, taskId);
-  }
+  runs.put(createRun({ id: taskId, jobId, serverId, trigger, snapshot, startedAt, isNew: true }));
+  // Messages of an earlier attempt may be outdated, so polling rebuilds them and ends the run.
+  if (!hasMessages) updateRun(taskId, summarizeTask(snapshot, task, reply));
+  if (hasMessages || isActive(task)) watchTask(serverId, taskId);
 }
 
 /** Downloads the runs of this phone's jobs that were started by a schedule or by another phone. */

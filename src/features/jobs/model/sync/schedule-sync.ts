@@ -70,7 +70,7 @@ export function pushSchedules(serverId: string): Promise<void> {
 }
 
 /** The schedule is no longer on its server. Pausing its job stops it from being uploaded again. */
-function markScheduleGone({ id, serverId, jobId }: RemoteSchedule): void {
+function markScheduleDeleted({ id, serverId, jobId }: RemoteSchedule): void {
   if (isScheduledOn(jobs.get(jobId), serverId)) setSchedulePaused(jobId, true);
   remoteSchedules.remove(id);
 }
@@ -84,7 +84,7 @@ export function pauseMissingSchedules(serverId: string, signal: AbortSignal): Pr
     if (uploaded.length === 0) return;
     const listed = await callServer(serverId, (client) => client.schedules(signal));
     for (const remote of uploaded) {
-      if (!listed.some(({ jobId }) => jobId === remote.jobId)) markScheduleGone(remote);
+      if (!listed.some(({ jobId }) => jobId === remote.jobId)) markScheduleDeleted(remote);
     }
   });
 }
@@ -92,7 +92,7 @@ export function pauseMissingSchedules(serverId: string, signal: AbortSignal): Pr
 async function withdrawSchedule(remote: RemoteSchedule): Promise<Leftover[]> {
   try {
     await deleteSchedule(remote);
-    markScheduleGone(remote);
+    markScheduleDeleted(remote);
     return [];
   } catch {
     return [{ kind: 'schedule', name: remote.name, serverId: remote.serverId }];

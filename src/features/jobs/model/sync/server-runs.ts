@@ -1,16 +1,20 @@
 import { faultRecordOf, type FaultCode } from '@consort/engine/core';
-import { runMessages } from '@consort/engine/jobs';
-import { applyEvent, type Message } from '@consort/engine/transcript';
+import type { Message } from '@consort/engine/transcript';
 import type { Task, TaskRequest } from '@consort/protocol';
 
 import { callServer } from '@/features/servers';
 import { endIfStreaming, readMessages, saveMessage } from '@/services/storage';
 
 import { isActive, runs, type Run } from '../runs/run';
-import { summarizeReply, updateRun } from '../runs/run-summary';
+import { updateRun } from '../runs/run-summary';
 import { markTaskHandled } from './import-cursors';
 import { pollNow, startPolling, stopPolling } from './polling';
-import { scopeDefinition, scopeEvent } from './task-mapping';
+import {
+  applyTaskEvents,
+  createTaskMessages,
+  scopeDefinition,
+  summarizeTask,
+} from './task-mapping';
 
 const TASK_POLL_INTERVAL_MS = 3000;
 
@@ -43,31 +47,18 @@ export async function fetchTask(
   }
 }
 
-/** Folds the events of `task` into the reply of `run`, and stores the reply before the summary. */
-export async function applyTask(
+/** Stores the reply before the run's summary, so that a run never ends ahead of its transcript. */
+async function storeTask(
   serverId: string,
   run: Run,
   task: Task,
-  previous?: TaskProgress,
+  previous: TaskProgress | undefined,
 ): Promise<TaskProgress> {
   const snapshot = task.ran ? scopeDefinition(serverId, task.ran.job) : run.snapshot;
-  const initialReply =
-    previous?.reply ??
-    runMessages(snapshot, { runId: run.id, startedAt: task.startedAt, notes: [] }).reply;
-  const foldedReply = task.events.reduce(
-    (reply, { event }) => applyEvent(reply, scopeEvent(serverId, event)),
-    initialReply,
-  );
-  const reply = isActive(task) ? foldedReply : endIfStreaming(foldedReply);
-  if (reply !== initialReply) await saveMessage(reply, { remote: true });
-  const { status, startedAt, endedAt } = task;
-  updateRun(run.id, {
-    ...summarizeReply({ ...run, snapshot }, reply),
-    snapshot,
-    status,
-    startedAt,
-    endedAt,
-  });
+  const previousReply = previous?.reply ?? createTaskMessages(snapshot, task).reply;
+  const reply = applyTaskEvents(serverId, previousReply, task);
+  if (reply !== previousReply) await saveMessage(reply, { remote: true });
+  updateRun(run.id, summarizeTask(snapshot, task, reply));
   return { reply, lastSeq: task.events.at(-1)?.seq ?? previous?.lastSeq ?? 0 };
 }
 
@@ -88,7 +79,7 @@ export function watchTask(serverId: string, runId: string): void {
       : null;
     signal.throwIfAborted();
     const run = runs.get(runId);
-    const progress = run && task ? await applyTask(serverId, run, task, previous) : undefined;
+    const progress = run && task ? await storeTask(serverId, run, task, previous) : undefined;
     if (run && !task) await markRunLost(run);
     if (!task || !isActive(task)) stopPolling(pollId);
     return progress;
