@@ -6,7 +6,7 @@ import { Platform as Device } from 'react-native';
 
 import { PlatformContext, type Platform } from '@/services/platform';
 
-import { browserPlatform, enableTextareaAutoGrow, stubNativeColorScheme } from './browser';
+import { applyNativeInputStyles, browserPlatform, stubNativeColorScheme } from './browser';
 import { standInFetch } from './stand-in-fetch';
 
 /** Each browser test names a stand-in of its own, and `npm run dev` names one for the bundle. */
@@ -20,7 +20,7 @@ const handedIn: Partial<Platform> = {
 };
 
 if (Device.OS === 'web') {
-  enableTextareaAutoGrow();
+  applyNativeInputStyles();
   stubNativeColorScheme();
 }
 

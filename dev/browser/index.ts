@@ -1,3 +1,3 @@
 export { stubNativeColorScheme } from './appearance';
 export { browserPlatform } from './platform';
-export { enableTextareaAutoGrow } from './text-inputs';
+export { applyNativeInputStyles } from './text-inputs';

@@ -1,6 +1,9 @@
-/** A multiline TextInput grows with its text on a phone. This makes a browser's textarea do so. */
-export function enableTextareaAutoGrow(): void {
+/** Styles a browser's inputs as a phone's: no outline or intrinsic width, and a growing height. */
+export function applyNativeInputStyles(): void {
   const style = document.createElement('style');
-  style.textContent = 'textarea { field-sizing: content; }';
+  style.textContent = `
+    input, textarea { min-width: 0; outline: none; }
+    textarea { field-sizing: content; }
+  `;
   document.head.append(style);
 }

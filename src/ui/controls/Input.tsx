@@ -36,11 +36,8 @@ export function Input({ label, verbatim, style, ...props }: InputProps) {
 const useStyles = makeStyles((colors) => ({
   input: {
     minHeight: TARGET,
-    minWidth: 0,
     fontSize: typeScale.body.fontSize,
     color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   multiline: { lineHeight: typeScale.body.lineHeight, textAlignVertical: 'top' },
 }));
