@@ -17,7 +17,7 @@ export const BLOCK_GAP = space.md;
 const ITEM_GAP = space.xs;
 
 /** Keys are positions, so a block that grows is updated in place. Only the last can be `live`. */
-function drawBlocks(blocks: Block[], live: boolean) {
+function renderBlocks(blocks: Block[], live: boolean) {
   return blocks.map((block, index) => (
     <BlockView key={index} block={block} live={live && index === blocks.length - 1} />
   ));
@@ -32,9 +32,17 @@ const Item = memo(function Item({
   depth: number;
   live: boolean;
 }) {
+  const styles = useStyles();
+  const [firstBlock] = item.blocks;
+  // Most items are one paragraph, which needs no wrapping view.
+  const isSingleParagraph = item.blocks.length === 1 && firstBlock?.type === 'paragraph';
   return (
     <ListItemFrame item={item} depth={depth}>
-      {drawBlocks(item.blocks, live)}
+      {isSingleParagraph ? (
+        <Prose source={firstBlock.text} live={live} style={styles.itemBody} />
+      ) : (
+        <View style={styles.itemBody}>{renderBlocks(item.blocks, live)}</View>
+      )}
     </ListItemFrame>
   );
 });
@@ -71,7 +79,7 @@ const BlockView = memo(function BlockView({ block, live }: { block: Block; live:
             startsRightToLeft(block.blocks) ? styles.ruledRight : styles.ruledLeft,
           ]}
         >
-          {drawBlocks(block.blocks, live)}
+          {renderBlocks(block.blocks, live)}
         </View>
       );
     case 'list':
@@ -103,7 +111,7 @@ export const Blocks = memo(function Blocks({
   const styles = useStyles();
   return (
     <ReferencesContext value={references}>
-      <View style={styles.run}>{drawBlocks(blocks, live)}</View>
+      <View style={styles.run}>{renderBlocks(blocks, live)}</View>
     </ReferencesContext>
   );
 });
@@ -117,6 +125,7 @@ const useStyles = makeStyles((colors) => ({
   quote: { gap: space.sm, borderColor: colors.border },
   ruledLeft: { borderLeftWidth: 3, paddingLeft: space.md },
   ruledRight: { borderRightWidth: 3, paddingRight: space.md },
+  itemBody: { flexGrow: 1, flexShrink: 1, gap: ITEM_GAP },
   list: { gap: ITEM_GAP },
   continued: { marginTop: ITEM_GAP - BLOCK_GAP },
 }));

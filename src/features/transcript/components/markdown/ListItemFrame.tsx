@@ -4,7 +4,7 @@ import { use, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { Icon, space } from '@/ui';
+import { Icon } from '@/ui';
 
 import type { ListItem } from '../../model/markdown/blocks';
 import { startsRightToLeft } from '../../model/markdown/direction';
@@ -44,7 +44,7 @@ export function ListItemFrame({
         </Text>
       )}
       {item.checked !== undefined && <TaskBox checked={item.checked} />}
-      <View style={styles.body}>{children}</View>
+      {children}
     </View>
   );
 }
@@ -54,5 +54,4 @@ const styles = StyleSheet.create({
   mirrored: { flexDirection: 'row-reverse', gap: 6 },
   marker: { minWidth: 20, flexShrink: 0, textAlign: 'center', fontVariant: ['tabular-nums'] },
   box: { width: 20, alignItems: 'center', paddingTop: 3 },
-  body: { flexGrow: 1, flexShrink: 1, gap: space.xs },
 });

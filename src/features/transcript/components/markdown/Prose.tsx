@@ -4,7 +4,7 @@ import { StyleSheet, Text, View, type TextProps, type ViewProps } from 'react-na
 import { space } from '@/ui';
 
 import { isRightToLeft } from '../../model/markdown/direction';
-import { parseInline, type Span } from '../../model/markdown/spans';
+import { parseInline, type Span, type TextSpan } from '../../model/markdown/spans';
 import { openLink } from '../../model/open-link';
 import { RemoteImage } from '../files/RemoteImage';
 import { ReferencesContext, VoiceContext } from './contexts';
@@ -27,20 +27,23 @@ export const Prose = memo(function Prose({ source, live, style, ...props }: Prop
   const inCell = props.role === 'cell' || props.role === 'columnheader';
   const passages = parseInline(source, { references: use(ReferencesContext), live, inCell });
 
+  const getSpanStyle = ({ bold, italic, struck, code, href }: TextSpan) => [
+    bold && proseStyles.bold,
+    italic && proseStyles.italic,
+    code && [proseStyles.code, codeBackground],
+    !!href && proseStyles.link,
+    struck && proseStyles.struck,
+  ];
+
   function renderSpan(span: Span, index: number) {
     if (span.type === 'math') return <Formula key={index} tex={span.tex} />;
-    const { text, bold, italic, struck, code, href } = span;
-    if (!bold && !italic && !struck && !code && !href) return text;
+    const { text, href } = span;
+    const spanStyle = getSpanStyle(span);
+    if (!spanStyle.some(Boolean)) return text;
     return (
       <Text
         key={index}
-        style={[
-          bold && proseStyles.bold,
-          italic && proseStyles.italic,
-          code && [proseStyles.code, codeBackground],
-          !!href && proseStyles.link,
-          struck && proseStyles.struck,
-        ]}
+        style={spanStyle}
         {...(href && { role: 'link', onPress: () => openLink(href, text) })}
       >
         {text}
@@ -50,9 +53,12 @@ export const Prose = memo(function Prose({ source, live, style, ...props }: Prop
 
   const [first] = passages;
   if (first && !first.embed) {
+    const [span] = first.spans;
+    // A lone span, as in most table cells, needs no nested text unless it has a background or link.
+    const isUniform = first.spans.length === 1 && span?.type === 'text' && !span.code && !span.href;
     return (
-      <Text selectable {...props} style={[baseStyle, style]}>
-        {first.spans.map(renderSpan)}
+      <Text selectable {...props} style={[baseStyle, style, isUniform && getSpanStyle(span)]}>
+        {isUniform ? span.text : first.spans.map(renderSpan)}
       </Text>
     );
   }

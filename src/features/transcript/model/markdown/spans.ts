@@ -3,7 +3,7 @@ import remend from 'remend';
 import { canOpen } from '../links';
 import { inlineParser, type References } from './parser';
 
-interface TextSpan {
+export interface TextSpan {
   type: 'text';
   text: string;
   bold?: boolean;
