@@ -21,6 +21,8 @@ const withoutScreens: Plugin = {
     if (id === MARKDOWN_LIBRARY) return this.resolve(`${id}/${markdownPackage.module}`, importer);
     if (id === 'react-native' && importer?.includes(MARKDOWN_LIBRARY))
       return this.resolve('react-native-web', importer);
+    // Config plugins run in Node.
+    if (id === 'expo/config-plugins') return null;
     return NATIVE_PACKAGE.test(id) ? EMPTY : null;
   },
   load: (id) => (id === EMPTY || DRAWING.test(id) ? 'export {};' : null),
