@@ -1,6 +1,6 @@
 import { createMessage } from '@consort/engine/transcript';
-import { render, renderHook, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, render, renderHook, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Dimensions, StyleSheet } from 'react-native';
 import { ClipPath, SvgXml } from 'react-native-svg';
 
 import { Markdown } from '@/features/transcript';
@@ -33,4 +33,13 @@ test.each(['Sample', '# Sample', '- Sample', '| Sample |\n|---|', '```\nSample\n
 test("the native SVG parser keeps a stretched arrow's clip path", () => {
   render(<SvgXml xml={typeset('\\overrightarrow{ABCD}', true)?.svg ?? null} />);
   expect(screen.UNSAFE_getAllByType(ClipPath)).toHaveLength(1);
+});
+
+test('table columns widen with the system font scale', () => {
+  render(<Markdown text={'| Sample |\n|---|'} />);
+  function getColumnWidth(fontScale: number) {
+    act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
+    return StyleSheet.flatten(screen.getByText('Sample').props.style).width;
+  }
+  expect(getColumnWidth(2)).toBe(2 * getColumnWidth(1));
 });

@@ -14,7 +14,7 @@ const INVISIBLE_CHARACTER =
 
 export type FilePart = Extract<OutputPart, { type: 'file' }>;
 
-export interface ReadableValue {
+interface ReadableValue {
   text: string;
   /** It is JSON, and not words. */
   structured: boolean;

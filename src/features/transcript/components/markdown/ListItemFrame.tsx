@@ -2,7 +2,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { use, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/ui';
 
@@ -13,14 +13,16 @@ import { useProseStyles } from './use-prose-styles';
 
 const BULLETS = ['•', '◦'];
 
-function TaskBox({ checked }: { checked: boolean }) {
+/** A checkbox icon that is centred on a first line of `lineHeight`. */
+function TaskBox({ checked, lineHeight }: { checked: boolean; lineHeight: number }) {
   const { t } = useTranslation('transcript');
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       accessible
       role="img"
       aria-label={t(checked ? 'task.done' : 'task.open')}
-      style={styles.box}
+      style={[styles.box, { height: lineHeight * fontScale }]}
     >
       <Icon icon={checked ? SquareCheck : Square} tone={checked ? 'success' : 'muted'} />
     </View>
@@ -43,7 +45,9 @@ export function ListItemFrame({
           {item.number === undefined ? BULLETS[depth % BULLETS.length] : `${item.number}.`}
         </Text>
       )}
-      {item.checked !== undefined && <TaskBox checked={item.checked} />}
+      {item.checked !== undefined && (
+        <TaskBox checked={item.checked} lineHeight={prose[voice].lineHeight} />
+      )}
       {children}
     </View>
   );
@@ -53,5 +57,5 @@ const styles = StyleSheet.create({
   item: { flexDirection: 'row', gap: 6 },
   mirrored: { flexDirection: 'row-reverse', gap: 6 },
   marker: { minWidth: 20, flexShrink: 0, textAlign: 'center', fontVariant: ['tabular-nums'] },
-  box: { width: 20, alignItems: 'center', paddingTop: 3 },
+  box: { width: 20, alignItems: 'center', justifyContent: 'center' },
 });
