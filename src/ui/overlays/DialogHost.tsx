@@ -85,7 +85,10 @@ function DialogBox({
             {!!items?.length && (
               <Text variant="label">{items.map((item) => `•  ${item}`).join('\n')}</Text>
             )}
-            {field && (
+          </ScrollView>
+          {/* Outside the scrolling text, so that it stays visible above the keyboard. */}
+          {field && (
+            <View style={styles.field}>
               <TextField
                 {...field}
                 defaultValue={undefined}
@@ -96,8 +99,8 @@ function DialogBox({
                 onChangeText={setText}
                 onSubmitEditing={submit}
               />
-            )}
-          </ScrollView>
+            </View>
+          )}
           <View style={styles.buttons}>
             <Button label={cancelLabel ?? t('cancel')} onPress={cancel} style={styles.button} />
             <Button
@@ -130,6 +133,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   content: { gap: space.md, padding: space.xl, paddingBottom: space.xs },
+  field: { paddingHorizontal: space.xl, paddingTop: space.sm, paddingBottom: space.xs },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
