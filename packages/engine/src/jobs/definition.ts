@@ -7,7 +7,7 @@ export const JOB_NAME_LIMIT = 80;
 export const JOB_STEP_LIMIT = 100;
 
 /** An agent step's `args` are `{ message }`. Strings in `args` may hold `{{placeholders}}`. */
-export const jobStepSchema = z.object({
+const jobStepSchema = z.object({
   targetType: z.enum(['agent', 'tool']),
   targetId: z.string().min(1),
   args: jsonObjectSchema,

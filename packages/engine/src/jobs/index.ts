@@ -4,7 +4,6 @@ export {
   JOB_STEP_LIMIT,
   jobDefinitionSchema,
   jobInputSchema,
-  jobStepSchema,
   runStatusSchema,
   scheduleRuleSchema,
 } from './definition';
@@ -12,8 +11,7 @@ export type { JobDefinition, JobInput, JobStep, RunStatus, ScheduleRule } from '
 export { BUILT_IN_PLACEHOLDERS, fillJob, inputsToAsk } from './fill';
 export type { JobTarget, JobValues } from './fill';
 export { jobFromChat } from './from-chat';
-export { runOutcome, type RunFailure, type RunOutcome } from './outcome';
-export { isOnePlaceholder } from './placeholders';
+export { runOutcome, type RunFailure } from './outcome';
 export { comparePlan, type PlannedStep } from './plan';
 export { cronOf, presetOf, type SchedulePreset } from './presets';
 export { nextRunTimes, validateSchedule, whenDue, type ScheduleProblem } from './schedule';
