@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 import { pairingLink } from '@consort/protocol';
 import { renderUnicodeCompact } from 'uqr';
 
+import { EXPO_OFFLINE_ENV } from '../scripts/expo';
 import { superviseChildren } from './launcher/children';
 import { lanAddress, requireFreePort } from './launcher/network';
 import { separateStorage, standInModels } from './launcher/server-settings';
@@ -15,13 +16,6 @@ import { TEST_KEY, TEST_TOKEN } from './test-logins';
 /** Fixed, because the app keeps the addresses that it was given from one start to the next. */
 const PORTS = { app: 8081, provider: 8790, companion: 8791, server: 8792 };
 const PACE_MS = 20;
-
-/** Otherwise Expo checks versions and downloads its debugger as it starts. */
-const EXPO_WITHOUT_INTERNET = {
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
-};
 
 function readOptions() {
   const flag = { type: 'boolean', default: false } as const;
@@ -92,7 +86,7 @@ async function launch(): Promise<void> {
   }
   const expo = [require.resolve('expo/bin/cli'), 'start', 'dev', '--port', String(PORTS.app)];
   run('Expo', [...expo, lan ? '--lan' : '--localhost'], {
-    ...EXPO_WITHOUT_INTERNET,
+    ...EXPO_OFFLINE_ENV,
     REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
     EXPO_PUBLIC_PROVIDER_STAND_IN: provider && urlOf('provider'),
   });

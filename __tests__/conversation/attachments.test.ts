@@ -6,7 +6,7 @@ import {
   useRejectionLists,
 } from '@/features/conversation/model/attachments/attach-files';
 import {
-  MAX_PDF_BYTES,
+  MAX_MESSAGE_BYTES,
   MAX_PHOTO_BYTES,
   MAX_TEXT_BYTES,
 } from '@/features/conversation/model/attachments/attachment-rules';
@@ -68,7 +68,7 @@ describe('prepareDocument', () => {
 
   test.each([
     ['text/plain', MAX_TEXT_BYTES],
-    ['application/pdf', MAX_PDF_BYTES],
+    ['application/pdf', MAX_MESSAGE_BYTES],
     ['image/jpeg', MAX_PHOTO_BYTES],
   ])('refuses oversized %s after reading only its header', async (mediaType, limitBytes) => {
     const readLengths: number[] = [];
@@ -104,7 +104,7 @@ test('the eleventh file of a message is refused', async () => {
 
 test('a file that takes the message over its total size is refused', async () => {
   const { chatId } = await createChatFixture();
-  const content = PDF_TEXT.replace('trailer', ' '.repeat(MAX_PDF_BYTES * 0.6));
+  const content = PDF_TEXT.replace('trailer', ' '.repeat(MAX_MESSAGE_BYTES * 0.6));
 
   await attachDocuments(chatId, [pickedFile('a.pdf', content), pickedFile('b.pdf', content)]);
 

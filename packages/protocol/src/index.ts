@@ -17,7 +17,6 @@ export {
 } from './info';
 export { pairingLink } from './pairing';
 export { parseRemoteAddress } from './remote-address';
-export type { CompanionAccess } from './request';
 export { scheduleListSchema, scheduleRequestSchema, scheduleSchema } from './schedules';
 export type { Schedule, ScheduleRequest } from './schedules';
 export { taskFilterSchema, taskListSchema, taskRequestSchema, taskSchema } from './tasks';

@@ -22,7 +22,7 @@ const STATUS_AFTER: StatusByFault = {
 /** By server: it has refused its token since launch, and has not accepted one since. */
 export const refusals = createStore<Record<string, boolean>>(() => ({}));
 
-export function recordStatus(serverId: string, status: Server['status'], now = Date.now()): void {
+function recordStatus(serverId: string, status: Server['status'], now = Date.now()): void {
   const server = servers.get(serverId);
   if (!server) return;
   if (status !== server.status || now - server.lastCheckedAt > CHECK_TIME_PRECISION_MS) {

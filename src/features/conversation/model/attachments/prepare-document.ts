@@ -3,7 +3,7 @@ import { isTextMediaType } from '@consort/engine/providers';
 import { decodeText, detectMediaType, readBytes, type PickedFile } from '@/services/files';
 
 import {
-  MAX_PDF_BYTES,
+  MAX_MESSAGE_BYTES,
   MAX_TEXT_BYTES,
   type PreparedFile,
   type Rejection,
@@ -19,7 +19,7 @@ const SAMPLE_BYTES = 4096;
 
 async function preparePdf(file: PickedFile): Promise<PreparedFile | Rejection> {
   const { name, size } = file;
-  if (size > MAX_PDF_BYTES) return { name, reason: 'tooLarge', limitBytes: MAX_PDF_BYTES };
+  if (size > MAX_MESSAGE_BYTES) return { name, reason: 'tooLarge', limitBytes: MAX_MESSAGE_BYTES };
   const bytes = await readBytes(file);
   const decoder = new TextDecoder();
   const isComplete =
