@@ -1,9 +1,14 @@
+import { spawnSync } from 'node:child_process';
+
 import pg from 'pg';
 
 import { findChromium } from './chromium';
 
 async function requirePrerequisites(): Promise<void> {
   findChromium();
+  for (const command of ['openssl', 'ps']) {
+    if (spawnSync(command).error) throw new Error(`The ${command} command is missing from PATH.`);
+  }
   const connectionString = process.env.DATABASE_URL;
   if (!connectionString) throw new Error('PostgreSQL is missing: set DATABASE_URL to its address.');
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
