@@ -48,7 +48,11 @@ test('a conducted chat', async ({ page, provider, companion, look }) => {
     id: 'calendar',
     name: 'Calendar',
     tools: [
-      { name: 'add_event', description: 'Adds an event to your calendar.', handler: hang },
+      {
+        name: 'add_event',
+        description: 'Adds an event to your calendar.',
+        handler: (_, { signal }) => hang(signal),
+      },
       ...toolNames.map((name) => ({ name, annotations: RUNS_UNASKED })),
     ],
   });

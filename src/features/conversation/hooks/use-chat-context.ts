@@ -1,7 +1,7 @@
 import { createContext, use, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
-export type SheetName = 'model' | 'participants' | 'notes';
+export type SheetName = 'model' | 'regenerationModel' | 'participants' | 'notes';
 
 interface ChatContextValue {
   chatId: string;

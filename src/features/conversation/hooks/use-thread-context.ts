@@ -9,7 +9,6 @@ interface ThreadContextValue {
   /** False while a turn is active or an edit is open, when the shown messages must not change. */
   isIdle: boolean;
   hasKey: boolean;
-  chooseRegenerationModel: () => void;
 }
 
 export const ThreadContext = createContext<ThreadContextValue | null>(null);

@@ -4,7 +4,7 @@ const MAX_SUGGESTION_COUNT = 8;
 const MAX_QUERY_LENGTH = 40;
 
 /** A mention that is being typed. `start` is the index of its `@`, and `end` is the cursor. */
-export interface MentionQuery {
+interface MentionQuery {
   start: number;
   end: number;
   query: string;

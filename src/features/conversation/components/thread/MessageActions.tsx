@@ -44,9 +44,8 @@ function RequestActions({ message }: { message: Message }) {
 
 function ReplyActions({ message }: { message: Message }) {
   const { t } = useTranslation('conversation');
-  const { chooseRegenerationModel } = useThreadContext();
   const canRedo = useCanRedo(message.id);
-  const { chatId } = useChatContext();
+  const { chatId, openSheet } = useChatContext();
   const [isQuotePickerOpen, setQuotePickerOpen] = useState(false);
   const text = answerOf(message) || message.content;
   const setQuote = (quote: string) => updateDraftContent(chatId, { quote });
@@ -86,7 +85,7 @@ function ReplyActions({ message }: { message: Message }) {
       items.push({
         label: t('message.regenerateWith'),
         icon: RefreshCw,
-        onPress: chooseRegenerationModel,
+        onPress: () => openSheet('regenerationModel'),
       });
     }
     showMenu({ title: t('message.menuTitle'), items });

@@ -1,19 +1,14 @@
-import type { ModelRef } from '@consort/engine/transcript';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useChat } from '@/features/chats';
-import { ModelPicker } from '@/features/providers';
 import { ThreadList, type ThreadHandle, type TranscriptHost } from '@/features/transcript';
 import { loadOlderMessages, type TranscriptView } from '@/services/storage';
 import { showToast } from '@/ui';
 
-import { useChangeModel } from '../../hooks/use-change-model';
 import { useChatContext } from '../../hooks/use-chat-context';
 import { useChatModel } from '../../hooks/use-chat-model';
 import { ThreadContext } from '../../hooks/use-thread-context';
 import { useTranscriptHost } from '../../hooks/use-transcript-host';
-import { regenerateReply } from '../../model/chat-replies';
 import { useDraft } from '../../model/draft-store';
 import { useIsTurnActive } from '../../model/turn/active-turns';
 import { MessageActions } from './MessageActions';
@@ -37,12 +32,9 @@ export function MessageList({ transcript, initialMessageId }: Props) {
   const { status, messages, versions, hasOlder } = transcript;
   const { t } = useTranslation('conversation');
   const { chatId } = useChatContext();
-  const model = useChat(chatId)?.model ?? null;
   const { hasKey } = useChatModel(chatId);
   const isTurnActive = useIsTurnActive(chatId);
   const isEditing = useDraft(chatId, ({ edit }) => !!edit);
-  const changeModel = useChangeModel(chatId);
-  const [isPickerOpen, setPickerOpen] = useState(false);
   const sharedHost = useTranscriptHost();
   const host = useMemo(() => ({ ...sharedHost, ...SLOTS }), [sharedHost]);
   const loadOlder = useCallback(() => loadOlderMessages(chatId), [chatId]);
@@ -51,13 +43,7 @@ export function MessageList({ transcript, initialMessageId }: Props) {
   const lastMessageId = lastMessage?.id;
   const isIdle = !isTurnActive && !isEditing;
   const context = useMemo(
-    () => ({
-      lastMessageId,
-      versions,
-      isIdle,
-      hasKey,
-      chooseRegenerationModel: () => setPickerOpen(true),
-    }),
+    () => ({ lastMessageId, versions, isIdle, hasKey }),
     [lastMessageId, versions, isIdle, hasKey],
   );
 
@@ -74,10 +60,6 @@ export function MessageList({ transcript, initialMessageId }: Props) {
     if (status === 'failed') showToast({ message: t('loadFailed.older') });
   }, [status, t]);
 
-  async function regenerateWithModel(nextModel: ModelRef) {
-    if (lastMessage && (await changeModel(nextModel))) await regenerateReply(lastMessage);
-  }
-
   return (
     <ThreadContext value={context}>
       <ThreadList
@@ -87,13 +69,6 @@ export function MessageList({ transcript, initialMessageId }: Props) {
         header={HEADER}
         initialMessageId={initialMessageId}
         onLoadOlder={hasOlder ? loadOlder : undefined}
-      />
-      <ModelPicker
-        title={t('message.regenerateWith')}
-        open={isPickerOpen}
-        onClose={() => setPickerOpen(false)}
-        value={model}
-        onChoose={regenerateWithModel}
       />
     </ThreadContext>
   );

@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, type Action } from '@/ui';
 
+import { useChatContext } from '../../hooks/use-chat-context';
 import { useFaultActions } from '../../hooks/use-fault-actions';
-import { useCanRedo, useThreadContext } from '../../hooks/use-thread-context';
+import { useCanRedo } from '../../hooks/use-thread-context';
 import { resumeReply } from '../../model/chat-replies';
 
 /** The buttons in the notice of a reply that did not end in an answer. */
 export function ReplyRemedy({ message }: { message: Message }) {
   const { t } = useTranslation('conversation');
-  const { chooseRegenerationModel } = useThreadContext();
+  const { openSheet } = useChatContext();
   const canRedo = useCanRedo(message.id);
   const handleResume = () => resumeReply(message);
   const faultActions = useFaultActions(message.fault?.code, handleResume);
@@ -26,7 +27,9 @@ export function ReplyRemedy({ message }: { message: Message }) {
       case 'round_limit':
         return [{ label: t('remedy.continue'), onPress: handleResume }];
       default:
-        return [{ label: t('remedy.tryAnotherModel'), onPress: chooseRegenerationModel }];
+        return [
+          { label: t('remedy.tryAnotherModel'), onPress: () => openSheet('regenerationModel') },
+        ];
     }
   }
 
