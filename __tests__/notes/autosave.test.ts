@@ -1,12 +1,15 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { notes, notesFeature } from '@/features/notes';
-import { queueEdit } from '@/features/notes/autosave';
+import { deleteNote, noteRemover } from '@/features/notes/actions';
+import { flushEdits, queueEdit } from '@/features/notes/autosave';
 import { createNote } from '@/features/notes/store';
 import { deleteAllData } from '@/services/lifecycle';
 import { saved } from '@/services/storage';
 
 import { startApp } from '../support/app';
+
+vi.mock('@/ui', () => ({ showToast: vi.fn() }));
 
 test('queued edits to different fields are saved together', async () => {
   await startApp([notesFeature]);
@@ -30,5 +33,18 @@ test('a queued edit is not written after all data is deleted', async () => {
   queueEdit(createNote(), { body: 'Beans' });
   await deleteAllData();
   phone.setForeground(false);
+  expect(notes.all()).toEqual([]);
+});
+
+test.each([
+  ['by itself', deleteNote],
+  ['with its folder', (note) => noteRemover.removeItems([note])],
+])('a queued edit does not restore a note that was deleted %s', async (_, removeNote) => {
+  await startApp([notesFeature]);
+  const note = createNote();
+  notes.put(note);
+  queueEdit(note, { body: 'Beans' });
+  await removeNote(note);
+  flushEdits();
   expect(notes.all()).toEqual([]);
 });

@@ -8,6 +8,7 @@ import { dependantsOf } from '@/services/lifecycle';
 import { saved } from '@/services/storage';
 import { showToast } from '@/ui';
 
+import { flushEdits } from './autosave';
 import type { Note } from './model/note';
 import { MAX_NOTE_FILE_BYTES, readNoteFile } from './model/read-note-file';
 import { createNote, getNoteTitle, notes } from './store';
@@ -20,7 +21,7 @@ export async function saveAsNote(fields: Pick<Note, 'title' | 'body'>): Promise<
   await saved();
   showToast({
     message: t('saved'),
-    action: { label: t('common:open'), onPress: () => router.push(`/notes/${note.id}`) },
+    action: { label: t('common:open'), onPress: () => router.navigate(`/notes/${note.id}`) },
   });
 }
 
@@ -43,6 +44,8 @@ export async function deleteNote(note: Note): Promise<boolean> {
     });
     if (!isConfirmed) return false;
   }
+  // A queued edit would store the note again.
+  flushEdits();
   const { undo, finish } = notes.takeOut(note.id);
   showToast({
     message: t('deleted'),
@@ -58,7 +61,10 @@ export const noteRemover: ItemRemover<Note> = {
     const jobNames = new Set(jobs.map(({ name }) => name));
     return [...jobNames].map((name) => t('delete.usedBy', { name }));
   },
-  removeItems: (removedNotes) => notes.remove(...removedNotes.map(({ id }) => id)),
+  removeItems(removedNotes) {
+    flushEdits();
+    notes.remove(...removedNotes.map(({ id }) => id));
+  },
 };
 
 /** Creates a note from each picked file. Returns an error message for each rejected file. */
