@@ -85,7 +85,7 @@ test.describe('with stored chats', () => {
 
   test('a chat can be exported as markdown', async ({ page }) => {
     const file = await captureSharedFile(page, () =>
-      chooseRowAction(page, 'Garden', 'Export as markdown'),
+      chooseRowAction(page, 'Garden', 'Export as Markdown'),
     );
     expect(file).toEqual({
       name: 'Garden.md',

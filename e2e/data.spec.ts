@@ -112,7 +112,7 @@ test('the key and the token appear in no record, log, export or backup', async (
   );
   await sendAndWait(page, 'Plan my day');
   const markdown = await captureSharedFile(page, () =>
-    chooseChatMenuItem(page, 'Export as markdown'),
+    chooseChatMenuItem(page, 'Export as Markdown'),
   );
   const backup = await downloadBackup(page);
   const { records, keychain } = await readDevice(page);
@@ -198,7 +198,7 @@ test('a chat imported from a zip can be continued with a chosen model', async ({
   ]);
 });
 
-test('field case 7: a failed read at launch shows a recovery screen, and Try again loads everything', async ({
+test('field case 7: a failed read at launch shows a recovery screen, and Retry loads everything', async ({
   page,
   look,
 }) => {
@@ -210,7 +210,7 @@ test('field case 7: a failed read at launch shows a recovery screen, and Try aga
   await look('data-unreadable');
 
   await repairStorage();
-  await getButton(page, 'Try again').click();
+  await getButton(page, 'Retry').click();
   await expect(getChatRow(page, 'Garden')).toBeVisible();
   expect(await readDevice(page)).toEqual(expectedDevice);
 });

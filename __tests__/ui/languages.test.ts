@@ -72,3 +72,21 @@ test("every fault has words of its own, and keeps the other side's message", () 
     detail: 'Slow down',
   });
 });
+
+test.each(['en', 'es', 'zh'] as const)(
+  '%s gives an action one name on every screen',
+  async (language) => {
+    await applyLanguage(language, []);
+    const keysByAction = [
+      ['chats:export', 'jobs:run.export'],
+      ['conversation:menu.saveAsJob', 'jobs:saveAsJob'],
+      ['conversation:message.saveAsNote', 'jobs:run.saveAsNote'],
+      ['conversation:participants.empty.action', 'jobs:picker.openServers'],
+      ['conversation:remedy.editEndpoint', 'providers:endpoint.edit'],
+      ['conversation:remedy.enterToken', 'jobs:enterToken', 'servers:token.enter'],
+      ['conversation:remedy.replaceKey', 'jobs:blocked.replaceKey', 'providers:key.replace'],
+    ];
+    const namesByAction = keysByAction.map((keys) => new Set(keys.map((key) => i18n.t(key))));
+    expect(namesByAction.filter((names) => names.size > 1)).toEqual([]);
+  },
+);

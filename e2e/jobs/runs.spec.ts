@@ -300,7 +300,7 @@ test('Run again adds a second run to the history', async ({ page, companion }) =
 
 test('a result is saved as a note', async ({ page }) => {
   await runForecastJob(page);
-  await chooseRunMenuItem(page, 'Save as a note');
+  await chooseRunMenuItem(page, 'Save as note');
   await getExactButton(page, 'Open').click();
   await expect(getTextbox(page, 'Note text')).toHaveValue(
     /^Here is what came back\.[^]*Lisbon: sunny/,

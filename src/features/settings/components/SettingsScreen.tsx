@@ -16,7 +16,7 @@ import { LinkRow } from './LinkRow';
 import { ModelSettingsRow } from './ModelRows';
 
 export function SettingsScreen() {
-  const { t } = useTranslation(['settings', 'providers', 'servers']);
+  const { t } = useTranslation(['settings', 'providers', 'servers', 'backup']);
   const keys = useProviderKeys().map(({ label }) => label);
   const servers = useServers().map(({ name }) => name);
   return (
@@ -48,7 +48,12 @@ export function SettingsScreen() {
             title={t('usage')}
             detail={t('usageHint')}
           />
-          <LinkRow path="/settings/data" icon={Archive} title={t('data')} detail={t('dataHint')} />
+          <LinkRow
+            path="/settings/data"
+            icon={Archive}
+            title={t('backup:title')}
+            detail={t('dataHint')}
+          />
           <DeleteAllDataRow />
         </Section>
         <Card>

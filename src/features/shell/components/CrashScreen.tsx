@@ -11,7 +11,7 @@ import { Notice } from './Notice';
 
 /** Stands in for the whole app, so it brings its own theme and words. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
-  const { t } = useTranslation('shell', { i18n });
+  const { t } = useTranslation(['shell', 'common'], { i18n });
   useEffect(() => hideSplash(), []);
   return (
     <ThemeProvider>
@@ -19,7 +19,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
         icon={CircleAlert}
         title={t('crashed.title')}
         hint={t('crashed.hint')}
-        actions={[{ label: t('tryAgain'), onPress: retry }]}
+        actions={[{ label: t('common:retry'), onPress: retry }]}
       />
     </ThemeProvider>
   );

@@ -9,7 +9,7 @@ import { Notice } from './Notice';
 
 /** Holds the splash until the records are loaded, so that a slow load never looks like no data. */
 export function LaunchGate({ children }: PropsWithChildren) {
-  const { t } = useTranslation('shell');
+  const { t } = useTranslation(['shell', 'common']);
   const { state, retry } = useLaunch();
   const worded = useLanguage(state !== 'loading');
 
@@ -24,7 +24,7 @@ export function LaunchGate({ children }: PropsWithChildren) {
       icon={DatabaseZap}
       title={t(`${state}.title`)}
       hint={t(`${state}.hint`)}
-      actions={[{ label: t('tryAgain'), onPress: retry }]}
+      actions={[{ label: t('common:retry'), onPress: retry }]}
     />
   );
 }

@@ -8,7 +8,7 @@ import { Banner, makeStyles, space } from '@/ui';
 
 /** Stands above every screen for as long as a change has not reached the disk. */
 export function StorageWarning({ children }: PropsWithChildren) {
-  const { t } = useTranslation('shell');
+  const { t } = useTranslation(['shell', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const failure = useStorageHealth((health) => health.writeFailure);
@@ -19,7 +19,7 @@ export function StorageWarning({ children }: PropsWithChildren) {
           <Banner
             title={t(`unsaved.${failure}`)}
             detail={t('unsaved.hint')}
-            actions={[{ label: t('tryAgain'), onPress: retryWrites }]}
+            actions={[{ label: t('common:retry'), onPress: retryWrites }]}
           />
         </View>
       )}
