@@ -2,6 +2,8 @@ import { router, usePathname, type Href } from 'expo-router';
 import { createContext, use, useCallback } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
+import { dismissScreens } from './dismiss-screens';
+
 const TWO_PANES_FROM = 768;
 
 export const useTwoPanes = (): boolean => useWindowDimensions().width >= TWO_PANES_FROM;
@@ -11,14 +13,14 @@ export const SidePaneContext = createContext(false);
 
 /** How a tab's list opens a screen: on top on a phone, and in place of the detail on a tablet. */
 export function useOpenDetail(): (href: Href) => void {
-  const beside = use(SidePaneContext);
+  const isSidePane = use(SidePaneContext);
   return useCallback(
     (href) => {
       Keyboard.dismiss();
-      if (beside && router.canDismiss()) router.dismissAll();
-      router.push(href);
+      if (!isSidePane) return router.navigate(href);
+      void dismissScreens().then((isDismissed) => isDismissed && router.navigate(href));
     },
-    [beside],
+    [isSidePane],
   );
 }
 

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NewRunsDot } from '@/features/jobs';
+import { dismissScreens } from '@/hooks/dismiss-screens';
 import { hairline, Icon, makeStyles, radius, space, Tappable, Text } from '@/ui';
 
 import { sectionOf, SECTIONS, type Section } from '../model/sections';
@@ -19,9 +20,8 @@ export const SECTION_ICONS = {
   settings: Settings,
 };
 
-function openSection(section: Section) {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate(`/${section}`);
+async function openSection(section: Section) {
+  if (await dismissScreens()) router.navigate(`/${section}`);
 }
 
 /** `onReselect` is called when the selected tab is pressed again. */
