@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { serverOf, useServers } from '@/features/servers';
+import { dismissScreens } from '@/hooks/dismiss-screens';
 import { deleteAllData, leaveServer, type Leftover } from '@/services/lifecycle';
 import { askForText, askToConfirm, Row, showToast, Spinner } from '@/ui';
 
@@ -46,7 +47,8 @@ export function DeleteAllDataRow() {
     if (schedules.length > 0 && !(await confirmRemainingSchedules(schedules))) return;
     await deleteAllData();
     showToast({ message: t('wipe.done') });
-    router.navigate('/chats');
+    // Replacing the tabs remounts their lists, which clears the search queries.
+    if (await dismissScreens()) router.replace('/');
   }
 
   async function handlePress() {
