@@ -55,7 +55,15 @@ export default defineConfig(
       'import-x/no-nodejs-modules': ['error', { allow: ['buffer'] }],
       'no-console': 'error',
       'no-restricted-globals': ['error', '__DEV__', 'process', 'Buffer', ...missingGlobals],
-      'no-restricted-properties': ['error', ...missingProperties],
+      'no-restricted-properties': [
+        'error',
+        ...missingProperties,
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use router.navigate, which opens one screen for a double tap.',
+        },
+      ],
       'no-restricted-syntax': ['error', ...missingSyntax],
     },
   },

@@ -1,7 +1,15 @@
-import { router, useSegments } from 'expo-router';
+import { router, useNavigation, useSegments } from 'expo-router';
 
-/** Goes back, or up to the screen's tab where a link opened the screen with nothing behind it. */
+/**
+ * Closes the calling screen, or goes up to its tab if a link opened it with nothing behind it. It
+ * does nothing once the screen has lost focus, so a double tap or a late save closes no other.
+ */
 export function useGoBack(): () => void {
+  const navigation = useNavigation();
   const [section] = useSegments();
-  return () => (router.canGoBack() ? router.back() : router.replace(`/${section}`));
+  return () => {
+    if (!navigation.isFocused()) return;
+    if (navigation.canGoBack()) navigation.goBack();
+    else router.replace(`/${section}`);
+  };
 }

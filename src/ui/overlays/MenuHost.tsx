@@ -15,6 +15,8 @@ export function MenuHost() {
           ...item,
           title: label,
           onPress: () => {
+            // The second press of a double tap can arrive before the sheet has re-rendered.
+            if (!useMenu.getState().open) return;
             close();
             return onPress();
           },

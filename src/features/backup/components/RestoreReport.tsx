@@ -28,7 +28,7 @@ export function RestoreReport({ result }: { result: RestoreResult }) {
     : t('restore.nothingNew');
   const secretActions = SECRET_SCREENS.filter((screen) =>
     missingSecrets.some(({ collectionName }) => collectionName === screen.collectionName),
-  ).map(({ labelKey, href }) => ({ label: t(labelKey), onPress: () => router.push(href) }));
+  ).map(({ labelKey, href }) => ({ label: t(labelKey), onPress: () => router.navigate(href) }));
 
   return (
     <TransferReport>

@@ -14,7 +14,7 @@ export function useFaultActions(code: FaultCode | undefined, onRetry: () => unkn
   const { t } = useTranslation(['conversation', 'common']);
   const { chatId, openSheet } = useChatContext();
   const provider = useChatSettings(chatId).model?.provider ?? '';
-  const openKeyForm = () => router.push(addKeyHref({ provider }));
+  const openKeyForm = () => router.navigate(addKeyHref({ provider }));
   const retry = { label: t('common:retry'), onPress: onRetry };
   const changeModel = { label: t('remedy.changeModel'), onPress: () => openSheet('model') };
 

@@ -27,7 +27,10 @@ export function useSend(chatId: string): () => void {
       if (navigation.isFocused()) return Keyboard.dismiss();
       showToast({
         message: t('notSent'),
-        action: { label: t('common:open'), onPress: () => router.push(`/chats/${storedChatId}`) },
+        action: {
+          label: t('common:open'),
+          onPress: () => router.navigate(`/chats/${storedChatId}`),
+        },
       });
     }
 

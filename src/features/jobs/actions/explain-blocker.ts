@@ -30,7 +30,7 @@ async function explainProblems(job: Job, problems: Problem[]): Promise<void> {
     confirmLabel: t(needsOnlyKey ? 'blocked.addKey' : 'edit'),
   });
   if (isAccepted)
-    router.push(needsOnlyKey ? addKeyHref({ provider: job.provider }) : getEditorHref(job.id));
+    router.navigate(needsOnlyKey ? addKeyHref({ provider: job.provider }) : getEditorHref(job.id));
 }
 
 /** Tells the user why `job` did not start and offers the remedy. Resolves to true to retry. */
@@ -55,6 +55,6 @@ export async function explainBlocker(job: Job, blocker: Blocker): Promise<boolea
   if (blocker.fault.code !== 'key_rejected')
     return offerRemedy({ title, message, confirmLabel: t('common:retry') });
   if (await offerRemedy({ title, message, confirmLabel: t('blocked.replaceKey') }))
-    router.push(addKeyHref({ provider: job.provider }));
+    router.navigate(addKeyHref({ provider: job.provider }));
   return false;
 }

@@ -55,7 +55,7 @@ export async function saveResultAsNote(run: Run): Promise<void> {
 
 export async function continueInChat(run: Run): Promise<void> {
   const { id } = await createChatFromRun(run);
-  router.push({ pathname: '/chats/[id]', params: { id } });
+  router.navigate({ pathname: '/chats/[id]', params: { id } });
 }
 
 export function deleteRun({ id }: Run): void {

@@ -12,7 +12,7 @@ export function NoteChip({ id, onRemove }: { id: string; onRemove?: () => unknow
     <Chip
       icon={FileText}
       label={getNoteTitle(note)}
-      onPress={() => router.push(`/notes/${id}`)}
+      onPress={() => router.navigate(`/notes/${id}`)}
       onRemove={onRemove}
     />
   ) : null;

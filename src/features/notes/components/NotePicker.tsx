@@ -53,7 +53,7 @@ function NoteOptions({ onClose, noteIds, onChange }: Props) {
   };
   const openNewNote = () => {
     onClose();
-    router.push('/notes/new');
+    router.navigate('/notes/new');
   };
 
   return (

@@ -48,7 +48,7 @@ export function AboutScreen() {
             icon={Scale}
             title={t('licences')}
             chevron
-            onPress={() => router.push('/settings/about/licences')}
+            onPress={() => router.navigate('/settings/about/licences')}
           />
         </Card>
       </Page>

@@ -26,7 +26,8 @@ export function LicencesScreen() {
 /** Opens the licence text, unless the package ships none. */
 function LibraryRow({ name, licence, paragraphs }: (typeof licences.libraries)[number]) {
   if (paragraphs.length === 0) return <Row title={name} detail={licence} />;
-  const openLicence = () => router.push({ pathname: '/settings/about/licence', params: { name } });
+  const openLicence = () =>
+    router.navigate({ pathname: '/settings/about/licence', params: { name } });
   return <Row title={name} detail={licence} chevron onPress={openLicence} />;
 }
 

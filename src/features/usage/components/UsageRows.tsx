@@ -33,7 +33,7 @@ export function ModelUsageRow({ totals }: { totals: ModelTotals }) {
       lines={2}
       value={formatCost(totals) ?? t('noPrice')}
       chevron
-      onPress={() => router.push(modelSettingsHref(model))}
+      onPress={() => router.navigate(modelSettingsHref(model))}
     >
       <TokenCounts totals={totals} />
     </Row>

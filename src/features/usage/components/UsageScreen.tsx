@@ -45,7 +45,7 @@ export function UsageScreen() {
           icon={ChartColumn}
           title={t('empty.title')}
           hint={t('empty.hint')}
-          actions={[{ label: t('empty.action'), onPress: () => router.push('/chats/new') }]}
+          actions={[{ label: t('empty.action'), onPress: () => router.navigate('/chats/new') }]}
         />
       ) : (
         <Page>

@@ -14,7 +14,7 @@ export function MissingKeyBanner({ provider }: { provider: string | undefined })
   const chooseModel = { label: t('model.choose'), onPress: () => openSheet('model') };
   const addKey = {
     label: t('remedy.addKey'),
-    onPress: () => router.push(addKeyHref(provider ? { provider } : {})),
+    onPress: () => router.navigate(addKeyHref(provider ? { provider } : {})),
   };
 
   if (provider) {

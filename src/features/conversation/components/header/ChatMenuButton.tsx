@@ -26,7 +26,7 @@ export function ChatMenuButton() {
     const instructionsItem = {
       label: t('instructions.title'),
       icon: SlidersHorizontal,
-      onPress: () => router.push(`/chats/${chatId}/instructions`),
+      onPress: () => router.navigate(`/chats/${chatId}/instructions`),
     };
     if (!chat) return showMenu({ title: t('newChat'), items: [instructionsItem] });
     showMenu({
@@ -35,7 +35,7 @@ export function ChatMenuButton() {
         {
           label: t('menu.saveAsJob'),
           icon: Workflow,
-          onPress: () => router.push({ pathname: '/jobs/new', params: { chatId } }),
+          onPress: () => router.navigate({ pathname: '/jobs/new', params: { chatId } }),
         },
         instructionsItem,
         ...chatMenuItems(chat),

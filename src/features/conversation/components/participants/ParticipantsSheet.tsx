@@ -46,7 +46,7 @@ function NoParticipants({ onClose }: Pick<Props, 'onClose'>) {
   const state = hasServers ? 'empty' : 'noServer';
   function handlePress() {
     onClose();
-    router.push(hasServers ? '/settings/servers' : '/settings/servers/new');
+    router.navigate(hasServers ? '/settings/servers' : '/settings/servers/new');
   }
   return (
     <EmptyState

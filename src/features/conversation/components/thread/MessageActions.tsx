@@ -57,7 +57,7 @@ function ReplyActions({ message }: { message: Message }) {
 
   async function handleFork() {
     const fork = await forkChat(chatId, message.id);
-    router.push(`/chats/${fork.id}`);
+    router.navigate(`/chats/${fork.id}`);
   }
 
   function openMenu() {

@@ -61,7 +61,7 @@ export function UsageSheet({ open, onClose, chat, model, context }: Props) {
 
   function openModelSettings(modelRef: ModelRef) {
     onClose();
-    router.push(modelSettingsHref(modelRef));
+    router.navigate(modelSettingsHref(modelRef));
   }
 
   return (

@@ -35,7 +35,7 @@ function TargetList({ onClose, targets, onChoose }: Props) {
 
   function openServers() {
     onClose();
-    router.push('/settings/servers');
+    router.navigate('/settings/servers');
   }
 
   function handlePress(target: StepTarget) {

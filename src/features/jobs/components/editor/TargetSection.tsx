@@ -56,7 +56,7 @@ export function TargetSection({ errors }: { errors: FormError[] }) {
               chevron
               icon={Plus}
               title={t('target.addServer')}
-              onPress={() => router.push('/settings/servers/new')}
+              onPress={() => router.navigate('/settings/servers/new')}
             />
           )}
         </Card>

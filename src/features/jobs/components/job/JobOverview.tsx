@@ -57,7 +57,7 @@ export function JobOverview({ job }: { job: Job }) {
           variant="primary"
           icon={activeRun ? undefined : Play}
           label={t(activeRun ? 'viewActiveRun' : 'runJob')}
-          onPress={() => runAndOpen(job, (href) => router.push(href))}
+          onPress={() => runAndOpen(job, (href) => router.navigate(href))}
         />
         <ScheduleSyncBanner jobId={job.id} />
         {job.schedule && <ScheduleCard jobId={job.id} schedule={job.schedule} />}

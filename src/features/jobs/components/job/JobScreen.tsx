@@ -30,7 +30,7 @@ export function JobScreen() {
           <IconButton
             icon={Pencil}
             label={t('edit')}
-            onPress={() => router.push(getEditorHref(id))}
+            onPress={() => router.navigate(getEditorHref(id))}
           />
           <JobMenuButton job={job} onDeleted={goBack} />
         </>

@@ -20,7 +20,7 @@ export const RunRow = memo(function RunRow({ run }: { run: Run }) {
       chevron
       title={formatDate(run.startedAt, 'dateTime')}
       trailing={run.isNew && <NewBadge label={t('run.new')} />}
-      onPress={() => router.push(getRunHref(run.id))}
+      onPress={() => router.navigate(getRunHref(run.id))}
     >
       <Cluster>
         <RunStatus run={run} />

@@ -37,7 +37,11 @@ export function RunMenuButton({ run }: { run: Run }) {
           onPress: () => saveResultAsNote(run),
         },
         { icon: Share, label: t('run.export'), onPress: () => exportRun(run) },
-        { icon: Pencil, label: t('edit'), onPress: () => router.push(getEditorHref(run.jobId)) },
+        {
+          icon: Pencil,
+          label: t('edit'),
+          onPress: () => router.navigate(getEditorHref(run.jobId)),
+        },
         { icon: Trash, label: t('run.delete'), danger: true, onPress: handleDelete },
       ],
     });

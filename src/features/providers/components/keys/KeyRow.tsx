@@ -41,7 +41,7 @@ export function KeyRow({ providerKey }: { providerKey: ProviderKey }) {
         {
           label: usable ? changeLabel : t('key.enter'),
           icon: Pencil,
-          onPress: () => router.push(addKeyHref({ provider: id })),
+          onPress: () => router.navigate(addKeyHref({ provider: id })),
         },
         { label: t('common:delete'), icon: Trash, danger: true, onPress: remove },
       ],

@@ -12,7 +12,7 @@ import { KeyRow } from './KeyRow';
 export function KeysScreen() {
   const { t } = useTranslation('providers');
   const keys = useProviderKeys();
-  const add = { label: t('addKey'), icon: Plus, onPress: () => router.push(addKeyHref()) };
+  const add = { label: t('addKey'), icon: Plus, onPress: () => router.navigate(addKeyHref()) };
   return (
     <Screen title={t('keys.title')}>
       <Page>

@@ -38,7 +38,7 @@ export function ModelPicker({ open, onClose, value, onChoose, title, source }: P
 function OwnModelList({ onClose, ...props }: Pick<Props, 'value' | 'onChoose' | 'onClose'>) {
   const leaveFor = (href: Href) => {
     onClose();
-    router.push(href);
+    router.navigate(href);
   };
   return (
     <ModelList

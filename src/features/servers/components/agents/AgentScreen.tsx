@@ -27,7 +27,8 @@ function AgentRoute({ server, item }: ServerRouteProps) {
 function AgentDetails({ server, agent }: { server: Server; agent: StoredAgent }) {
   const { t } = useTranslation('servers');
   const uninstallAgent = useLeaveAfter(() => askToUninstall(agent));
-  const openEditor = () => router.push(serverPageHref(server.id, 'custom-agent', agent.idOnServer));
+  const openEditor = () =>
+    router.navigate(serverPageHref(server.id, 'custom-agent', agent.idOnServer));
   const replaceToken = () =>
     promptForToken({ title: t('remote.replaceToken'), message: t('relay.tokenHint') }, (token) =>
       changeAgent(agent, { token }),

@@ -30,7 +30,7 @@ export function InstalledTab({ server, onBrowse }: { server: Server; onBrowse: (
           <AgentRow
             agent={agent}
             lines={2}
-            onPress={() => router.push(serverPageHref(server.id, 'agent', agent.idOnServer))}
+            onPress={() => router.navigate(serverPageHref(server.id, 'agent', agent.idOnServer))}
             actions={
               <IconButton
                 icon={Trash}
@@ -75,14 +75,14 @@ export function InstalledTab({ server, onBrowse }: { server: Server; onBrowse: (
               title={t('custom.new')}
               detail={t('custom.hint')}
               chevron
-              onPress={() => router.push(serverPageHref(server.id, 'custom-agent'))}
+              onPress={() => router.navigate(serverPageHref(server.id, 'custom-agent'))}
             />
             <Row
               icon={Globe}
               title={t('remote.new')}
               detail={t('remote.hint')}
               chevron
-              onPress={() => router.push(serverPageHref(server.id, 'new-a2a-agent'))}
+              onPress={() => router.navigate(serverPageHref(server.id, 'new-a2a-agent'))}
             />
           </Section>
         </ListFooter>

@@ -17,7 +17,7 @@ export function ServersScreen() {
   const addAction = {
     label: t('add'),
     icon: Plus,
-    onPress: () => router.push('/settings/servers/new'),
+    onPress: () => router.navigate('/settings/servers/new'),
   };
 
   return (
@@ -43,7 +43,7 @@ export function ServersScreen() {
                 detail={baseUrl}
                 lines={1}
                 chevron
-                onPress={() => router.push(serverHref(id))}
+                onPress={() => router.navigate(serverHref(id))}
               >
                 <StatusLabel status={status} />
               </Row>

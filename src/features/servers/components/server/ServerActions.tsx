@@ -27,7 +27,7 @@ export function ServerActions({ server }: { server: Server }) {
         {
           label: t('edit'),
           icon: Pencil,
-          onPress: () => router.push(serverPageHref(server.id, 'edit')),
+          onPress: () => router.navigate(serverPageHref(server.id, 'edit')),
         },
         { label: t('remove.action'), icon: Trash, danger: true, onPress: handleRemove },
       ],

@@ -17,7 +17,7 @@ export function ToolsTab({ server }: { server: Server }) {
   const addAction = {
     label: t('tools.add'),
     icon: Plus,
-    onPress: () => router.push(serverPageHref(server.id, 'new-tool-server')),
+    onPress: () => router.navigate(serverPageHref(server.id, 'new-tool-server')),
   };
   return (
     <List
@@ -29,7 +29,9 @@ export function ToolsTab({ server }: { server: Server }) {
             toolServer={item}
             lines={2}
             chevron
-            onPress={() => router.push(serverPageHref(server.id, 'tool-server', item.idOnServer))}
+            onPress={() =>
+              router.navigate(serverPageHref(server.id, 'tool-server', item.idOnServer))
+            }
           />
         </CardSlice>
       )}
