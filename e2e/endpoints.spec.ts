@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getButton, getDialog } from './support/controls';
+import { readStoreText } from './support/device-storage';
 import { recordFetches } from './support/network';
 import { addEndpoint, saveButton } from './support/providers';
 import { expect, test } from './support/test';
@@ -20,6 +21,24 @@ test('each custom endpoint is its own provider in the model picker', async ({ pa
     'Home lab',
     'Office',
   ]);
+});
+
+test("an endpoint's key can be removed without deleting the endpoint", async ({
+  page,
+  provider,
+  look,
+}) => {
+  await enterEndpointAddress(page, provider.baseUrlOf('custom'));
+  await page.getByLabel('API key', { exact: true }).fill('endpoint-key-1234');
+  await page.getByLabel('Name').fill('Home lab');
+  await saveButton(page).click();
+  await getButton(page, 'Provider keys').click();
+  await getButton(page, '•••• 1234').click();
+  await look('endpoint-menu');
+  await page.getByText('Remove key').click();
+  await getButton(getDialog(page, 'Remove the key for Home lab?'), 'Remove').click();
+  await expect(getButton(page, /^Home lab/)).not.toContainText('••••');
+  expect(await readStoreText(page, 'consort-keychain')).toBe('');
 });
 
 test('field case 13: every spelling of a versioned address shows the same chat URL', async ({

@@ -2,7 +2,12 @@ import { BUILT_IN_PROVIDER_IDS } from '@consort/engine/providers';
 import { describe, expect, test, vi } from 'vitest';
 
 import { openModel, providersWithKeys } from '@/features/providers';
-import { deleteKey, saveKey, testKey } from '@/features/providers/model/key-changes';
+import {
+  deleteKey,
+  removeEndpointKey,
+  saveKey,
+  testKey,
+} from '@/features/providers/model/key-changes';
 import { providerKeys, readKey } from '@/features/providers/model/keys';
 import { getPreferences } from '@/stores/preferences';
 
@@ -119,6 +124,31 @@ describe('custom endpoints', () => {
     await saveKey(endpoint, 'endpoint-key');
     await saveKey({ ...endpoint, label: 'Renamed' }, null);
     expect(await readKey(providerKeys.get(endpoint.id)!)).toBe('endpoint-key');
+  });
+
+  async function addEndpointAndRemoveKey() {
+    const { provider, phone } = await startAppWithProvider();
+    await saveKey(createEndpoint(provider.baseUrlOf('custom')), 'endpoint-key');
+    await removeEndpointKey('custom:1');
+    return { provider, phone };
+  }
+
+  test('a removed key is deleted from the keychain', async () => {
+    const { phone } = await addEndpointAndRemoveKey();
+    expect(phone.secrets.size).toBe(0);
+  });
+
+  test('an endpoint stays usable after its key is removed', async () => {
+    const { phone } = await addEndpointAndRemoveKey();
+    await phone.restart();
+    expect(await testKey('custom:1')).toBeGreaterThan(0);
+  });
+
+  test('a removed key is no longer sent', async () => {
+    const { provider } = await addEndpointAndRemoveKey();
+    await testKey('custom:1');
+    expect(JSON.stringify(provider.traffic[0])).toContain('endpoint-key');
+    expect(JSON.stringify(provider.traffic.at(-1))).not.toContain('endpoint-key');
   });
 
   test('moving an endpoint to another origin does not send the saved key there', async () => {

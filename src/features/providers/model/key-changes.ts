@@ -65,6 +65,15 @@ export async function testKey(provider: string): Promise<number> {
   return models.length;
 }
 
+/** Deletes the key of a custom endpoint and keeps the endpoint. It sends no request. */
+export async function removeEndpointKey(provider: string): Promise<void> {
+  await queryClient.cancelQueries(modelsQuery(provider));
+  await removeSecret(getKeyRef(provider));
+  providerKeys.update(provider, { keyRef: null, last4: '', lastTestedOk: null });
+  useLostSecrets.setState({ [provider]: false });
+  await saved();
+}
+
 export async function deleteKey(provider: string): Promise<void> {
   await removeSecret(getKeyRef(provider));
   providerKeys.remove(provider);

@@ -1,17 +1,18 @@
 import { useIsFetching } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import { confirmRemoval } from '@/features/access';
-import { Cluster, Icon, showMenu, showToast, Status, Text } from '@/ui';
+import { askToConfirm, Cluster, Icon, showMenu, showToast, Status, Text } from '@/ui';
 
 import { useHasKey } from '../../hooks/use-keys';
 import { addKeyHref } from '../../model/hrefs';
-import { deleteKey, testKey } from '../../model/key-changes';
+import { deleteKey, removeEndpointKey, testKey } from '../../model/key-changes';
 import type { ProviderKey } from '../../model/keys';
 import { modelsQuery } from '../../model/models';
 import { ProviderRow } from './ProviderRow';
@@ -32,6 +33,15 @@ export function KeyRow({ providerKey }: { providerKey: ProviderKey }) {
     };
     if (await confirmRemoval({ kind: 'provider', id }, question)) await deleteKey(id);
   };
+  const confirmAndRemoveKey = async () => {
+    const isConfirmed = await askToConfirm({
+      title: t('endpoint.removeKeyTitle', { name }),
+      message: t('endpoint.removeKeyMessage'),
+      confirmLabel: t('common:remove'),
+      danger: true,
+    });
+    if (isConfirmed) await removeEndpointKey(id);
+  };
   const changeLabel = t(baseUrl ? 'endpoint.edit' : 'key.replace');
   const openMenu = () =>
     showMenu({
@@ -43,6 +53,9 @@ export function KeyRow({ providerKey }: { providerKey: ProviderKey }) {
           icon: Pencil,
           onPress: () => router.navigate(addKeyHref({ provider: id })),
         },
+        ...(baseUrl && keyRef
+          ? [{ label: t('endpoint.removeKey'), icon: KeyRound, onPress: confirmAndRemoveKey }]
+          : []),
         { label: t('common:delete'), icon: Trash, danger: true, onPress: remove },
       ],
     });
