@@ -22,7 +22,7 @@ import {
   getGroupHeadings,
   openSeededChatList,
 } from './support/chat-list';
-import { getButton } from './support/controls';
+import { getButton, getDialog } from './support/controls';
 import { readStoreText, writeStoreEntry } from './support/device-storage';
 import { captureSharedFile } from './support/files';
 import { createForecastJob } from './support/jobs';
@@ -264,3 +264,37 @@ test('a corrupt record is shown as a placeholder until a restore replaces it', a
   await expect(page.getByText('Backup restored')).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();
 });
+
+for (const { collectionName, id, path, title } of [
+  { collectionName: 'jobs', id: 'job', path: '/jobs', title: 'Unreadable job' },
+  { collectionName: 'runs', id: 'run', path: '/jobs', title: 'Unreadable run of a job' },
+  { collectionName: 'servers', id: 'home', path: '/settings/servers', title: 'Unreadable server' },
+  {
+    collectionName: 'providerKeys',
+    id: 'openai',
+    path: '/settings/keys',
+    title: 'Unreadable OpenAI key',
+  },
+]) {
+  test(`a corrupt record in ${collectionName} has a placeholder that can be deleted`, async ({
+    page,
+    look,
+  }) => {
+    await addKey(page);
+    await writeStoreEntry(
+      page,
+      'consort-records',
+      `1/records/${collectionName}/1`,
+      `{"id":"${id}",%%`,
+    );
+    await page.goto(path);
+    const deleteButton = getButton(page, `Delete “${title}”`);
+    await expect(deleteButton).toBeVisible();
+    await look(`data-corrupt-${collectionName}`);
+
+    await deleteButton.click();
+    await getButton(getDialog(page, `Delete “${title}”?`), 'Delete').click();
+    await expect(page.getByText(title)).toHaveCount(0);
+    await expect.poll(() => readStoreText(page, 'consort-records')).not.toContain('%%');
+  });
+}

@@ -1,7 +1,7 @@
 import type { Message } from '@consort/engine/transcript';
 
 import { FEATURES } from '@/features/shell/model/features';
-import { declaredRecords, readTranscript, type Line } from '@/services/storage';
+import { declaredRecords, readTranscript, saved, type Line } from '@/services/storage';
 
 import { MemoryPhone } from '../../dev/memory';
 
@@ -49,4 +49,16 @@ export function fillDisk(phone: MemoryPhone) {
   phone.faults.beforeWrite = (_key, value) => {
     if (value !== null) throw new Error('database or disk is full (code 13 SQLITE_FULL)');
   };
+}
+
+/** Replaces `searchText` in the first shard of a collection with invalid JSON, and restarts the app. */
+export async function corruptRecord(
+  phone: MemoryPhone,
+  collectionName: string,
+  searchText: string,
+) {
+  await saved();
+  const key = `1/records/${collectionName}/0`;
+  phone.records.set(key, phone.records.get(key)!.replace(searchText, '%%'));
+  await phone.restart();
 }

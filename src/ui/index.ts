@@ -21,6 +21,7 @@ export { NoMatches } from './feedback/NoMatches';
 export { ProgressBar } from './feedback/ProgressBar';
 export { Spinner } from './feedback/Spinner';
 export { Status } from './feedback/Status';
+export { UnreadableRecords } from './feedback/UnreadableRecords';
 export { Icon, type Glyph } from './Icon';
 export { Card, CardSlice } from './layout/Card';
 export { Cluster } from './layout/Cluster';

@@ -19,6 +19,6 @@ export { allowAlways, revokeGrant } from './model/grants';
 export { scopedId, serverKey, splitId } from './model/ids';
 export { redirectSystemPath } from './model/pairing';
 export { participants, type Participant, type ToolEntry } from './model/participants';
-export { serverOf, useServer } from './model/records';
+export { hasUnreadableServers, serverOf, useServer } from './model/records';
 export { allTargets, targetsFor } from './model/targets';
 export { askForToken } from './model/token-dialog';

@@ -20,10 +20,12 @@ export function defineCollection<T extends Identified>(
   const undoableRemovals = new Set<T[]>();
   const unreadableIds = new Set<string>();
   let list: T[] | undefined;
+  let unreadableIdList: string[] | undefined;
   let loaded: Shards | undefined;
 
   const get = (id: string) => byId.get(id);
   const all = () => (list ??= [...byId.values()]);
+  const listUnreadableIds = () => (unreadableIdList ??= [...unreadableIds]);
   const filesOf = (records: T[]) => records.flatMap((one) => declaration.filesOf?.(one) ?? []);
 
   function getShards(): Shards {
@@ -33,6 +35,7 @@ export function defineCollection<T extends Identified>(
 
   function notifySubscribers(): void {
     list = undefined;
+    unreadableIdList = undefined;
     revision.setState((count) => count + 1);
   }
 
@@ -67,6 +70,7 @@ export function defineCollection<T extends Identified>(
 
   function takeOut(...ids: string[]) {
     const records = ids.flatMap((id) => get(id) ?? []);
+    const storedIds = ids.filter((id) => byId.has(id) || unreadableIds.has(id));
     getShards().remove(ids);
     for (const id of ids) {
       byId.delete(id);
@@ -74,14 +78,15 @@ export function defineCollection<T extends Identified>(
     }
     undoableRemovals.add(records);
     notifySubscribers();
-    const getAbsentRecords = () => records.filter(({ id }) => !byId.has(id));
     return {
       undo: () => {
-        if (undoableRemovals.delete(records)) put(...getAbsentRecords());
+        if (undoableRemovals.delete(records)) put(...records.filter(({ id }) => !byId.has(id)));
       },
       finish: () => {
         if (!undoableRemovals.delete(records)) return;
-        if (declaration.ownsMessages) for (const { id } of getAbsentRecords()) removeTranscript(id);
+        if (declaration.ownsMessages) {
+          for (const id of storedIds) if (!byId.has(id)) removeTranscript(id);
+        }
         void releaseFiles(filesOf(records));
       },
     };
@@ -97,7 +102,8 @@ export function defineCollection<T extends Identified>(
     useAll: () => useStore(revision, all),
     subscribe: revision.subscribe,
     isUnreadable,
-    countUnreadable: () => unreadableIds.size,
+    listUnreadableIds,
+    useUnreadableIds: () => useStore(revision, listUnreadableIds),
     filesInUse: () => [all(), ...undoableRemovals].flatMap(filesOf),
     put,
     update(id, patch) {

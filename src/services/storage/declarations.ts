@@ -22,7 +22,7 @@ export interface CollectionDeclaration<T extends Identified> extends Declaration
   perKey?: number;
   /** Each record's id owns a transcript, which is backed up and deleted with it. */
   ownsMessages?: boolean;
-  /** What an unreadable record is shown as. Without it, such a record is kept and not shown. */
+  /** What `get` and `all` return for an unreadable record. Without it, they omit that record. */
   placeholder?(id: string): NoInfer<T>;
   /** The kept files that a record uses. A file that no record names is deleted. */
   filesOf?(record: T): string[];
@@ -58,8 +58,9 @@ export interface Collection<T extends Identified = Identified> extends Collectio
   useAll: () => T[];
   subscribe: (listener: () => void) => () => void;
   isUnreadable(record: T): boolean;
-  /** Includes the unreadable records that have no placeholder. */
-  countUnreadable(): number;
+  /** Includes the records that `get` and `all` omit. A record whose id is corrupt gets a synthetic one. */
+  listUnreadableIds: () => string[];
+  useUnreadableIds: () => string[];
   /** With those of records whose removal can still be undone. */
   filesInUse(): string[];
   put(...records: T[]): void;
@@ -89,7 +90,7 @@ export const declaredCollections = (): Collection[] =>
   declared.filter((records) => records.kind === 'collection');
 
 export function countUnreadableRecords(collections = declaredCollections()): number {
-  return collections.reduce((sum, collection) => sum + collection.countUnreadable(), 0);
+  return collections.reduce((sum, collection) => sum + collection.listUnreadableIds().length, 0);
 }
 
 export async function loadRecords(all: Records[]): Promise<void> {

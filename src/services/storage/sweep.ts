@@ -29,7 +29,11 @@ export async function releaseFiles(ids: string[]): Promise<void> {
 /** Returns the owner ids of the transcripts that no record owns. */
 export function findOrphanedTranscripts(): string[] {
   const ownerCollections = getMessageOwners();
-  return transcriptOwners().filter((id) => !ownerCollections.some(({ get }) => get(id)));
+  const hasOwner = (id: string) =>
+    ownerCollections.some(
+      ({ get, listUnreadableIds }) => get(id) ?? listUnreadableIds().includes(id),
+    );
+  return transcriptOwners().filter((id) => !hasOwner(id));
 }
 
 /** Deletes the messages and files of records whose creation or deletion was interrupted. */

@@ -29,6 +29,7 @@ interface Props<Item> {
   renderItem: (item: Item, indentStyle: ViewStyle) => ReactElement;
   onAddItem: (folderId: string) => unknown;
   itemRemover: ItemRemover<Item>;
+  header?: ReactElement;
   empty: ReactElement;
 }
 
@@ -40,6 +41,7 @@ export function FolderTree<Item extends FolderItem>({
   renderItem,
   onAddItem,
   itemRemover,
+  header,
   empty,
 }: Props<Item>) {
   const { t } = useTranslation(['folders', 'common']);
@@ -82,6 +84,7 @@ export function FolderTree<Item extends FolderItem>({
       <List
         data={rows}
         keyExtractor={getTreeRowKey}
+        ListHeaderComponent={header}
         ListEmptyComponent={empty}
         renderItem={({ item: row, index }) => (
           <CardSlice first={index === 0} last={index === rows.length - 1}>

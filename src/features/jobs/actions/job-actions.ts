@@ -22,7 +22,7 @@ function getDeletionWarnings(deletedJobs: Job[]): string[] {
 }
 
 /** The records go at once. Cancelling a run on a server that does not answer is reported later. */
-function removeJobs(deletedJobs: Job[]): void {
+export function removeJobs(deletedJobs: Pick<Job, 'id'>[]): void {
   void deleteJobs(deletedJobs.map(({ id }) => id)).then((uncancelledCount) => {
     if (uncancelledCount > 0) showToast({ message: t('delete.notCancelled') });
   });

@@ -7,6 +7,7 @@ import { saved } from '@/services/storage';
 import { jobs, updateJob, type Job } from './job';
 import { getJobRuns, isActive, runs } from './runs/run';
 import { cancelRun } from './runs/run-control';
+import { markJobsDeleted } from './sync/remote-schedules';
 import { isNameTaken } from './validation';
 
 export const truncateName = (name: string, limit = JOB_NAME_LIMIT): string =>
@@ -53,6 +54,7 @@ export async function deleteJobs(jobIds: string[]): Promise<number> {
   const activeRuns = jobIds.flatMap(getJobRuns).filter(isActive);
   const cancellations = Promise.allSettled(activeRuns.map(cancelRun));
   runs.remove(...jobIds.flatMap(getJobRuns).map(({ id }) => id));
+  markJobsDeleted(jobIds);
   jobs.remove(...jobIds);
   return (await cancellations).filter(({ status }) => status === 'rejected').length;
 }

@@ -52,7 +52,13 @@ export const toolServers = defineCollection({
 /** The targets that the user always allows, each under its target id. */
 export const grants = defineCollection({ name: 'grants', schema: z.object({ id: z.string() }) });
 
-export const { get: serverOf, useOne: useServer } = servers;
+export const {
+  get: serverOf,
+  useOne: useServer,
+  useUnreadableIds: useUnreadableServerIds,
+} = servers;
+
+export const hasUnreadableServers = (): boolean => servers.listUnreadableIds().length > 0;
 
 export const byName = (a: { name: string }, b: { name: string }): number =>
   compareNames(a.name, b.name);

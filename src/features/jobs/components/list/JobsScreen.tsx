@@ -14,6 +14,7 @@ import { jobRemover } from '../../actions/job-actions';
 import { jobs } from '../../model/job';
 import { ScheduleSyncBanner } from '../ScheduleSyncBanner';
 import { JobRow } from './JobRow';
+import { UnreadableJobsAndRuns } from './UnreadableJobsAndRuns';
 
 export function JobsScreen() {
   const { t } = useTranslation(['jobs', 'folders']);
@@ -74,6 +75,7 @@ export function JobsScreen() {
         renderItem={(job, indentStyle) => <JobRow job={job} indentStyle={indentStyle} />}
         onAddItem={(folderId) => openDetail({ pathname: '/jobs/new', params: { folderId } })}
         itemRemover={jobRemover}
+        header={searchResults ? undefined : <UnreadableJobsAndRuns />}
         empty={searchResults ? <NoMatches /> : emptyState}
       />
     </Screen>

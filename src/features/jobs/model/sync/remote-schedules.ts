@@ -3,7 +3,7 @@ import type { ScheduleRequest } from '@consort/protocol';
 import { hashKey } from '@tanstack/react-query';
 import { z } from 'zod/v4';
 
-import { scopedId, serverOf } from '@/features/servers';
+import { hasUnreadableServers, scopedId, serverOf } from '@/features/servers';
 import { defineCollection } from '@/services/storage';
 
 import { jobs, type Job } from '../job';
@@ -24,6 +24,8 @@ const remoteScheduleSchema = z.object({
   uploadedRequest: z.string().nullable(),
   /** Why the last attempt to update or delete it failed. */
   fault: faultSchema.optional(),
+  /** Distinguishes a job that the user deleted from one that is missing because of corruption. */
+  isJobDeleted: z.boolean().optional(),
 });
 
 export type RemoteSchedule = z.infer<typeof remoteScheduleSchema>;
@@ -37,6 +39,16 @@ export const remoteSchedules = defineCollection({
 
 export const isScheduledOn = (job: Job | undefined, serverId: string): boolean =>
   job?.serverId === serverId && job.schedule?.paused === false;
+
+/** Corruption can destroy ids, so any unreadable record may be the missing job of `remote`. */
+export const isJobUnreadable = ({ jobId, isJobDeleted }: RemoteSchedule): boolean =>
+  !isJobDeleted && !jobs.get(jobId) && jobs.listUnreadableIds().length > 0;
+
+export function markJobsDeleted(jobIds: string[]): void {
+  for (const { id, jobId } of remoteSchedules.all()) {
+    if (jobIds.includes(jobId)) remoteSchedules.update(id, { isJobDeleted: true });
+  }
+}
 
 /** What the server should hold for `remote`, or null when it should hold nothing. */
 export function getExpectedRequest({ jobId, serverId }: RemoteSchedule): ScheduleRequest | null {
@@ -55,9 +67,12 @@ export function trackSchedules(): void {
     const { id: jobId, serverId, name } = job;
     if (!serverId || !serverOf(serverId) || !isScheduledOn(job, serverId)) continue;
     const id = scopedId(serverId, jobId);
-    if (!remoteSchedules.get(id))
+    const remote = remoteSchedules.get(id);
+    if (!remote || remote.isJobDeleted)
       remoteSchedules.put({ id, serverId, jobId, name, uploadedRequest: null });
   }
+  // A restore can bring back an unreadable server, whose pending deletions must then be sent.
+  if (hasUnreadableServers()) return;
   for (const { id, serverId } of remoteSchedules.all()) {
     if (!serverOf(serverId)) remoteSchedules.remove(id);
   }

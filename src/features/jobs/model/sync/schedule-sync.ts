@@ -1,13 +1,16 @@
-import { faultRecordOf } from '@consort/engine/core';
+import { Fault, faultRecordOf } from '@consort/engine/core';
 import type { ScheduleRequest } from '@consort/protocol';
 
+import { notes } from '@/features/notes';
 import { callServer, scopedId } from '@/features/servers';
+import { i18n } from '@/i18n';
 import type { Leftover } from '@/services/lifecycle';
 import { takeTurns } from '@/services/take-turns';
 
 import { jobs, setSchedulePaused, updateJob } from '../job';
 import {
   getExpectedRequest,
+  isJobUnreadable,
   isScheduledOn,
   remoteSchedules,
   serializeRequest,
@@ -31,6 +34,10 @@ async function uploadSchedule(
   { id, serverId, jobId }: RemoteSchedule,
   request: ScheduleRequest,
 ): Promise<void> {
+  // The placeholder of an unreadable note is empty, and would overwrite the server's intact copy.
+  if (jobs.get(jobId)?.noteIds.some((noteId) => notes.listUnreadableIds().includes(noteId))) {
+    throw new Fault('invalid', i18n.t('sync.unreadableNote', { ns: 'jobs' }));
+  }
   await callServer(serverId, (client) => client.saveSchedule(jobId, request));
   remoteSchedules.update(id, {
     name: request.job.name,
@@ -48,6 +55,7 @@ async function deleteSchedule({ serverId, jobId }: RemoteSchedule): Promise<void
 }
 
 async function pushSchedule(remote: RemoteSchedule): Promise<void> {
+  if (isJobUnreadable(remote)) return;
   const request = getExpectedRequest(remote);
   if (request && serializeRequest(request) === remote.uploadedRequest) return;
   // Until the response arrives, the server's copy is unknown.

@@ -3,16 +3,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import ServerIcon from 'lucide-react-native/icons/server';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, EmptyState, Page, Row, Screen, Tile } from '@/ui';
+import { Button, Card, EmptyState, Page, Row, Screen, Tile, UnreadableRecords } from '@/ui';
 
 import { useLiveParticipants, useServers } from '../../hooks/use-records';
 import { serverHref } from '../../model/hrefs';
+import { useUnreadableServerIds } from '../../model/records';
+import { removeServer } from '../../model/server-changes';
 import { StatusLabel } from '../ParticipantStatus';
 import { ServerGuide } from './ServerGuide';
 
 export function ServersScreen() {
-  const { t } = useTranslation('servers');
+  const { t } = useTranslation(['servers', 'common']);
   const servers = useServers();
+  const unreadableIds = useUnreadableServerIds();
   useLiveParticipants(useIsFocused());
   const addAction = {
     label: t('add'),
@@ -22,36 +25,44 @@ export function ServersScreen() {
 
   return (
     <Screen title={t('title')}>
-      {servers.length === 0 ? (
-        <Page>
-          <EmptyState
-            icon={ServerIcon}
-            title={t('empty.title')}
-            hint={t('empty.hint')}
-            actions={[addAction]}
-          />
-          <ServerGuide />
-        </Page>
-      ) : (
-        <Page>
-          <Card>
-            {servers.map(({ id, name, baseUrl, status }) => (
-              <Row
-                key={id}
-                leading={<Tile icon={ServerIcon} />}
-                title={name}
-                detail={baseUrl}
-                lines={1}
-                chevron
-                onPress={() => router.navigate(serverHref(id))}
-              >
-                <StatusLabel status={status} />
-              </Row>
-            ))}
-          </Card>
-          <Button {...addAction} />
-        </Page>
-      )}
+      <Page>
+        <UnreadableRecords
+          ids={unreadableIds}
+          getTitle={() => t('common:unreadable.server')}
+          hint={t('common:unreadable.serverHint')}
+          onDelete={removeServer}
+        />
+        {servers.length === 0 ? (
+          <>
+            <EmptyState
+              icon={ServerIcon}
+              title={t('empty.title')}
+              hint={t('empty.hint')}
+              actions={[addAction]}
+            />
+            <ServerGuide />
+          </>
+        ) : (
+          <>
+            <Card>
+              {servers.map(({ id, name, baseUrl, status }) => (
+                <Row
+                  key={id}
+                  leading={<Tile icon={ServerIcon} />}
+                  title={name}
+                  detail={baseUrl}
+                  lines={1}
+                  chevron
+                  onPress={() => router.navigate(serverHref(id))}
+                >
+                  <StatusLabel status={status} />
+                </Row>
+              ))}
+            </Card>
+            <Button {...addAction} />
+          </>
+        )}
+      </Page>
     </Screen>
   );
 }
