@@ -7,8 +7,8 @@ import { copyDisk, readAppState, startOfflineApp, STORES_ONLY } from '../support
 import { ALL_STORES, createDataArbitrary, saveGeneratedData } from '../support/generated-data';
 import { createBackup, restoreFile } from '../support/transfers';
 
-/** Sync state that describes one device. Every other declared store must survive the round trip. */
-const DEVICE_ONLY_STORES = ['remoteSchedules', 'runImportCursors'];
+/** Approvals and sync state belong to one device. Every other declared store must survive the round trip. */
+const DEVICE_ONLY_STORES = ['grants', 'remoteSchedules', 'runImportCursors'];
 
 const expectedStores = ALL_STORES.filter(({ name }) => !DEVICE_ONLY_STORES.includes(name));
 const dataArbitrary = createDataArbitrary(ALL_STORES, 2);

@@ -41,16 +41,32 @@ export const servers = defineCollection({
   restored: (server): Server => ({ ...server, status: 'unauthorized' }),
 });
 
-export const agents = defineCollection({ name: 'agents', schema: storedAgentSchema, perKey: 16 });
+// A backup file must not exempt a call from approval. Restored agents and tools need it until their
+// server has described them again.
+
+export const agents = defineCollection({
+  name: 'agents',
+  schema: storedAgentSchema,
+  perKey: 16,
+  restored: (agent): StoredAgent => ({ ...agent, needsApproval: true, readOnly: false }),
+});
 
 export const toolServers = defineCollection({
   name: 'toolServers',
   schema: storedToolServerSchema,
   perKey: 2,
+  restored: (toolServer): StoredToolServer => ({
+    ...toolServer,
+    tools: toolServer.tools.map(({ annotations, ...tool }) => tool),
+  }),
 });
 
 /** The targets that the user always allows, each under its target id. */
-export const grants = defineCollection({ name: 'grants', schema: z.object({ id: z.string() }) });
+export const grants = defineCollection({
+  name: 'grants',
+  schema: z.object({ id: z.string() }),
+  backedUp: false,
+});
 
 export const {
   get: serverOf,
