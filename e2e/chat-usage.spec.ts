@@ -1,5 +1,8 @@
+import { createMessage } from '@consort/engine/transcript';
+
 import { chooseModel, getThread, sendAndWait, startChat, waitForTurnEnd } from './support/chat';
 import { getButton, getDialog } from './support/controls';
+import { openSeededChat } from './support/seed';
 import { expect, test } from './support/test';
 
 const REPLY = {
@@ -59,4 +62,20 @@ test("a chat past the model's context is shortened under a divider", async ({ pa
 
   await expect(getThread(page)).toContainText('2 earlier messages left out');
   expect(JSON.stringify(provider.requests[1]?.messages)).not.toContain('Oldest question');
+});
+
+test('the context meter shows a lower bound while older messages are uncounted', async ({
+  page,
+}) => {
+  const messages = Array.from({ length: 400 }, (_, index) =>
+    createMessage({
+      id: `message-${index}`,
+      ownerId: 'seeded',
+      role: 'user',
+      content: `Message ${index}`,
+      createdAt: index,
+    }),
+  );
+  await openSeededChat(page, messages);
+  await expect(getButton(page, 'Context and cost: At least')).toBeVisible();
 });

@@ -38,7 +38,7 @@ function ProgressRing({ fraction, tone }: { fraction: number; tone: Tone }) {
   );
 }
 
-function Meter({ messages }: { messages: Message[] }) {
+function Meter({ messages, hasOlder }: { messages: Message[]; hasOlder: boolean }) {
   const { t } = useTranslation('conversation');
   const { chatId } = useChatContext();
   const chat = useChat(chatId);
@@ -54,9 +54,12 @@ function Meter({ messages }: { messages: Message[] }) {
   });
   const fraction = limit ? Math.min(1, Math.max(MIN_FRACTION, tokens / limit)) : 0;
   const tone = fraction >= WARNING_FRACTION ? 'warning' : 'muted';
-  const label = limit
+  // Until a provider reports a count, the estimate covers only the loaded messages.
+  const isLowerBound = hasOlder && !messages.some(({ usage }) => usage);
+  const amount = limit
     ? t('usage.share', { percent: formatNumber(fraction, 'percent') })
     : t('usage.tokens', { total: tokens });
+  const label = isLowerBound ? t('usage.atLeast', { amount }) : amount;
   return (
     <>
       <Tappable
@@ -74,7 +77,7 @@ function Meter({ messages }: { messages: Message[] }) {
         onClose={() => setSheetOpen(false)}
         chat={chat}
         model={model}
-        context={{ tokens, limit, tone }}
+        context={{ tokens, limit, tone, isLowerBound }}
       />
     </>
   );
@@ -88,8 +91,8 @@ const MemoizedMeter = memo(
 );
 
 export function ContextMeter() {
-  const { messages } = useTranscript(useChatContext().chatId);
-  return <MemoizedMeter messages={messages} />;
+  const { messages, hasOlder } = useTranscript(useChatContext().chatId);
+  return <MemoizedMeter messages={messages} hasOlder={hasOlder} />;
 }
 
 const styles = StyleSheet.create({

@@ -17,7 +17,7 @@ interface Props {
   onClose: () => void;
   chat: Chat;
   model: ModelInfo;
-  context: { tokens: number; limit: number | undefined; tone: Tone };
+  context: { tokens: number; limit: number | undefined; tone: Tone; isLowerBound: boolean };
 }
 
 function ChatTotals({ chat, onEditModel }: { chat: Chat; onEditModel: (model: ModelRef) => void }) {
@@ -33,7 +33,7 @@ function ChatTotals({ chat, onEditModel }: { chat: Chat; onEditModel: (model: Mo
     if (!cost) return undefined;
     if (cost.dollars === undefined) return t('usage.unknownCost');
     const amount = formatNumber(cost.dollars, 'dollars');
-    return cost.unpricedModels.length > 0 ? t('usage.partialCost', { amount }) : amount;
+    return cost.unpricedModels.length > 0 ? t('usage.atLeast', { amount }) : amount;
   }
 
   return (
@@ -57,7 +57,7 @@ function ChatTotals({ chat, onEditModel }: { chat: Chat; onEditModel: (model: Mo
 
 export function UsageSheet({ open, onClose, chat, model, context }: Props) {
   const { t } = useTranslation('conversation');
-  const { tokens, limit, tone } = context;
+  const { tokens, limit, tone, isLowerBound } = context;
 
   function openModelSettings(modelRef: ModelRef) {
     onClose();
@@ -73,6 +73,11 @@ export function UsageSheet({ open, onClose, chat, model, context }: Props) {
               ? t('usage.contextUsed', { tokens, limit })
               : t('usage.contextEstimate', { tokens })}
           </Text>
+          {isLowerBound && (
+            <Text variant="detail" tone="muted">
+              {t('usage.lowerBoundHint')}
+            </Text>
+          )}
           {limit ? (
             <ProgressBar label={t('usage.context')} fraction={tokens / limit} tone={tone} />
           ) : (

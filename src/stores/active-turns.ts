@@ -15,6 +15,9 @@ export const isTurnActive = (ownerId: string): boolean => ownerId in useActiveTu
 export const useIsTurnActive = (ownerId: string): boolean =>
   useActiveTurns((turns) => ownerId in turns);
 
+export const useIsTurnBlocked = (ownerId: string): boolean =>
+  useActiveTurns((turns) => turns[ownerId]?.isBlocked ?? false);
+
 export const useHasUnblockedTurns = (): boolean =>
   useActiveTurns((turns) => Object.values(turns).some(({ isBlocked }) => !isBlocked));
 
