@@ -151,6 +151,12 @@ test.describe('with one server', () => {
       expect(companion.toolCalls).toHaveLength(1);
     });
 
+    test('is shown in the chats list while it waits', async ({ page }) => {
+      await expect(getButton(page, 'Allow once')).toBeVisible();
+      await getButton(page, 'Back').click();
+      await expect(getButton(page, /^Write to the landlord/)).toContainText('Needs your approval');
+    });
+
     test('does not run after Deny, and the model is told', async ({
       page,
       provider,

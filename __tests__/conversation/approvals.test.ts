@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 
-import { stopTurn } from '@/features/conversation';
 import { resumeReply } from '@/features/conversation/model/chat-replies';
 import { updateDraftContent } from '@/features/conversation/model/draft-store';
 import { answerApproval } from '@/features/conversation/model/turn/approvals';
 import { notes } from '@/features/notes';
 import { grants } from '@/features/servers/model/records';
 import { readMessages } from '@/services/storage';
+import { stopTurn } from '@/stores/active-turns';
 
 import { RUNS_UNASKED } from '../../dev/stand-ins/companion';
 import { createChatFixture, waitUntil } from './fixture';

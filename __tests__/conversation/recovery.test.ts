@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 
-import { stopTurn } from '@/features/conversation';
 import { resumeReply } from '@/features/conversation/model/chat-replies';
 import {
   getDraft,
@@ -9,6 +8,7 @@ import {
 } from '@/features/conversation/model/draft-store';
 import { allowAlways } from '@/features/servers';
 import { readMessages, saved } from '@/services/storage';
+import { stopTurn } from '@/stores/active-turns';
 
 import { hang } from '../../dev/stand-ins/companion';
 import { hold } from '../../dev/stand-ins/provider';

@@ -3,7 +3,7 @@ import { environmentManager, timeoutManager } from '@tanstack/react-query';
 import { test as base, expect } from 'vitest';
 
 import { chatsFeature } from '@/features/chats';
-import { conversationFeature, isTurnActive } from '@/features/conversation';
+import { conversationFeature } from '@/features/conversation';
 import { foldersFeature } from '@/features/folders';
 import { jobsFeature } from '@/features/jobs';
 import { createBlankJob } from '@/features/jobs/model/editor/new-job';
@@ -18,6 +18,7 @@ import { serversFeature } from '@/features/servers';
 import { saveServer } from '@/features/servers/model/server-changes';
 import { stopWork } from '@/services/lifecycle';
 import { queryClient } from '@/services/query';
+import { isTurnActive } from '@/stores/active-turns';
 
 import type { MemoryPhone } from '../../dev/memory';
 import { standInFetch } from '../../dev/stand-in-fetch';

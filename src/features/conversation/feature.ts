@@ -1,8 +1,8 @@
 import type { Feature } from '@/services/lifecycle';
+import { stopAllTurns, stopTurn } from '@/stores/active-turns';
 
 import { trackAgentContexts } from './model/chat-replies';
 import { deleteDraft, loadDrafts, saveDrafts, storedDrafts } from './model/draft-store';
-import { stopAllTurns, stopTurn } from './model/turn/active-turns';
 import { recordAppStateChange } from './model/turn/suspension';
 
 export const conversationFeature: Feature = {

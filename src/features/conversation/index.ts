@@ -3,5 +3,4 @@ export { ChatScreen } from './components/ChatScreen';
 export { KeepAwake } from './components/KeepAwake';
 export { conversationFeature } from './feature';
 export { useTranscriptHost } from './hooks/use-transcript-host';
-export { isTurnActive, runTurn, stopTurn } from './model/turn/active-turns';
 export { generateReply } from './model/turn/generate-reply';

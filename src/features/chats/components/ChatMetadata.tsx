@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useModelInfo } from '@/features/providers';
 import { formatRecent } from '@/i18n';
 import { useIsStreaming } from '@/services/storage';
+import { useIsTurnBlocked } from '@/stores/active-turns';
 import { space, Status, Text } from '@/ui';
 
 import type { Chat } from '../model/chat';
@@ -12,6 +13,7 @@ import type { Chat } from '../model/chat';
 export function ChatMetadata({ chat, today }: { chat: Chat; today: number }) {
   const { t } = useTranslation('chats');
   const isStreaming = useIsStreaming(chat.id);
+  const isBlocked = useIsTurnBlocked(chat.id);
   const modelName = useModelInfo(chat.model)?.displayName;
   const { importedFrom, forkedFrom, updatedAt } = chat;
   const labels = [
@@ -21,7 +23,8 @@ export function ChatMetadata({ chat, today }: { chat: Chat; today: number }) {
   ];
   return (
     <View style={styles.row}>
-      {isStreaming && <Status busy tone="success" label={t('replying')} />}
+      {isBlocked && <Status tone="warning" label={t('needsApproval')} />}
+      {isStreaming && !isBlocked && <Status busy tone="success" label={t('replying')} />}
       <Text variant="caption" tone="subtle" numberOfLines={1} style={styles.labels}>
         {labels.filter(Boolean).join(' · ')}
       </Text>

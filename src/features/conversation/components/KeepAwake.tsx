@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 
-import { useHasUnblockedTurns } from '../model/turn/active-turns';
+import { useHasUnblockedTurns } from '@/stores/active-turns';
 
 function WakeLock() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });

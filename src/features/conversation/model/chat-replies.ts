@@ -7,8 +7,8 @@ import { targetsFor } from '@/features/servers';
 import { newId } from '@/services/ids';
 import { isOnline } from '@/services/network';
 import { addVersion, readMessages, saveMessage } from '@/services/storage';
+import { runTurn } from '@/stores/active-turns';
 
-import { runTurn } from './turn/active-turns';
 import { failReply, generateReply, ignoreWriteFailure } from './turn/generate-reply';
 
 export function createReply(chatId: string): Message {

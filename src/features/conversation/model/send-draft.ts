@@ -7,6 +7,7 @@ import { modelInfoOf } from '@/features/providers';
 import { newId } from '@/services/ids';
 import { isOnline } from '@/services/network';
 import { addVersion, appendMessages, removeMessages } from '@/services/storage';
+import { isTurnActive, runTurn } from '@/stores/active-turns';
 
 import { clearRejections, isAttaching } from './attachments/attach-files';
 import { createReply, generateChatReply } from './chat-replies';
@@ -14,7 +15,6 @@ import { getChatSettings } from './chat-settings';
 import { EMPTY_CONTENT, formatMessageText, isContentEmpty, type Draft } from './draft';
 import { getDraft, saveDraft, updateDraftInMemory } from './draft-store';
 import { getDraftNotes, hasSendableContent, validateDraft } from './draft-validation';
-import { isTurnActive, runTurn } from './turn/active-turns';
 import { ignoreWriteFailure } from './turn/generate-reply';
 
 /** Keyed by chat id: why its last message was not sent. */

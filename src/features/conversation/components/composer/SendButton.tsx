@@ -2,6 +2,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { stopTurn, useIsTurnActive } from '@/stores/active-turns';
 import { IconButton, makeStyles, radius, space, Tappable } from '@/ui';
 
 import { useChatContext } from '../../hooks/use-chat-context';
@@ -10,7 +11,6 @@ import { useDraftError } from '../../hooks/use-draft-error';
 import { useIsAttaching } from '../../model/attachments/attach-files';
 import { useDraft } from '../../model/draft-store';
 import { hasSendableContent } from '../../model/draft-validation';
-import { stopTurn, useIsTurnActive } from '../../model/turn/active-turns';
 
 export function SendButton() {
   const { t } = useTranslation('conversation');

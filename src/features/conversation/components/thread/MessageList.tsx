@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ThreadList, type ThreadHandle, type TranscriptHost } from '@/features/transcript';
 import { loadOlderMessages, type TranscriptView } from '@/services/storage';
+import { useIsTurnActive } from '@/stores/active-turns';
 import { showToast } from '@/ui';
 
 import { useChatContext } from '../../hooks/use-chat-context';
@@ -10,7 +11,6 @@ import { useChatModel } from '../../hooks/use-chat-model';
 import { ThreadContext } from '../../hooks/use-thread-context';
 import { useTranscriptHost } from '../../hooks/use-transcript-host';
 import { useDraft } from '../../model/draft-store';
-import { useIsTurnActive } from '../../model/turn/active-turns';
 import { MessageActions } from './MessageActions';
 import { ForkDivider, ImportDivider } from './OriginDividers';
 import { ReplyRemedy } from './ReplyRemedy';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { loadOlderMessages, useTranscript } from '@/services/storage';
+import { useIsTurnActive } from '@/stores/active-turns';
 import { EmptyState, Loading } from '@/ui';
 
 import { useChatContext } from '../../hooks/use-chat-context';
 import { NEW_CHAT_ID } from '../../model/draft';
-import { useIsTurnActive } from '../../model/turn/active-turns';
 import { EmptyChat } from './EmptyChat';
 import { MessageList } from './MessageList';
 

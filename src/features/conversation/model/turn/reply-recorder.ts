@@ -2,9 +2,9 @@ import type { Journal, Turn } from '@consort/engine/conductor';
 import type { Message } from '@consort/engine/transcript';
 
 import { saveMessage, streamMessage } from '@/services/storage';
+import { setTurnBlocked } from '@/stores/active-turns';
 
 import { createThrottle } from '../throttle';
-import { setTurnBlocked } from './active-turns';
 
 const RENDER_INTERVAL_MS = 16;
 

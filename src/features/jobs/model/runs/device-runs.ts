@@ -2,9 +2,10 @@ import { Fault } from '@consort/engine/core';
 import { jobTurn } from '@consort/engine/jobs';
 import type { Message } from '@consort/engine/transcript';
 
-import { generateReply, runTurn } from '@/features/conversation';
+import { generateReply } from '@/features/conversation';
 import { allTargets } from '@/features/servers';
 import { readMessages } from '@/services/storage';
+import { runTurn } from '@/stores/active-turns';
 
 import { getDeviceTimeZone } from '../time-zone';
 import { interruptIfOnDevice, runs, type Run } from './run';

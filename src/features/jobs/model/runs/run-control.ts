@@ -1,10 +1,10 @@
 import { fillJob, runMessages } from '@consort/engine/jobs';
 
-import { stopTurn } from '@/features/conversation';
 import { snapshotNotes } from '@/features/notes';
 import { participants } from '@/features/servers';
 import { newId } from '@/services/ids';
 import { appendMessages } from '@/services/storage';
+import { stopTurn } from '@/stores/active-turns';
 
 import { jobs, type Job } from '../job';
 import { listStepTargets } from '../step-targets';
