@@ -1,8 +1,10 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { MAX_MESSAGE_HITS, searchMessages } from '@/features/chats/model/search';
 import { chats } from '@/features/chats/store';
-import { addVersion } from '@/services/storage';
+import { platform } from '@/services/platform/current';
+import { addVersion, saved } from '@/services/storage';
+import { MAX_PENDING_BATCHES, PAGES_PER_BATCH } from '@/services/storage/messages/scan';
 import { createMatcher } from '@/services/text-search';
 
 import type { MemoryPhone } from '../../dev/memory';
@@ -29,6 +31,13 @@ async function seedMatchingChats(chatCount: number) {
   for (let index = 0; index < chatCount; index++) {
     await seedChat(`chat-${index}`, [`tide ${index}`], { updatedAt: index + 1 });
   }
+}
+
+async function recordReads() {
+  await saved();
+  const readKeys: string[] = [];
+  phone.faults.beforeRead = (key) => readKeys.push(key);
+  return readKeys;
 }
 
 describe('matching', () => {
@@ -111,12 +120,11 @@ describe('results', () => {
   });
 
   it('arrive before the older chats are read', async () => {
-    await seedMatchingChats(60);
-    const readKeys: string[] = [];
-    phone.faults.beforeRead = (key) => readKeys.push(key);
+    await seedMatchingChats(PAGES_PER_BATCH + 1);
+    const readKeys = await recordReads();
 
     const { value: firstHits } = await startSearch('tide').next();
-    expect(firstHits?.[0]?.content).toBe('tide 59');
+    expect(firstHits?.[0]?.content).toBe(`tide ${PAGES_PER_BATCH}`);
     expect(readKeys).not.toContain('1/messages/chat-0/0');
   });
 
@@ -128,7 +136,7 @@ describe('results', () => {
   });
 
   it('stop arriving after an abort', async () => {
-    await seedMatchingChats(60);
+    await seedMatchingChats(PAGES_PER_BATCH + 1);
     const controller = new AbortController();
     const search = startSearch('tide', controller.signal);
     await search.next();
@@ -144,5 +152,65 @@ describe('results', () => {
     const search = startSearch('tide');
     expect((await search.next()).value).toHaveLength(2);
     await expect(search.next()).rejects.toThrow('Simulated I/O error');
+  });
+});
+
+describe('reading', () => {
+  it('takes one storage call per batch', async () => {
+    await seedMatchingChats(PAGES_PER_BATCH * 2);
+    await saved();
+    const getMany = vi.spyOn(platform().keyValue, 'getMany');
+    await findTexts('zeppelin');
+    expect(getMany).toHaveBeenCalledTimes(2);
+  });
+
+  it('runs a bounded number of batches ahead of the scan', async () => {
+    await seedMatchingChats(PAGES_PER_BATCH * (MAX_PENDING_BATCHES + 2));
+    const readKeys = await recordReads();
+    const search = startSearch('tide');
+    await search.next();
+    await search.next();
+    const pageKeys = readKeys.filter((key) => !key.endsWith('outline'));
+    expect(pageKeys).toHaveLength(PAGES_PER_BATCH * (MAX_PENDING_BATCHES + 1));
+  });
+});
+
+describe('a query that follows another', () => {
+  it('skips the chats that its prefix did not match', async () => {
+    await seedChat('match', ['A zeppelin']);
+    await seedChat('miss', ['A balloon']);
+    await findTexts('zep');
+    const readKeys = await recordReads();
+    expect(await findTexts('zeppelin a')).toEqual(['A zeppelin']);
+    expect(readKeys).not.toContain('1/messages/miss/0');
+  });
+
+  it.each([
+    ['zeppelins', 'zeppelin', 'A zeppelin'],
+    ['zeppelin hangar', 'zeppelin', 'A zeppelin'],
+    ['stras', 'strass', 'Straße'],
+    ['encyclopa', 'encyclopae', 'Encyclopædia'],
+  ])('after "%s" found nothing, "%s" finds "%s"', async (firstQuery, secondQuery, text) => {
+    await seedChat('chat', [text]);
+    expect(await findTexts(firstQuery)).toEqual([]);
+    expect(await findTexts(secondQuery)).toEqual([text]);
+  });
+
+  it('finds a message that was added in between', async () => {
+    await seedChat('chat', ['A balloon']);
+    await findTexts('zep');
+    await appendTexts('chat', ['A zeppelin'], 2);
+    expect(await findTexts('zepp')).toEqual(['A zeppelin']);
+  });
+
+  it('searches a chat that could not be read before', async () => {
+    await seedChat('chat', ['A zeppelin']);
+    await saved();
+    phone.faults.beforeRead = () => {
+      throw new Error('Simulated I/O error');
+    };
+    await expect(findTexts('zep')).rejects.toThrow('Simulated I/O error');
+    phone.faults = {};
+    expect(await findTexts('zepp')).toEqual(['A zeppelin']);
   });
 });

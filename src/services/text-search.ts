@@ -8,6 +8,8 @@ export interface Excerpt {
 }
 
 export interface Matcher {
+  /** One for each word of the query. */
+  patterns: RegExp[];
   /** Whether the text holds every word of the query. It passes the text's JSON too. */
   test: (text: string) => boolean;
   excerpt: (markdown: string) => Excerpt | null;
@@ -118,6 +120,7 @@ export function createMatcher(query: string): Matcher | null {
   const test = (text: string) => patterns.every((pattern) => pattern.test(text));
   const findMatch = (text: string) => phrasePattern.exec(text) ?? firstPattern.exec(text);
   return {
+    patterns,
     test,
     excerpt(markdown) {
       const sourceMatch = test(markdown) && findMatch(markdown);
@@ -131,4 +134,14 @@ export function createMatcher(query: string): Matcher | null {
       return createExcerpt(findMatch(stripMarkdown(nearbySource)) ?? sourceMatch);
     },
   };
+}
+
+/**
+ * True if `matcher` extends `previous`, and so matches no text that `previous` rejects. It compares
+ * patterns rather than queries, because "strass" matches "Straße" although "stras" does not.
+ */
+export function isRefinement(matcher: Matcher, previous: Matcher): boolean {
+  return previous.patterns.every(({ source }, index) =>
+    matcher.patterns[index]?.source.startsWith(source),
+  );
 }

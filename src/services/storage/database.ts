@@ -7,6 +7,8 @@ import { WriteQueue } from './write-queue';
 
 /** Text values under keys like `folder/name`. A read sees every write before it, saved or not. */
 export class Database {
+  /** Incremented by every write, so that a cache can detect that it is stale. */
+  writeCount = 0;
   private readonly queue = new WriteQueue((key, value) => this.apply(key, value));
   private readonly folders = new Map<string, Set<string>>();
 
@@ -38,6 +40,7 @@ export class Database {
 
   /** Null removes the key. */
   write(key: string, value: string | null): void {
+    this.writeCount++;
     this.index(key, value !== null);
     this.queue.add(key, value);
   }

@@ -15,12 +15,8 @@ export { itemsOf, lineOf, lineSchema, mapLine, type Line } from './messages/bran
 export { addVersion, appendMessages, removeMessages, showVersion } from './messages/edits';
 export { endIfStreaming, saveMessage, streamMessage } from './messages/live-replies';
 export type { TranscriptView } from './messages/open-transcript';
+export { scanTranscripts } from './messages/scan';
 export { useIsStreaming } from './messages/unsettled';
 export { loadOlderMessages, useTranscript } from './messages/use-transcript';
-export {
-  findMessages,
-  mergeTranscript,
-  readMessages,
-  readTranscript,
-} from './messages/whole-transcripts';
+export { mergeTranscript, readMessages, readTranscript } from './messages/whole-transcripts';
 export { findOrphanedTranscripts, releaseFiles } from './sweep';

@@ -1,15 +1,13 @@
 import type { Message } from '@consort/engine/transcript';
 
 import { sortNewestFirst } from '@/services/sort-newest-first';
-import { findMessages } from '@/services/storage';
+import { scanTranscripts } from '@/services/storage';
 import type { Matcher } from '@/services/text-search';
 import { createYielder } from '@/services/yielder';
 
 import type { Chat } from './chat';
 
 export const MAX_MESSAGE_HITS = 200;
-/** AsyncStorage combines concurrent reads into one native call. */
-const CHATS_PER_BATCH = 25;
 
 /**
  * Searches `chats` from newest to oldest, and yields all hits so far, newest first, after each
@@ -17,33 +15,25 @@ const CHATS_PER_BATCH = 25;
  */
 export async function* searchMessages(chats: Chat[], matcher: Matcher, signal: AbortSignal) {
   const sortedChats = sortNewestFirst(chats);
+  const chatIds = sortedChats.map(({ id }) => id);
   const yieldToEventLoop = createYielder();
   const readErrors: unknown[] = [];
   let hits: Message[] = [];
 
-  const searchChat = ({ id }: Chat) =>
-    findMessages(id, matcher).catch((error: unknown): Message[] => {
-      readErrors.push(error);
-      return [];
-    });
-
-  for (let start = 0; start < sortedChats.length && !signal.aborted; start += CHATS_PER_BATCH) {
-    // Once the list is full, a chat older than its last hit cannot contribute.
-    const cutoffTime = hits[MAX_MESSAGE_HITS - 1]?.createdAt ?? -Infinity;
-    const batch = sortedChats
-      .slice(start, start + CHATS_PER_BATCH)
-      .filter(({ updatedAt }) => updatedAt > cutoffTime);
-    if (batch.length === 0) break;
-
-    const hitsByChat = await Promise.all(batch.map(searchChat));
-    const newHits = hitsByChat.flatMap((messages) => messages.reverse());
-    if (newHits.length > 0) {
-      hits = [...hits, ...newHits]
+  for await (const batch of scanTranscripts(chatIds, matcher)) {
+    readErrors.push(...batch.readErrors);
+    if (batch.messages.length > 0) {
+      hits = [...hits, ...batch.messages]
         .sort((a, b) => b.createdAt - a.createdAt)
         .slice(0, MAX_MESSAGE_HITS);
       yield hits;
     }
+    // Once the list is full, a chat older than its last hit cannot contribute.
+    const cutoffTime = hits[MAX_MESSAGE_HITS - 1]?.createdAt ?? -Infinity;
+    const nextChat = sortedChats[chatIds.indexOf(batch.lastOwnerId) + 1];
+    if (!nextChat || nextChat.updatedAt <= cutoffTime) break;
     await yieldToEventLoop();
+    if (signal.aborted) break;
   }
   if (readErrors.length > 0) throw readErrors[0];
 }

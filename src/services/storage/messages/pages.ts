@@ -35,7 +35,7 @@ export class Pages {
   async open(): Promise<void> {
     if (this.state !== 'new') return;
     const stored = this.listStoredPages();
-    const [text] = stored.length > 0 ? await this.database.read([this.keyOf('outline')]) : [];
+    const [text] = stored.length > 0 ? await this.database.read([this.getKey('outline')]) : [];
     if (this.state !== 'new') return;
     // Without its outline, a transcript is still all there in the order that it was written.
     this.outline = parseRecord(text, outlineSchema) ?? lineOf(stored);
@@ -62,10 +62,6 @@ export class Pages {
     return !isLong && this.messagesOn(page).length + count <= PAGE_MESSAGES;
   }
 
-  readText(pages: number[]): Promise<(string | null)[]> {
-    return this.database.read(pages.map((page) => this.keyOf(page)));
-  }
-
   /** Reads pages and holds them, which makes them part of what a screen shows. */
   async load(pages: number[]): Promise<void> {
     for (const [page, messages] of await this.peek(pages)) this.held.set(page, messages);
@@ -75,11 +71,11 @@ export class Pages {
   async peek(pages: number[]): Promise<Map<number, Message[]>> {
     const found = new Map(pages.map((page) => [page, this.messagesOn(page)]));
     const missing = pages.filter((page) => !this.held.has(page));
-    const texts = await this.readText(missing);
+    const texts = await this.database.read(missing.map((page) => this.getKey(page)));
     const createPlaceholder = (id: string) => unreadableMessage(id, this.ownerId);
     for (const [index, page] of missing.entries()) {
       const text = texts[index] ?? '';
-      const entries = parseLines(this.keyOf(page), text, messageSchema, createPlaceholder);
+      const entries = parseLines(this.getKey(page), text, messageSchema, createPlaceholder);
       found.set(
         page,
         entries.map(({ record }) => record),
@@ -103,7 +99,7 @@ export class Pages {
     const text = messages.map(serializeRecord).join('\n');
     this.held.set(page, messages);
     this.lengths.set(page, text.length);
-    this.database.write(this.keyOf(page), text);
+    this.database.write(this.getKey(page), text);
   }
 
   /** Writes messages on new pages, which count once an outline names them. */
@@ -119,13 +115,13 @@ export class Pages {
   commit(outline: Line<number>): void {
     if (this.isGone) return;
     this.outline = outline;
-    if (outline.length > 0) this.database.write(this.keyOf('outline'), JSON.stringify(outline));
-    else this.database.write(this.keyOf('outline'), null);
+    if (outline.length > 0) this.database.write(this.getKey('outline'), JSON.stringify(outline));
+    else this.database.write(this.getKey('outline'), null);
     const used = new Set(itemsOf(outline));
     for (const page of this.listStoredPages()) {
       if (used.has(page)) continue;
       this.held.delete(page);
-      this.database.write(this.keyOf(page), null);
+      this.database.write(this.getKey(page), null);
     }
   }
 
@@ -135,7 +131,7 @@ export class Pages {
     this.state = 'removed';
   }
 
-  private keyOf(name: number | 'outline'): string {
+  getKey(name: number | 'outline'): string {
     return `${this.folder}/${name}`;
   }
 

@@ -1,13 +1,11 @@
-import { messageSchema, type Message } from '@consort/engine/transcript';
-import { z } from 'zod/v4';
+import type { Message } from '@consort/engine/transcript';
 
-import type { Matcher } from '../../text-search';
 import { database } from '../database';
-import { parseRecord } from '../lines';
 import { itemsOf, mapVersions, type Line, type Place } from './branches';
 import { mergeHistories, type MergePreference } from './merge';
 import { hold, withTranscript } from './open-transcript';
-import { Pages, TRANSCRIPTS } from './pages';
+import type { Pages } from './pages';
+import { TRANSCRIPTS } from './pages';
 
 /** The whole line that is shown, oldest first. */
 export function readMessages(ownerId: string): Promise<Message[]> {
@@ -15,30 +13,6 @@ export function readMessages(ownerId: string): Promise<Message[]> {
     const stored = await pages.peek(pages.shown);
     return [...stored.values()].flatMap((messages) => transcript.newest(messages));
   });
-}
-
-const contentSchema = z.object({ content: z.string() });
-
-/**
- * Returns the messages of the active versions whose text matches. Pages are tested as raw text, so
- * a transcript without a match costs one read and no parsing.
- */
-export async function findMessages(ownerId: string, { test }: Matcher): Promise<Message[]> {
-  const pages = new Pages(ownerId);
-  const pageNumbers = pages.listStoredPages();
-  const texts = await pages.readText(pageNumbers);
-  const matchingTextByPage = new Map<number, string>();
-  for (const [index, pageNumber] of pageNumbers.entries()) {
-    const text = texts[index];
-    if (text && test(text)) matchingTextByPage.set(pageNumber, text);
-  }
-  if (matchingTextByPage.size === 0) return [];
-
-  await pages.open();
-  return pages.shown
-    .flatMap((pageNumber) => matchingTextByPage.get(pageNumber)?.split('\n') ?? [])
-    .filter((line) => test(line) && test(parseRecord(line, contentSchema)?.content ?? ''))
-    .flatMap((line) => parseRecord(line, messageSchema) ?? []);
 }
 
 /** Returns every stored message of `ownerId`, with all versions. */
