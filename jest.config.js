@@ -18,6 +18,9 @@ const createProject = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/__native_tests__/native-module-mocks.ts'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
+    // Metro loads this module's source; its CommonJS build loses its worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^remend$': '<rootDir>/node_modules/remend/dist/index.js',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',

@@ -15,6 +15,7 @@ const ROUTE_CASES = [
   ['pair', '/pair?url=https%3A%2F%2Fother.example&token=sample', 'Connect'],
   ['(tabs)/chats', '/chats', 'Plan my day'],
   ['chats/[id]/index', '/chats/chat', 'sample-model'],
+  ['chats/[id]/instructions', '/chats/chat/instructions', 'Instructions and effort'],
   ['chats/archived', '/chats/archived', /archived/i],
   ['(tabs)/jobs', '/jobs', 'Morning brief'],
   ['jobs/new', '/jobs/new', 'New job'],
