@@ -34,7 +34,7 @@ test('stored transcripts', async ({ page, look }) => {
 
 test('expanded steps', async ({ page, look }) => {
   await openSeededChat(page, SAMPLE_TRANSCRIPTS.steps);
-  await expandFolds(page, ['3 steps']);
+  await expandFolds(page, ['2 steps']);
   await look('transcript-timeline');
   await expandFolds(page, ['Trip Planner', 'get_forecast', 'Reasoning']);
   await expect(getThread(page).getByText('"sky": "sunny"')).toBeVisible();

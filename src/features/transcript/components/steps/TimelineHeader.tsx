@@ -27,7 +27,9 @@ export function TimelineHeader({ foldId, steps, live }: Props) {
   const runningSteps = steps.filter(({ status }) => status === 'running');
   const isAwaitingApproval =
     runningSteps.length > 0 && runningSteps.every((step) => step.awaitingApproval);
-  const isOnlyReasoning = steps.every(({ type }) => type === 'reasoning');
+  // Reasoning is not counted as a step, so that the number agrees with a job's plan.
+  const callCount = steps.filter(({ type }) => type !== 'reasoning').length;
+  const isOnlyReasoning = callCount === 0;
   const hasSpinnerBelow = fold.open && runningSteps.length > 0 && !isOnlyReasoning;
   const failureCount = steps.filter(isUnintendedFailure).length;
   // Imported steps have no duration.
@@ -40,7 +42,7 @@ export function TimelineHeader({ foldId, steps, live }: Props) {
       return [hasDuration ? t('timeline.thoughtFor', { time }) : t('timeline.thought')];
     const names = new Set(steps.flatMap(({ name }) => name ?? []));
     return [
-      t('timeline.steps', { count: steps.length }),
+      t('timeline.steps', { count: callCount }),
       hasDuration && time,
       !fold.open && [...names].join(', '),
     ];
