@@ -126,6 +126,7 @@ test.describe('with a key', () => {
     await expect(getThread(page).getByText('Still readable.')).toBeVisible();
     await expect(page.getByRole('alert')).toContainText('No key for Anthropic');
     await expect(getMessageInput(page)).not.toBeEditable();
+    await expect(page.getByPlaceholder('Needs a model with a key')).toBeVisible();
     await expect(getButton(page, 'Regenerate')).toBeHidden();
     await getButton(page, 'Add a key').click();
     await keyField(page).fill(TEST_KEY);

@@ -32,7 +32,7 @@ export function MessageInput({ readOnly }: { readOnly: boolean }) {
         ref={inputRef}
         multiline
         label={t('composer.input')}
-        placeholder={t('composer.placeholder')}
+        placeholder={t(readOnly ? 'composer.needsKey' : 'composer.placeholder')}
         readOnly={readOnly}
         value={text}
         onChangeText={setText}
