@@ -31,7 +31,12 @@ export const useDialogs = create<{ waiting: Dialog[] }>(() => ({ waiting: [] }))
 
 let lastId = 0;
 
+/** A question that is already queued, as after a double tap, resolves as cancelled. */
 function ask(question: Question | TextQuestion): Promise<string | null> {
+  const isDuplicate = useDialogs
+    .getState()
+    .waiting.some(({ title, message }) => title === question.title && message === question.message);
+  if (isDuplicate) return Promise.resolve(null);
   const id = ++lastId;
   return new Promise((resolve) => {
     const answer = (text: string | null) => {
