@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -22,6 +22,12 @@ export function useJobForm(initialJob: Job, onSaved: (job: Job) => void) {
     compute: (currentValues: JobFormValues) => currentValues,
   });
   const releaseLeaveGuard = useLeaveGuard(form.formState.isDirty);
+
+  // On a tablet the list beside the editor can move the job, and Save must not undo that.
+  const { resetField } = form;
+  useEffect(() => {
+    resetField('folderId', { defaultValue: initialJob.folderId });
+  }, [resetField, initialJob.folderId]);
 
   // Validation reads keys and participants from their stores, so a change to either must render.
   useProviderKeys();
