@@ -2,9 +2,23 @@ import type { Locator } from '@playwright/test';
 
 import { sendAndWait, startChat } from './support/chat';
 import { getButton, getDialog } from './support/controls';
-import { getExactButton, getTextbox, goBack, openNewJob } from './support/jobs';
-import { addNote } from './support/notes';
+import {
+  createForecastJob,
+  getExactButton,
+  getRunStatus,
+  getTextbox,
+  goBack,
+  openNewJob,
+  pressRun,
+  saveJob,
+} from './support/jobs';
+import { pauseRequests } from './support/network';
+import { addFolder, addNote, chooseRowAction } from './support/notes';
+import { addKey } from './support/providers';
+import { addServer } from './support/servers';
 import { expect, test } from './support/test';
+
+const TABLET_VIEWPORT = { width: 1024, height: 768 };
 
 /** Delivers both presses before the next render, as a busy JavaScript thread receives them. */
 const doubleTap = (control: Locator) =>
@@ -34,6 +48,15 @@ test.describe('a double tap', () => {
     await expect(page.getByRole('heading', { name: 'Provider keys' })).toBeVisible();
   });
 
+  test('on a button opens one dialog', async ({ page }) => {
+    await page.goto('/notes');
+
+    await doubleTap(getButton(page, 'New folder'));
+    await getButton(page, 'Cancel').click();
+
+    await expect(getDialog(page, 'New folder')).toBeHidden();
+  });
+
   test('on a menu item runs it once', async ({ page }) => {
     await startChat(page);
     await sendAndWait(page, 'Garden');
@@ -60,8 +83,44 @@ test('Delete all data clears a search query', async ({ page }) => {
   await expect(page.getByRole('searchbox')).toHaveValue('');
 });
 
+test('a run that starts after the user has left is offered in a toast', async ({
+  page,
+  companion,
+}) => {
+  await addKey(page);
+  await addServer(page, companion);
+  await createForecastJob(page, 'Forecast');
+  const resumeRequests = await pauseRequests(page, `${companion.url}/**`);
+  await pressRun(page);
+  await goBack(page);
+  await page.getByRole('tab', { name: 'Notes' }).click();
+
+  resumeRequests();
+
+  await expect(page.getByText('“Forecast” has started')).toBeVisible();
+  await expect(page).toHaveURL('/notes');
+  await getExactButton(page, 'View').click();
+  await expect(getRunStatus(page)).toContainText('Succeeded');
+});
+
+test('on a tablet, saving a job keeps the folder that the list moved it to', async ({ page }) => {
+  await page.setViewportSize(TABLET_VIEWPORT);
+  await addKey(page);
+  await openNewJob(page, 'Briefing');
+  await saveJob(page);
+  await addFolder(page, 'Work');
+  await getButton(page, /^Edit/).click();
+  await getTextbox(page, 'Instruction').fill('Plan my week.');
+
+  await chooseRowAction(page, 'Briefing', 'Move to folder');
+  await page.getByRole('radio', { name: 'Work' }).click();
+  await saveJob(page);
+
+  await expect(getButton(page, 'Work, 1 job')).toBeVisible();
+});
+
 test.describe('an unsaved form on a tablet', () => {
-  test.use({ viewport: { width: 1024, height: 768 } });
+  test.use({ viewport: TABLET_VIEWPORT });
 
   test.beforeEach(({ page }) => openNewJob(page, 'Briefing'));
 

@@ -18,7 +18,7 @@ import {
   confirmAndDeleteJob,
   moveJobOrExplain,
 } from '../actions/job-actions';
-import { runAndOpen } from '../actions/run-actions';
+import { useRunJob } from '../hooks/use-run-job';
 import { getEditorHref } from '../model/hrefs';
 import type { Job } from '../model/job';
 import { duplicateJob } from '../model/job-changes';
@@ -27,6 +27,7 @@ import { getJobRuns, isActive, markRunsRead } from '../model/runs/run';
 export function JobMenuButton({ job, onDeleted }: { job: Job; onDeleted?: () => void }) {
   const { t } = useTranslation(['jobs', 'common']);
   const openDetail = useOpenDetail();
+  const runJob = useRunJob(openDetail);
   const [isFolderPickerOpen, setIsFolderPickerOpen] = useState(false);
 
   function handleDuplicate() {
@@ -49,7 +50,7 @@ export function JobMenuButton({ job, onDeleted }: { job: Job; onDeleted?: () => 
       hasDefaults && {
         icon: TextCursorInput,
         label: t('inputs.runWithOthers'),
-        onPress: () => runAndOpen(job, openDetail, job.inputs),
+        onPress: () => runJob(job, job.inputs),
       },
       hasNewRuns && {
         icon: CheckCheck,

@@ -7,8 +7,8 @@ import { useModelInfo } from '@/features/providers';
 import { useServer } from '@/features/servers';
 import { Button, Card, Cluster, SectionTitle, space, Status, Text } from '@/ui';
 
-import { runAndOpen } from '../../actions/run-actions';
 import { useJobRuns } from '../../hooks/use-job-runs';
+import { useRunJob } from '../../hooks/use-run-job';
 import { useStepTargets } from '../../hooks/use-step-targets';
 import type { Job } from '../../model/job';
 import { findActiveRun } from '../../model/runs/run-control';
@@ -19,6 +19,7 @@ import { ScheduleCard } from './ScheduleCard';
 /** Everything above the run history. */
 export function JobOverview({ job }: { job: Job }) {
   const { t } = useTranslation(['jobs', 'folders']);
+  const runJob = useRunJob((href) => router.navigate(href));
   const server = useServer(job.serverId);
   const model = useModelInfo(job);
   const targets = useStepTargets();
@@ -57,7 +58,7 @@ export function JobOverview({ job }: { job: Job }) {
           variant="primary"
           icon={activeRun ? undefined : Play}
           label={t(activeRun ? 'viewActiveRun' : 'runJob')}
-          onPress={() => runAndOpen(job, (href) => router.navigate(href))}
+          onPress={() => runJob(job)}
         />
         <ScheduleSyncBanner jobId={job.id} />
         {job.schedule && <ScheduleCard jobId={job.id} schedule={job.schedule} />}

@@ -5,8 +5,8 @@ import { useDetailPath, useOpenDetail } from '@/hooks/use-panes';
 import { formatRecent } from '@/i18n';
 import { Button, Cluster, Row, Text } from '@/ui';
 
-import { runAndOpen } from '../../actions/run-actions';
 import { useJobRuns } from '../../hooks/use-job-runs';
+import { useRunJob } from '../../hooks/use-run-job';
 import { getJobHref } from '../../model/hrefs';
 import type { Job } from '../../model/job';
 import { findActiveRun } from '../../model/runs/run-control';
@@ -19,6 +19,7 @@ import { RunStatus } from '../RunStatus';
 export function JobRow({ job, indentStyle }: { job: Job; indentStyle: ViewStyle }) {
   const { t } = useTranslation('jobs');
   const openDetail = useOpenDetail();
+  const runJob = useRunJob(openDetail);
   const jobRuns = useJobRuns(job.id);
   const [lastRun] = jobRuns;
   const newRunCount = jobRuns.filter(({ isNew }) => isNew).length;
@@ -37,7 +38,7 @@ export function JobRow({ job, indentStyle }: { job: Job; indentStyle: ViewStyle 
             compact
             label={t(action)}
             aria-label={t(`${action}Named`, { name: job.name })}
-            onPress={() => runAndOpen(job, openDetail)}
+            onPress={() => runJob(job)}
           />
           <JobMenuButton job={job} />
         </>

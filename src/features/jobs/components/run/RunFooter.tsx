@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, column, hairline, makeStyles, space, type Action } from '@/ui';
 
-import { continueInChat, resumeRun, runAndOpen } from '../../actions/run-actions';
+import { continueInChat, resumeRun } from '../../actions/run-actions';
+import { useRunJob } from '../../hooks/use-run-job';
 import { jobs } from '../../model/job';
 import { isResumable } from '../../model/runs/device-runs';
 import { isActive, type Run } from '../../model/runs/run';
@@ -16,12 +17,13 @@ export function RunFooter({ run }: { run: Run }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const job = jobs.useOne(run.jobId);
+  const runJob = useRunJob((href) => router.replace(href));
   if (isActive(run) || !job) return <View style={{ height: bottom }} />;
 
   const resume: Action = { label: t('run.resume'), onPress: () => resumeRun(job, run) };
   const runAgain: Action = {
     label: t('run.again'),
-    onPress: () => runAndOpen(job, (href) => router.replace(href)),
+    onPress: () => runJob(job),
   };
   const openChat: Action = { label: t('run.continueInChat'), onPress: () => continueInChat(run) };
   const [secondaryAction, primaryAction] = isResumable(run)
