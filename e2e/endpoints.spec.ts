@@ -110,7 +110,8 @@ test('field case 15: a denied local-network permission has its own message', asy
   provider,
 }) => {
   await page.addInitScript(() => {
-    globalThis.fetch = () => Promise.reject(new Error('Local network prohibited'));
+    globalThis.fetch = () =>
+      Promise.reject(new Error('The Internet connection appears to be offline.'));
   });
   await enterEndpointAddress(page, provider.baseUrlOf('custom'));
   await saveButton(page).click();
