@@ -4,9 +4,8 @@ import type { Message } from '@consort/engine/transcript';
 import { saveMessage, streamMessage } from '@/services/storage';
 import { setTurnBlocked } from '@/stores/active-turns';
 
-import { createThrottle } from '../throttle';
-
-const RENDER_INTERVAL_MS = 16;
+/** Events that arrive within this time of the first, as from parallel agents, share one render. */
+const RENDER_DELAY_MS = 16;
 
 interface ReplyRecorder extends Pick<Turn, 'journal' | 'onEvent'> {
   /** Cancels the pending render, which would otherwise overwrite the reply's final state. */
@@ -21,7 +20,12 @@ function isBlockedOnApproval({ steps }: Message): boolean {
 /** Connects the conductor to the screen and to device storage for one reply. */
 export function createReplyRecorder(initialReply: Message): ReplyRecorder {
   let reply = initialReply;
-  const renderThrottle = createThrottle(() => streamMessage(reply), RENDER_INTERVAL_MS);
+  let renderTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function renderReply(): void {
+    renderTimer = undefined;
+    streamMessage(reply);
+  }
 
   // The stored reply is the whole journal. A call is stored as running before it starts, so after
   // a crash it reads as "outcome unknown" and is not repeated.
@@ -40,9 +44,9 @@ export function createReplyRecorder(initialReply: Message): ReplyRecorder {
     onEvent(event, nextReply) {
       if (event.type === 'end') return;
       reply = nextReply;
-      renderThrottle.request();
+      renderTimer ??= setTimeout(renderReply, RENDER_DELAY_MS);
       setTurnBlocked(reply.ownerId, isBlockedOnApproval(reply));
     },
-    dispose: renderThrottle.cancel,
+    dispose: () => clearTimeout(renderTimer),
   };
 }
