@@ -82,7 +82,7 @@ export function createMarkdownParser(): MarkdownParser {
 
   return (text, streaming) => {
     if (text === previousInput.text && streaming === previousInput.streaming) return document;
-    if (!streaming || text.slice(0, prefix.text.length) !== prefix.text) prefix = EMPTY_PREFIX;
+    if (text.slice(0, prefix.text.length) !== prefix.text) prefix = EMPTY_PREFIX;
 
     const tailSource = (prefix.preamble ?? '') + text.slice(prefix.text.length);
     const tail = parseSource(
