@@ -131,6 +131,8 @@ test.describe('a saved server', () => {
   });
 
   test('prompts after a 403 on any screen', async ({ page, companion }) => {
+    // Closes the app first, or the server screen's poll could receive the 403 before the launch.
+    await page.goto('about:blank');
     await page.route(`${companion.url}/**`, (route) => route.fulfill({ status: 403 }));
     await page.goto('/chats');
     await expect(getTokenPrompt(page)).toBeVisible();
