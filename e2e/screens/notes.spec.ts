@@ -25,6 +25,8 @@ test('notes screens', async ({ page, look }) => {
   await chooseRowAction(page, 'Seed order', 'Move to folder');
   await expect(page.getByRole('radio', { name: 'Garden' })).toBeVisible();
   await look('notes-folder-picker');
+  await page.reload();
+  await chooseRowAction(page, 'Seed order', 'Move to folder');
   await page.getByRole('radio', { name: 'Garden' }).click();
   await look('notes-list');
 
