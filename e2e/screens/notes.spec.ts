@@ -1,3 +1,4 @@
+import { openNewChat, startChat } from '../support/chat';
 import { addFolder, chooseRowAction, importNoteFiles } from '../support/notes';
 import { expect, test } from '../support/test';
 
@@ -40,4 +41,28 @@ test('notes screens', async ({ page, look }) => {
   await look('notes-editor');
   await page.getByRole('radio', { name: 'Preview' }).click();
   await look('notes-preview');
+});
+
+test('the note picker', async ({ page, look }) => {
+  await startChat(page);
+  await page.getByRole('button', { name: 'Attach a note' }).click();
+  await expect(page.getByText('No notes yet')).toBeVisible();
+  await look('notes-picker-empty');
+
+  await page.goto('/notes');
+  await importNoteFiles(page, {
+    'Writing style.md': STYLE_NOTE,
+    'Seed order.md': 'Runner beans and chard.',
+    [`${LONG_NAME}.md`]: 'Water. '.repeat(8000),
+  });
+  await addFolder(page, 'Garden');
+  await chooseRowAction(page, 'Seed order', 'Move to folder');
+  await page.getByRole('radio', { name: 'Garden' }).click();
+  await openNewChat(page);
+  await page.getByRole('button', { name: 'Attach a note' }).click();
+  await page.getByRole('checkbox', { name: 'Writing style' }).click();
+  await look('notes-picker');
+  await page.getByRole('checkbox', { name: LONG_NAME }).click();
+  await expect(page.getByText('Too much text to attach')).toBeVisible();
+  await look('notes-picker-over-limit');
 });
