@@ -26,7 +26,9 @@ export function createLogger({ logLevel, ownSecrets }: Settings): Logger {
     hooks: {
       // Library messages, such as the start-up lines of DBOS, can hold the database address.
       logMethod(args, writeRecord) {
-        const redactedArgs = args.map((arg) => (typeof arg === 'string' ? redact(arg, ownSecrets) : arg));
+        const redactedArgs = args.map((arg) =>
+          typeof arg === 'string' ? redact(arg, ownSecrets) : arg,
+        );
         writeRecord.apply(this, redactedArgs as typeof args);
       },
     },

@@ -41,7 +41,9 @@ export function bundleReconciler({ db, home, pool, resolveLaunch }: Parts) {
     try {
       for (const { path, executable, content } of files) {
         await mkdir(dirname(join(stagingDirectory, path)), { recursive: true });
-        await writeFile(join(stagingDirectory, path), content, { mode: executable ? 0o755 : 0o644 });
+        await writeFile(join(stagingDirectory, path), content, {
+          mode: executable ? 0o755 : 0o644,
+        });
       }
       await mkdir(dirname(root), { recursive: true });
       await rename(stagingDirectory, root);
@@ -69,7 +71,10 @@ export function bundleReconciler({ db, home, pool, resolveLaunch }: Parts) {
     }
   }
 
-  async function prepareSpecs(agentId: string, agent: BundledAgent | null): Promise<ToolServerSpec[]> {
+  async function prepareSpecs(
+    agentId: string,
+    agent: BundledAgent | null,
+  ): Promise<ToolServerSpec[]> {
     if (!agent?.toolServers.length) return [];
     const resolveBundleLaunch = await createBundleResolver(agentId, agent.digest);
     return agent.toolServers.map((entry) => ({

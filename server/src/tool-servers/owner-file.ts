@@ -10,7 +10,10 @@ import type { ToolServerSpec } from './spec';
 const SAVE_WINDOW_MS = 2000;
 
 /** Returns a function that reads the current content of the owner's `mcp.json`. */
-export function createOwnerFileReader(home: Home, resolveLaunch: LaunchResolver): () => ToolServerSpec[] {
+export function createOwnerFileReader(
+  home: Home,
+  resolveLaunch: LaunchResolver,
+): () => ToolServerSpec[] {
   let lastValidEntries: McpEntry[] = [];
 
   /** A parse error is reported as an extra entry, and the last valid entries keep running. */
