@@ -1,7 +1,7 @@
 import type { Message } from '@consort/engine/transcript';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useMemo, useState, type ReactNode, type Ref } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { column, space } from '@/ui';
 
@@ -11,6 +11,13 @@ import { createThreadRowBuilder, type Row } from '../../model/rows';
 import { RowView } from '../message/RowView';
 
 const ESTIMATED_ROW_HEIGHT = 140;
+
+const KEYBOARD_PROPS = Platform.select<
+  Pick<ScrollViewProps, 'keyboardDismissMode' | 'keyboardShouldPersistTaps'>
+>({
+  ios: { keyboardDismissMode: 'interactive', keyboardShouldPersistTaps: 'handled' },
+  android: { keyboardDismissMode: 'on-drag', keyboardShouldPersistTaps: 'handled' },
+});
 
 interface Props extends FollowingListProps {
   messages: Message[];
@@ -50,8 +57,7 @@ export function RowList({ messages, initialMessageId, fromTop, header, ...listPr
         ? { initialScrollAtEnd: !fromTop }
         : { initialScrollIndex: initialIndex })}
       maintainVisibleContentPosition
-      keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'on-drag'}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_PROPS}
       ListHeaderComponent={<View style={styles.column}>{header}</View>}
       ListFooterComponent={<View style={styles.footer} />}
       style={styles.list}
