@@ -9,6 +9,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
+  retries: Number(process.env.E2E_RETRIES ?? 0),
   timeout: process.env.SCREENSHOTS ? 600_000 : 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
