@@ -1,4 +1,4 @@
-import { Fault } from '@consort/engine/core';
+import { Fault, parseJson } from '@consort/engine/core';
 import { guardedFetch, redact, startDeadline, type Fetch } from '@consort/engine/net';
 import { z } from 'zod/v4';
 
@@ -16,14 +16,6 @@ interface Call<Answer> {
   answer: z.ZodType<Answer>;
   body?: unknown;
   signal?: AbortSignal;
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 function refusalOf(status: number, body: unknown, token: string): Fault {

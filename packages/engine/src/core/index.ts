@@ -6,4 +6,5 @@ export {
   nestsTooDeep,
   type Json,
   type JsonObject,
+  parseJson,
 } from './json';

@@ -20,3 +20,12 @@ export function nestsTooDeep(value: unknown, levels = NESTING_LIMIT): boolean {
   if (typeof value !== 'object' || value === null) return false;
   return levels === 0 || Object.values(value).some((inner) => nestsTooDeep(inner, levels - 1));
 }
+
+/** Returns undefined if `text` is not valid JSON. */
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}

@@ -1,6 +1,6 @@
-import { Fault, isJsonObject, type FaultCode } from '../core';
+import { Fault, isJsonObject, parseJson, type FaultCode } from '../core';
 import { redact, type Deadline } from '../net';
-import { numberAt, parseJson, textAt } from './wire-json';
+import { numberAt, textAt } from './wire-json';
 
 const LONGEST_MESSAGE = 1000;
 

@@ -1,13 +1,5 @@
 /** Providers add, drop and null fields freely, so their JSON is read one field at a time. */
 
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 /** The value at a dotted path such as `choices.0.delta`. */
 export function valueAt(json: unknown, path: string): unknown {
   let value = json;

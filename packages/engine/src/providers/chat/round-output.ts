@@ -1,8 +1,7 @@
 import type { LanguageModelV3StreamPart, SharedV3ProviderMetadata } from '@ai-sdk/provider';
 
-import { isJsonObject } from '../../core';
+import { isJsonObject, parseJson } from '../../core';
 import type { ModelEvent } from '../provider';
-import { parseJson } from '../wire-json';
 import { claimCallId } from './call-id';
 import type { RoundPart } from './round-state';
 import type { WireWatch } from './wire-watch';

@@ -1,7 +1,6 @@
 import { createParser } from 'eventsource-parser';
 
-import { isJsonObject } from '../../core';
-import { parseJson } from '../wire-json';
+import { isJsonObject, parseJson } from '../../core';
 import { claimCallId } from './call-id';
 import { joinDeltas } from './join-deltas';
 import { errorOf, type CallDelta, type WireEvent } from './wire-event';

@@ -1,10 +1,10 @@
-import { Fault, faultRecordOf } from '../../core';
+import { Fault, faultRecordOf, parseJson } from '../../core';
 import { startDeadline } from '../../net';
 import { ANTHROPIC_DIRECT_ACCESS, connect, type Connection } from '../connection';
 import type { ModelInfo } from '../model-info';
 import type { ProviderAccess } from '../provider';
 import { faultUnder, httpFault, lateFault } from '../provider-fault';
-import { listAt, parseJson, textAt, valueAt } from '../wire-json';
+import { listAt, textAt, valueAt } from '../wire-json';
 import { LIST_FORMATS } from './list-formats';
 import { localServerOf } from './local-servers';
 
