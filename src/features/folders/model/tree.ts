@@ -1,3 +1,5 @@
+import { groupBy } from '@/services/group-by';
+
 import { compareNames } from '@/i18n';
 
 import type { Folder, FolderItem } from './folder';
@@ -15,17 +17,6 @@ export function getTreeRowKey(row: TreeRow<FolderItem>): string {
   return 'folder' in row ? row.folder.id : row.item.id;
 }
 
-function groupByParent<Child>(children: Child[], getParentId: (child: Child) => string | null) {
-  const groups = new Map<string | null, Child[]>();
-  for (const child of children) {
-    const parentId = getParentId(child);
-    const group = groups.get(parentId);
-    if (group) group.push(child);
-    else groups.set(parentId, [child]);
-  }
-  return groups;
-}
-
 /**
  * Flattens the tree depth-first: folders sorted by name, then `items` in their given order.
  * Restoring a backup can leave a dangling parent id or a cycle; those records go to the top level.
@@ -38,8 +29,8 @@ export function flattenTree<Item extends FolderItem>(
   const sortedFolders = [...folders].sort((a, b) => compareNames(a.name, b.name));
   const folderIds = new Set(folders.map(({ id }) => id));
   const resolveParentId = (id: string | null) => (id !== null && folderIds.has(id) ? id : null);
-  const foldersByParent = groupByParent(sortedFolders, ({ parentId }) => resolveParentId(parentId));
-  const itemsByParent = groupByParent(items, ({ folderId }) => resolveParentId(folderId));
+  const foldersByParent = groupBy(sortedFolders, ({ parentId }) => resolveParentId(parentId));
+  const itemsByParent = groupBy(items, ({ folderId }) => resolveParentId(folderId));
   const visited = new Set<Folder>();
   const rows: TreeRow<Item>[] = [];
 

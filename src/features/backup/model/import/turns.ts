@@ -1,3 +1,4 @@
+import { groupBy } from '@/services/group-by';
 import type { Line } from '@/services/storage';
 
 import type { Conversation, MessageNode } from './conversation';
@@ -31,15 +32,10 @@ function groupByParent(
   nodesById: Map<string, MessageNode>,
   rootId: string | undefined,
 ): ChildrenByParentId {
-  const children: ChildrenByParentId = new Map();
-  for (const node of nodesById.values()) {
+  return groupBy(nodesById.values(), (node) => {
     const isRoot = node.id === rootId || !nodesById.has(node.parentId ?? '');
-    const parentId = isRoot ? undefined : node.parentId;
-    const siblings = children.get(parentId) ?? [];
-    siblings.push(node);
-    children.set(parentId, siblings);
-  }
-  return children;
+    return isRoot ? undefined : node.parentId;
+  });
 }
 
 /** Returns the children of `parentId`, replacing each hidden or blank node with its own children. */
